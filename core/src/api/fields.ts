@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { formatLimit, LIMITS } from '../limits';
+
+// With the u flag the range matches only surrogates that lack their other half.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Trimmed text that both databases store unchanged. Its length counts characters, not UTF-16 units. */
+export const optionalText = (subject: string, maxLength: number) =>
+  z
+    .string(`${subject} must be text`)
+    .trim()
+    .refine((text) => !UNSTORABLE.test(text), `${subject} contains a character that cannot be saved`)
+    .refine(
+      (text) => text.length <= maxLength || [...text].length <= maxLength,
+      `${subject} can have at most ${formatLimit(maxLength)} characters`,
+    )
+    .meta({ maxLength });
+
+export const requiredText = (subject: string, maxLength: number) =>
+  optionalText(subject, maxLength).min(1, `${subject} is required`).meta({ maxLength });
+
+export const idField = z.string('An id is required').regex(/^[\w-]{1,64}$/, 'An id must be a UUID');
+
+export const timeField = z.string().meta({ format: 'date-time' });
+
+export const itemNameField = requiredText('The name', LIMITS.itemNameLength);
+
+export const unitField = optionalText('The unit', LIMITS.unitLength)
+  .nullable()
+  .overwrite((unit) => unit || null);
+
+export const quantityField = (max: number) =>
+  z
+    .number('The quantity must be a number')
+    .positive('The quantity must be above 0')
+    .max(max, `The quantity can be at most ${formatLimit(max)}`);
+
+export const hasUniqueIds = (rows: { id: string }[]) =>
+  new Set(rows.map((row) => row.id)).size === rows.length;
+
+export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+export type ErrorReply = z.infer<typeof errorReplySchema>;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { normalizeCode } from '../codes';
+import { LIMITS } from '../limits';
+import { optionalText, requiredText, timeField } from './fields';
+
+export const memberSchema = z.object({
+  userId: z.string(),
+  displayName: z.string(),
+  role: z.enum(['creator', 'member']),
+  joinedAt: timeField,
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const householdSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  creatorId: z.string(),
+  inviteCode: z.string(),
+  createdAt: timeField,
+  revision: z.number(),
+  /** Longest-standing first, which is the order of succession. */
+  members: z.array(memberSchema),
+});
+export type Household = z.infer<typeof householdSchema>;
+
+export const householdListSchema = z.object({ epoch: z.string(), households: z.array(householdSchema) });
+export type HouseholdList = z.infer<typeof householdListSchema>;
+
+export const householdNameSchema = z.object({ name: requiredText('The name', LIMITS.householdNameLength) });
+
+export const typedCodeField = optionalText('The code', 64).overwrite(normalizeCode).min(1, 'Enter the code');
+
+export const joinHouseholdSchema = z.object({ code: typedCodeField });
+
+export const FORMER_MEMBER = 'Former member';
+
+/** Who becomes the creator when this user goes; nobody when they are the last member. */
+export const successorOf = (members: Member[], leavingUserId: string) =>
+  members.find((member) => member.userId !== leavingUserId);

@@ -1,0 +1,30 @@
+export const LIMITS = {
+  householdNameLength: 40,
+  savedListNameLength: 80,
+  recipeTitleLength: 80,
+  itemNameLength: 200,
+  unitLength: 32,
+  stepTextLength: 4_000,
+  labelLength: 24,
+
+  typedQuantity: 1_000_000,
+  listQuantity: 1_000_000_000,
+  servings: 99,
+
+  labelsPerRecipe: 10,
+  ingredientsPerRecipe: 100,
+  stepsPerRecipe: 50,
+  householdsPerUser: 20,
+  membersPerHousehold: 100,
+  itemsPerHousehold: 5_000,
+  recipesPerHousehold: 10_000,
+  itemsPerSavedList: 500,
+  itemsPerAdd: 500,
+
+  jsonBodyBytes: 1024 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 40_000_000,
+} as const;
+
+/** A limit as people read it: 5,000. */
+export const formatLimit = (limit: number) => limit.toLocaleString('en-US');

@@ -1,0 +1,17 @@
+const platform = (name) => ({
+  displayName: name,
+  preset: `jest-expo/${name}`,
+  testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|uuid|parse-ingredient|numeric-quantity))',
+  ],
+});
+
+module.exports = { projects: [platform('ios'), platform('android')], testTimeout: 60_000 };

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Surface } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SectionHeading } from './SectionHeading';
+import { colors, radius, space } from './theme';
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  /** Set while the dialog holds typed text, so that a stray tap beside it loses nothing. */
+  keepOnOutsideTap?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. The platform's modal holds the focus and handles Back and Escape. */
+export function Dialog({ title, onDismiss, keepOnOutsideTap, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.centre,
+            { paddingTop: insets.top + space.l, paddingBottom: insets.bottom + space.l },
+          ]}
+        >
+          <Surface elevation={0} style={styles.dialog}>
+            <SectionHeading>{title}</SectionHeading>
+            {children}
+          </Surface>
+          {!keepOnOutsideTap && (
+            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+          )}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.l },
+  dialog: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 400,
+    gap: space.m,
+    padding: space.l,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.dialog,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { colors, layout, radius, space } from './theme';
+
+interface Props {
+  message: string;
+  icon?: IconName;
+  danger?: boolean;
+  /** Buttons that act on the notice. */
+  children?: ReactNode;
+}
+
+export function Notice({ message, icon = 'information-circle-outline', danger, children }: Props) {
+  const color = danger ? colors.danger : colors.title;
+  return (
+    <View style={[layout.row, styles.notice, danger && styles.danger]}>
+      <Icon name={icon} size={20} color={color} />
+      <Text
+        variant="secondary"
+        role={danger ? 'alert' : 'status'}
+        accessibilityLiveRegion="polite"
+        style={[layout.grow, styles.message, { color }]}
+      >
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.m, borderRadius: radius.button, backgroundColor: colors.noticeFill },
+  danger: { backgroundColor: colors.dangerFill },
+  message: { paddingVertical: space.s },
+});

@@ -1,0 +1,40 @@
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Icon, type IconName } from './Icon';
+import { colors, paperTheme } from './theme';
+import { ToastHost } from './Toast';
+
+const navigationTheme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.link,
+    background: colors.background,
+    card: colors.background,
+    text: colors.title,
+    border: colors.hairline,
+  },
+};
+
+const paperSettings = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
+    <Icon name={name as IconName} size={size} color={color} />
+  ),
+};
+
+export function UiProviders({ children }: { children: ReactNode }) {
+  return (
+    <GestureHandlerRootView>
+      <PaperProvider theme={paperTheme} settings={paperSettings}>
+        <ThemeProvider value={navigationTheme}>
+          <StatusBar style="dark" />
+          {children}
+          <ToastHost />
+        </ThemeProvider>
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}

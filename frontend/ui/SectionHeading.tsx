@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { colors, space } from './theme';
+
+export function SectionHeading({ children }: { children: string }) {
+  return (
+    <View style={styles.heading}>
+      <Text variant="heading" role="heading" aria-level={2} centred>
+        {children}
+      </Text>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: space.xs + 2 },
+  rule: { width: 120, height: 2, borderRadius: 1, backgroundColor: colors.outline },
+});

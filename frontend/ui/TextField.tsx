@@ -1,0 +1,100 @@
+import { useId, useState, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { ErrorText, Text } from './Text';
+import { colors, radius, space, typography } from './theme';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps the label for screen readers only; give a placeholder with it. */
+  hideLabel?: boolean;
+  error?: string | null;
+  /** A quiet line under the field, shown while there is no error. */
+  hint?: string | null;
+  /** The fully round, green-outlined shape of search and add fields. */
+  round?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  round,
+  containerStyle,
+  style,
+  ...input
+}: TextFieldProps) {
+  const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!hideLabel && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? noteId : undefined}
+        placeholderTextColor={colors.secondary}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          typography.body,
+          styles.input,
+          round && styles.round,
+          focused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+      />
+      <ErrorText id={noteId}>{error}</ErrorText>
+      {!error && hint ? (
+        <Text variant="secondary" id={noteId}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    width: '100%',
+    minHeight: 48,
+    paddingHorizontal: space.m,
+    paddingVertical: space.m,
+    borderWidth: 1,
+    borderColor: colors.fieldOutline,
+    borderRadius: radius.input,
+    backgroundColor: colors.background,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  round: {
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    paddingHorizontal: space.l,
+  },
+  focused: { borderColor: colors.link, outlineColor: colors.link, outlineWidth: 1 },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+});
