@@ -9,3 +9,6 @@ export * from './codes';
 export * from './durations';
 export * from './limits';
 export * from './text';
+export { formatAmount, formatQuantity, speakAmount } from './quantities/format';
+export { scaleAmount, scaledShoppingItems, scaleQuantity, type Amount } from './quantities/scale';
+export { unitKey } from './quantities/units';
