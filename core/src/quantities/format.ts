@@ -51,8 +51,8 @@ export const speakFigures = (text: string) =>
     )
     .replace('–', ' to ')
     .replace(/</g, 'less than ')
-    .replace('≈', 'about')
-    .replace('+', 'plus');
+    .replace(/≈/g, 'about')
+    .replace(/\+/g, 'plus');
 
 export const speakUnit = (unit: string, plural: boolean) =>
   findUnit(unit)?.words[0]?.[plural ? 1 : 0] ?? unit;

@@ -76,7 +76,8 @@ function fold(spelling: string) {
 
 const BY_SPELLING = new Map(UNITS.flatMap((unit) => spellingsOf(unit).map((text) => [fold(text), unit])));
 
-export const findUnit = (spelling: string | null) => (spelling ? BY_SPELLING.get(fold(spelling)) : undefined);
+export const findUnit = (spelling: string | null) =>
+  spelling ? (BY_SPELLING.get(spelling) ?? BY_SPELLING.get(fold(spelling))) : undefined;
 
 /** What makes two units the same on a list. It never converts: g and kg differ. */
 export const unitKey = (unit: string | null): string | null =>
@@ -93,3 +94,5 @@ export function inflectUnit(typed: string, plural: boolean) {
   if (typed === typed.toUpperCase()) return word.toUpperCase();
   return /^[A-Z]/.test(typed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
+
+export const sizeOf = (spelling: string) => findUnit(spelling)?.size ?? 1;

@@ -1,0 +1,106 @@
+import { errorOf, isExact, isWhole, TOLERANCE } from './closeness';
+import { toFigure } from './format';
+import { KITCHEN_FRACTIONS, mixedNumber } from './fractions';
+import { inflectUnit, sizeOf } from './units';
+
+/** One way to measure an amount; `total` is in the family's base unit. */
+interface Measuring {
+  parts: { count: number; key: string }[];
+  total: number;
+}
+
+interface Tool {
+  key: string;
+  /** The fractions of one that the tool measures. */
+  fractions: number[];
+  /** Nobody counts out more than this. */
+  most: number;
+}
+
+const QUARTERS = [0, 1 / 4, 1 / 2, 3 / 4];
+const EIGHTHS = [...QUARTERS, 1 / 8, 3 / 8, 5 / 8, 7 / 8];
+
+const TOOLS = {
+  usVolume: [
+    { key: 'cup', fractions: [...QUARTERS, 1 / 3, 2 / 3], most: Infinity },
+    { key: 'tbsp', fractions: [0, 1 / 2], most: 11 },
+    { key: 'tsp', fractions: EIGHTHS, most: 5.9 },
+  ],
+  usWeight: [
+    { key: 'lb', fractions: QUARTERS, most: Infinity },
+    { key: 'oz', fractions: EIGHTHS, most: 15.9 },
+  ],
+} satisfies Record<string, Tool[]>;
+
+/** What one tool measures near an amount. */
+function measuringsWith({ key, fractions, most }: Tool, amount: number): Measuring[] {
+  const size = sizeOf(key);
+  const whole = Math.floor(amount / size);
+  return [whole - 1, whole, whole + 1]
+    .flatMap((count) => fractions.map((fraction) => count + fraction))
+    .filter((count) => count > 0 && count <= most)
+    .map((count) => ({ parts: [{ count, key }], total: count * size }));
+}
+
+function measuringsOf(tools: Tool[], amount: number): Measuring[] {
+  return tools.flatMap((tool, index) =>
+    measuringsWith(tool, amount).flatMap((first) => [
+      first,
+      ...tools
+        .slice(index + 1)
+        .flatMap((smaller) => measuringsWith(smaller, amount - first.total))
+        .filter((second) => second.total < first.total)
+        .map((second) => ({ parts: [...first.parts, ...second.parts], total: first.total + second.total })),
+    ]),
+  );
+}
+
+/** Roughly the number of scoops, so that "2 tbsp" beats "6 tsp" and "1½ tsp" beats "½ tbsp". */
+function effortOf({ parts }: Measuring) {
+  const efforts = parts.map(({ count, key }) => {
+    const isBulk = key === 'cup' || key === 'lb';
+    if (isWhole(count)) return isBulk ? 1 : 1 + count / 4;
+    if (key === 'lb' && parts.length > 1) return 9;
+    if (isBulk) return 1.2;
+    return (key === 'tbsp' ? 2.2 : isWhole(count * 4) ? 1.5 : 2.5) + count / 4;
+  });
+  return efforts.reduce((sum, effort) => sum + effort + 1, 0);
+}
+
+function describe({ parts }: Measuring) {
+  const texts = parts.map(({ count, key }) => {
+    const whole = Math.floor(count);
+    const fraction = KITCHEN_FRACTIONS.find(({ value }) => isWhole(count - value));
+    return `${fraction ? mixedNumber(whole, fraction) : whole} ${inflectUnit(key, count > 1)}`;
+  });
+  return texts.join(' + ');
+}
+
+export function usHint(quantity: number, key: string, family: keyof typeof TOOLS) {
+  const tools: Tool[] = TOOLS[family];
+  const amount = quantity * sizeOf(key);
+  const figure = toFigure(quantity).value;
+  const own = tools.find((tool) => tool.key === key) ?? { key, fractions: QUARTERS, most: Infinity };
+  const isMeasurable =
+    errorOf(figure, quantity) <= TOLERANCE && own.fractions.some((fraction) => isWhole(figure - fraction));
+  // A figure that works as it stands is only said another way: 12 tsp is ¼ cup.
+  const isHandy = isMeasurable && figure <= own.most;
+  if (isHandy && tools.indexOf(own) < 1) return null;
+
+  let best: Measuring | undefined;
+  let bestCost = Infinity;
+  for (const measuring of measuringsOf(tools, amount)) {
+    const error = errorOf(measuring.total, amount);
+    const exact = isExact(measuring.total, amount);
+    const [first, second] = measuring.parts;
+    if (error > TOLERANCE || !first) continue;
+    const isLargerWhole = sizeOf(first.key) > sizeOf(key) && (first.key === 'cup' || first.count >= 1);
+    if (isHandy && (second || !exact || !isLargerWhole)) continue;
+    const cost = effortOf(measuring) + (exact ? 0 : 6 + error * 100);
+    if (cost < bestCost) [best, bestCost] = [measuring, cost];
+  }
+  if (!best) return null;
+  const [first, second] = best.parts;
+  if (!second && first?.key === key && isExact(first.count, figure)) return null;
+  return (isExact(best.total, amount) ? '' : '≈ ') + describe(best);
+}
