@@ -1,5 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
+const appId = process.env.APP_ID || 'app.sharedrecipeshopping';
+const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
+
+// The theme's `fill`, `outline` and `background`. It imports React Native, so a build cannot load it.
+const PALE_GREEN = '#E6F4EA';
+const GREEN = '#499F44';
+const WHITE = '#FFFFFF';
+
 const config: ExpoConfig = {
   name: 'Shared Recipe Shopping',
   slug: 'shared-recipe-shopping',
@@ -7,8 +15,54 @@ const config: ExpoConfig = {
   scheme: 'sharedrecipeshopping',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single' },
-  plugins: ['expo-router'],
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    infoPlist: { NSSupportsLiveActivities: true },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      backgroundColor: PALE_GREEN,
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+    },
+    permissions: android('SCHEDULE_EXACT_ALARM', 'POST_PROMOTED_NOTIFICATIONS'),
+    // Libraries and the project template ask for these, and the app uses none of them.
+    blockedPermissions: [
+      ...android('RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'USE_BIOMETRIC', 'USE_FINGERPRINT'),
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', name: 'Shared Recipe Shopping', favicon: './assets/images/favicon.png' },
+  plugins: [
+    // Plugins change the native projects in reverse order, so this one has the last word.
+    './plugins/without-push',
+    'expo-router',
+    [
+      'expo-splash-screen',
+      { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: WHITE },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: GREEN }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'The camera is used to take a photo for a recipe.',
+        photosPermission: 'Your library is used to choose a photo for a recipe.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    '@bacons/apple-targets',
+    // It uploads source maps, and fails a release build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
+  ],
+  extra: { sentryDsn: process.env.SENTRY_DSN, serverPort: Number(process.env.PORT || 8080) },
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 

@@ -5,3 +5,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
+jest.mock('expo-notifications', () => jest.requireActual('./fake-phone').notifications);
+jest.mock('expo-audio', () => jest.requireActual('./fake-phone').audio);
+jest.mock('@/modules/live-timer', () => jest.requireActual('./fake-phone'));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `app://${path}`,
+}));

@@ -1,0 +1,3 @@
+import { noLiveTimer, type LiveTimer } from './timer-ports';
+
+export const liveTimer = (): LiveTimer => noLiveTimer;

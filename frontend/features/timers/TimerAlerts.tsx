@@ -1,0 +1,33 @@
+import { usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, space } from '@/ui/theme';
+import { useTimerStore } from './timer-store';
+import { FinishedTimerCard } from './TimerCard';
+import { useTimerClock } from './use-timer-clock';
+
+/**
+ * Mount once, after the navigator. A finished timer lies over the top of any screen until it is dismissed.
+ * It is no dialog, which would take the keyboard away from someone who is typing.
+ */
+export function TimerAlerts() {
+  useTimerClock();
+  const finished = useTimerStore(({ timers }) => timers.findLast(({ state }) => state === 'done'));
+  const isListed = usePathname() === '/timers';
+  const insets = useSafeAreaInsets();
+
+  const label = finished?.label;
+  useEffect(() => {
+    if (label) AccessibilityInfo.announceForAccessibility(`${label}: time is up`);
+  }, [label]);
+
+  if (!finished || isListed) return null;
+  return (
+    <View style={[layout.column, styles.banner, { top: insets.top + space.s }]}>
+      <FinishedTimerCard key={finished.id} timer={finished} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { position: 'absolute', pointerEvents: 'box-none' } });

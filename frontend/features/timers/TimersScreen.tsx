@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ScrollScreen } from '@/ui/Screen';
+import { AlertNotice } from './AlertNotice';
+import { NewTimerDialog } from './NewTimerDialog';
+import { isUnfinished } from './timer';
+import { useTimerStore } from './timer-store';
+import { FinishedTimerCard, TimerCard } from './TimerCard';
+
+export function TimersScreen() {
+  const timers = useTimerStore((store) => store.timers).filter(({ state }) => state !== 'cancelled');
+  const [creating, setCreating] = useState(false);
+
+  return (
+    <ScrollScreen footer={<Button label="New timer" icon="add" onPress={() => setCreating(true)} />}>
+      {timers.length === 0 && (
+        <EmptyState
+          icon="timer-outline"
+          title="No timers"
+          hint="Start one here, or from a step of a recipe."
+        />
+      )}
+      {timers.some(isUnfinished) && <AlertNotice />}
+      {timers.map((timer) =>
+        timer.state === 'done' ? (
+          <FinishedTimerCard key={timer.id} timer={timer} />
+        ) : (
+          <TimerCard key={timer.id} timer={timer} />
+        ),
+      )}
+      {creating && <NewTimerDialog onDismiss={() => setCreating(false)} />}
+    </ScrollScreen>
+  );
+}

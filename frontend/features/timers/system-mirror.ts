@@ -1,0 +1,42 @@
+import { reportError } from '@/device/crash-reports';
+import { liveTimer } from '@/device/live-timer';
+import { notifier } from '@/device/notifier';
+import { formatClock, isTicking, isUnfinished, type Timer } from './timer';
+
+/** Runs jobs one after another, so a quick pause and resume reach the system in that order. */
+function createLane() {
+  let last = Promise.resolve();
+  return (job: () => Promise<void>) => (last = last.then(job).catch(reportError));
+}
+
+// Two lanes, so that a live activity that fails or hangs never holds back an alert.
+const alertLane = createLane();
+const liveLane = createLane();
+
+async function mirrorAlert(timer: Timer) {
+  // A finished timer's alert is ringing or about to, and goes when the timer is dismissed.
+  if (timer.state === 'done') return;
+  if (!isTicking(timer)) return notifier.cancel(timer.id);
+  if (timer.endsAt > Date.now()) await notifier.schedule(timer.id, timer.endsAt, timer.label);
+}
+
+async function mirrorLiveTimer(timer: Timer) {
+  const live = liveTimer();
+  if (!isUnfinished(timer)) return live.end(timer.id);
+  const { id, label, durationSec, endsAt } = timer;
+  const content = { id, label, durationSec, endsAt, timeLeft: formatClock(timer.remainingSec) };
+  await ((await live.shownIds()).includes(id) ? live.update(content) : live.start(content));
+}
+
+/** Makes the system's alert and lock screen agree with the timer. Resolves when the alert does; never rejects. */
+export function mirror(timer: Timer) {
+  void liveLane(() => mirrorLiveTimer(timer));
+  return alertLane(() => mirrorAlert(timer));
+}
+
+/** Ends countdowns on the lock screen that belong to no timer. */
+export const endOrphans = (isKnown: (id: string) => boolean) =>
+  liveLane(async () => {
+    const live = liveTimer();
+    for (const id of await live.shownIds()) if (!isKnown(id)) await live.end(id);
+  });
