@@ -1,0 +1,40 @@
+import type { Ingredient } from '@shared-recipe-shopping/core';
+import { newId } from '@/device/ids';
+import {
+  checkAmountDraft,
+  EMPTY_AMOUNT_DRAFT,
+  isBlankDraft,
+  toAmountDraft,
+  type AmountDraft,
+} from './amountDraft';
+
+export interface IngredientDraft extends AmountDraft {
+  id: string;
+}
+
+export const newIngredientDraft = (): IngredientDraft => ({ ...EMPTY_AMOUNT_DRAFT, id: newId() });
+
+/** A recipe with no ingredients gets one empty row to type or paste into. */
+export const toIngredientDrafts = (ingredients: Ingredient[]): IngredientDraft[] =>
+  ingredients.length
+    ? ingredients.map((ingredient) => ({ ...toAmountDraft(ingredient), id: ingredient.id }))
+    : [newIngredientDraft()];
+
+/** Leaves out empty rows. On a fault, the message names the first row that has one. */
+export function checkIngredientDrafts(
+  drafts: IngredientDraft[],
+): { ok: true; ingredients: Ingredient[] } | { ok: false; message: string } {
+  const ingredients: Ingredient[] = [];
+  for (const [index, draft] of drafts.entries()) {
+    if (isBlankDraft(draft)) continue;
+    const checked = checkAmountDraft(draft, { allowRange: true });
+    if (!checked.ok) {
+      return {
+        ok: false,
+        message: `Ingredient ${index + 1}: ${Object.values(checked.errors).find(Boolean)}`,
+      };
+    }
+    ingredients.push({ id: draft.id, ...checked.row });
+  }
+  return { ok: true, ingredients };
+}
