@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
+import unusedPermissions from './plugins/unused-android-permissions.json';
 
 const appId = process.env.APP_ID || 'app.sharedrecipeshopping';
-const android = (...names: string[]) => names.map((name) => `android.permission.${name}`);
 
 // The theme's `fill`, `outline` and `background`. It imports React Native, so a build cannot load it.
 const PALE_GREEN = '#E6F4EA';
@@ -19,7 +19,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     appleTeamId: process.env.APPLE_TEAM_ID,
-    infoPlist: { NSSupportsLiveActivities: true },
+    infoPlist: {
+      NSSupportsLiveActivities: true,
+      NSLocalNetworkUsageDescription: "The local network is used when your household's server is on it.",
+    },
   },
   android: {
     package: appId,
@@ -28,12 +31,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
     },
-    permissions: android('SCHEDULE_EXACT_ALARM', 'POST_PROMOTED_NOTIFICATIONS'),
-    // Libraries and the project template ask for these, and the app uses none of them.
-    blockedPermissions: [
-      ...android('RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'USE_BIOMETRIC', 'USE_FINGERPRINT'),
-      'com.google.android.c2dm.permission.RECEIVE',
+    permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.POST_PROMOTED_NOTIFICATIONS',
     ],
+    // Libraries ask for these to offer push, badges, recording and biometrics, none of which the app uses.
+    blockedPermissions: unusedPermissions,
   },
   web: { output: 'single', name: 'Shared Recipe Shopping', favicon: './assets/images/favicon.png' },
   plugins: [
