@@ -11,26 +11,27 @@ import { cancelTimer, pauseTimer, resumeTimer } from './timer-store';
 export function TimerCard({ timer }: { timer: Timer }) {
   const { id, label } = timer;
   const isPaused = timer.state === 'paused';
-  const duration = formatClock(timer.durationSec);
   return (
-    <Card style={[layout.row, styles.card, isPaused && styles.paused]}>
-      <View style={layout.grow}>
-        <Text variant="name">{label}</Text>
-        <Countdown timer={timer} style={[styles.countdown, isPaused && styles.pausedCountdown]} />
-        <Text variant="secondary">{isPaused ? `Paused, of ${duration}` : `of ${duration}`}</Text>
+    <Card style={[styles.card, styles.unfinished, isPaused && styles.paused]}>
+      <Text variant="name">{label}</Text>
+      <View style={layout.row}>
+        <View style={layout.grow}>
+          <Countdown timer={timer} style={[styles.countdown, isPaused && styles.pausedCountdown]} />
+          <Text variant="secondary">{isPaused ? 'Paused' : `of ${formatClock(timer.durationSec)}`}</Text>
+        </View>
+        <IconButton
+          outlined
+          icon={isPaused ? 'play' : 'pause'}
+          label={`${isPaused ? 'Resume' : 'Pause'} ${label}`}
+          onPress={() => (isPaused ? resumeTimer(id) : pauseTimer(id))}
+        />
+        <IconButton
+          icon="close"
+          label={`Cancel ${label}`}
+          color={colors.danger}
+          onPress={() => cancelTimer(id)}
+        />
       </View>
-      <IconButton
-        outlined
-        icon={isPaused ? 'play' : 'pause'}
-        label={`${isPaused ? 'Resume' : 'Pause'} ${label}`}
-        onPress={() => (isPaused ? resumeTimer(id) : pauseTimer(id))}
-      />
-      <IconButton
-        icon="close"
-        label={`Cancel ${label}`}
-        color={colors.danger}
-        onPress={() => cancelTimer(id)}
-      />
     </Card>
   );
 }
@@ -51,6 +52,7 @@ export function FinishedTimerCard({ timer: { id, label } }: { timer: Timer }) {
 
 const styles = StyleSheet.create({
   card: { paddingLeft: space.l },
+  unfinished: { gap: 0 },
   paused: { backgroundColor: colors.background },
   finished: { borderWidth: 2, borderColor: colors.actionOutline, backgroundColor: colors.noticeFill },
   countdown: { fontSize: 32, fontWeight: '700' },

@@ -9,26 +9,27 @@ import { useTimerStore } from './timer-store';
 import { FinishedTimerCard, TimerCard } from './TimerCard';
 
 export function TimersScreen() {
-  const timers = useTimerStore((store) => store.timers).filter(({ state }) => state !== 'cancelled');
+  const timers = useTimerStore((store) => store.timers);
+  const finished = timers.filter(({ state }) => state === 'done');
+  const unfinished = timers.filter(isUnfinished);
   const [creating, setCreating] = useState(false);
 
   return (
     <ScrollScreen footer={<Button label="New timer" icon="add" onPress={() => setCreating(true)} />}>
-      {timers.length === 0 && (
+      {finished.length + unfinished.length === 0 && (
         <EmptyState
           icon="timer-outline"
           title="No timers"
           hint="Start one here, or from a step of a recipe."
         />
       )}
-      {timers.some(isUnfinished) && <AlertNotice />}
-      {timers.map((timer) =>
-        timer.state === 'done' ? (
-          <FinishedTimerCard key={timer.id} timer={timer} />
-        ) : (
-          <TimerCard key={timer.id} timer={timer} />
-        ),
-      )}
+      {finished.map((timer) => (
+        <FinishedTimerCard key={timer.id} timer={timer} />
+      ))}
+      {unfinished.length > 0 && <AlertNotice />}
+      {unfinished.map((timer) => (
+        <TimerCard key={timer.id} timer={timer} />
+      ))}
       {creating && <NewTimerDialog onDismiss={() => setCreating(false)} />}
     </ScrollScreen>
   );

@@ -23,7 +23,9 @@ export function useTimerClock() {
     };
   }, []);
 
-  const nextEnd = useTimerStore(({ timers }) => Math.min(...timers.filter(isTicking).map(({ endsAt }) => endsAt)));
+  const nextEnd = useTimerStore(({ timers }) =>
+    Math.min(...timers.filter(isTicking).map(({ endsAt }) => endsAt)),
+  );
 
   useEffect(() => {
     if (nextEnd === Infinity) return;
