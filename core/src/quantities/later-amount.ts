@@ -12,7 +12,7 @@ const SCAN_OPTIONS = {
 
 const PART_OF =
   /^([\p{L} ,&/-]{0,60}\b(?:(?:juice|zest|rind|peel|seeds|leaves|stems|kernels|pulp|flesh|yolks?|whites?)(?: only)? (?:of|from)|juice(?= \S+ (?:lemon|lime|orange))|zest(?= \S+ (?:lemon|lime|orange)))) (.+)/iu;
-const NOT_FOOD = /^(serves|servings?|makes|yields?|portions?|step|page|calories|protein|fat|carbs)\b/i;
+const NOT_FOOD = /^(oven|serves|servings?|makes|yields?|portions?|step|page|calories|protein|fat|carbs)\b/i;
 /** A measure after one of these belongs to something else: "soaked in 2 tbsp", "cut into 8 pieces". */
 const BELONGS_ELSEWHERE = /\b(in|into|to|with|plus|or|and|per|than|of|each|every|at|for|by|x|from|all|but)$/i;
 
@@ -24,7 +24,9 @@ function readPartOf(line: string, locale: string): Reading | undefined {
 }
 
 /** "Flour: 200 g", "Olive oil (about ½ cup)". The library finds the measure; its number is read again here. */
-function readClosingMeasure(line: string, locale: string): Reading | undefined {
+function readClosingMeasure(written: string, locale: string): Reading | undefined {
+  // The library overlooks a unit that touches its number.
+  const line = written.replace(/([\d¼-¾⅐-⅞])([a-z]+[).]*)$/i, '$1 $2');
   const [found] = extractMeasurements(line, SCAN_OPTIONS);
   if (!found) return undefined;
   const start = found.startIndex + (/^[-,\s]*/.exec(found.text)?.[0].length ?? 0);

@@ -29,6 +29,9 @@ const COUNT_DASH_SIZE =
 const splitCountFromSize = (written: string, count: string, size: string) =>
   Number(size) > 2 * Number(count) ? `${count} ` : written;
 
+/** Two numbers in a row that may be one, mistyped: "2 150 g", "1 .5 kg", "1, 5 kg", "1 4 cup". */
+const SIZE_IN_DOUBT = /^(?:,| [.,]| \d{3} | \d+ (?:c|cups?|tsp|tbsp|teaspoons?|tablespoons?)\b)/i;
+
 const isCountWord = (unit?: Unit) => unit?.kind === 'count';
 const between = (text: string, rest: string) => text.slice(0, text.length - rest.length).trim();
 
@@ -133,11 +136,12 @@ export function readLeadingAmount(line: string, locale: string): Reading | undef
     return readAfterUnit(count, taken, [...notes, adjectives.trim()], locale);
   }
 
-  // "2 150 g fillets" may be 2150 g, and "7up" or "00 flour" are names.
+  // "7up" and "00 flour" are names.
   const isGlued = !/^ |^\p{L}{4}/u.test(rest);
   const runsOn = !size && STARTS_WITH_NUMERAL.test(rest.trimStart()) && !/^ \d+[%-]/.test(rest);
-  const mayBeThousands = !times && /^\d{3} /.test(size?.note ?? '') && !takeBracket(count.rest);
-  if (article || isGlued || runsOn || mayBeThousands || /^0\d/.test(text)) return undefined;
+  const isBareSize = size && !times && !takeBracket(count.rest);
+  const mayBeOneNumber = isBareSize && (!Number.isInteger(count.quantity) || SIZE_IN_DOUBT.test(count.rest));
+  if (article || isGlued || runsOn || mayBeOneNumber || /^0\d/.test(text)) return undefined;
   if (times && HAS_NUMERAL.test(rest.charAt(1)) && !size) return undefined;
   return { quantity: count.quantity, quantityMax: count.quantityMax, unit: null, food: rest, notes };
 }

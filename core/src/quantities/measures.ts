@@ -32,7 +32,7 @@ const digitOf = (word: string) => String(NUMBER_WORDS.indexOf(word.toLowerCase()
 function withDigits(text: string) {
   return text
     .replace(
-      /^(?:a |one[ -])?(half|third|quarter)(?= (?:an?|of) )/i,
+      /^(?:a |one[ -])?(half|third|quarter)(?= (?:an?|of|cup|teaspoon|tablespoon|tsp|tbsp|pound) )/i,
       (_, part: string) => PART_WORDS[part.toLowerCase()] ?? part,
     )
     .replace(new RegExp(`^${WHOLE_WORD}(?= )`, 'i'), digitOf)

@@ -32,27 +32,37 @@ const TOOLS = {
   ],
 } satisfies Record<string, Tool[]>;
 
-/** What one tool measures near an amount. */
-function measuringsWith({ key, fractions, most }: Tool, amount: number): Measuring[] {
+/** The counts that one tool measures between two amounts, keeping to those next to `near`. */
+function countsBetween({ key, fractions, most }: Tool, near: number, low: number, high: number) {
   const size = sizeOf(key);
-  const whole = Math.floor(amount / size);
-  return [whole - 1, whole, whole + 1]
-    .flatMap((count) => fractions.map((fraction) => count + fraction))
-    .filter((count) => count > 0 && count <= most)
-    .map((count) => ({ parts: [{ count, key }], total: count * size }));
+  const counts: number[] = [];
+  for (let whole = Math.floor(near / size) - 1, tries = 0; tries < 3; whole++, tries++) {
+    for (const fraction of fractions) {
+      const count = whole + fraction;
+      if (count > 0 && count <= most && count * size >= low && count * size <= high) counts.push(count);
+    }
+  }
+  return counts;
 }
 
-function measuringsOf(tools: Tool[], amount: number): Measuring[] {
-  return tools.flatMap((tool, index) =>
-    measuringsWith(tool, amount).flatMap((first) => [
-      first,
-      ...tools
-        .slice(index + 1)
-        .flatMap((smaller) => measuringsWith(smaller, amount - first.total))
-        .filter((second) => second.total < first.total)
-        .map((second) => ({ parts: [...first.parts, ...second.parts], total: first.total + second.total })),
-    ]),
-  );
+/** Every way to come within the tolerance with one measure, or with one and a smaller one. */
+function measuringsOf(tools: Tool[], amount: number) {
+  const [low, high] = [amount * (1 - TOLERANCE), amount * (1 + TOLERANCE)];
+  const measurings: Measuring[] = [];
+  for (const [index, tool] of tools.entries()) {
+    for (const count of countsBetween(tool, amount, amount / 2, high)) {
+      const first = { count, key: tool.key };
+      const total = count * sizeOf(tool.key);
+      if (total >= low) measurings.push({ parts: [first], total });
+      for (const smaller of tools.slice(index + 1)) {
+        for (const more of countsBetween(smaller, amount - total, low - total, high - total)) {
+          const second = { count: more, key: smaller.key };
+          measurings.push({ parts: [first, second], total: total + more * sizeOf(smaller.key) });
+        }
+      }
+    }
+  }
+  return measurings;
 }
 
 /** Roughly the number of scoops, so that "2 tbsp" beats "6 tsp" and "1½ tsp" beats "½ tbsp". */
@@ -93,7 +103,7 @@ export function usHint(quantity: number, key: string, family: keyof typeof TOOLS
     const error = errorOf(measuring.total, amount);
     const exact = isExact(measuring.total, amount);
     const [first, second] = measuring.parts;
-    if (error > TOLERANCE || !first) continue;
+    if (!first) continue;
     const isLargerWhole = sizeOf(first.key) > sizeOf(key) && (first.key === 'cup' || first.count >= 1);
     if (isHandy && (second || !exact || !isLargerWhole)) continue;
     const cost = effortOf(measuring) + (exact ? 0 : 6 + error * 100);
