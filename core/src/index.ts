@@ -22,3 +22,10 @@ export { parseQuantity, type ParsedQuantity } from './quantities/parse-quantity'
 export { quantityToText } from './quantities/quantity-text';
 export { scaleAmount, scaledShoppingItems, scaleQuantity, type Amount } from './quantities/scale';
 export { unitKey } from './quantities/units';
+export * from './rule-violation';
+export * from './saved-lists/edit';
+export * from './shopping/add';
+export * from './shopping/change';
+export * from './shopping/order';
+export * from './shopping/parts';
+export * from './shopping/suggestions';

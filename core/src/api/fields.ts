@@ -38,5 +38,8 @@ export const quantityField = (max: number) =>
 export const hasUniqueIds = (rows: { id: string }[]) =>
   new Set(rows.map((row) => row.id)).size === rows.length;
 
+/** On every reply of the API, which tells it from a proxy's or a captive portal's. */
+export const API_HEADER = 'recipe-shopping-api';
+
 export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 export type ErrorReply = z.infer<typeof errorReplySchema>;

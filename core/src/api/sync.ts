@@ -35,16 +35,17 @@ export interface RowChanges<Row> {
 }
 export type CollectionChanges = { [Name in CollectionName]?: RowChanges<CollectionRows[Name]> };
 
-/** For each writer, the number of its latest write that the rows include. */
-export type IncludedWrites = Record<string, number>;
+/** On a read with `?writers=a,b`: the key of each one's latest write that the rows include. */
+export const INCLUDED_WRITES_HEADER = 'included-writes';
 export const MAX_WRITERS_PER_READ = 100;
 
 export type CollectionReply<Name extends CollectionName> = {
   epoch: string;
   /** The household's revision at the last write to this collection. */
   revision: number;
-  included: IncludedWrites;
 } & Record<Name, CollectionRows[Name][]>;
+
+export const toEntityTag = (epoch: string, revision: number) => `W/"${epoch}-${revision}"`;
 
 export interface ChangeMessage {
   type: 'change';

@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+import { StartupError } from '../settings';
+import type { Database, Db } from './database';
+import { firstRelease } from './migrations/001-first-release';
+
+/** Append only: a released migration never changes. */
+const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstRelease];
+const MIGRATION_LOCK = 7_274_601;
+
+// Kysely's own migrator takes no lock and opens no transaction on SQLite.
+export function migrate(database: Database) {
+  return database.transact(async ({ db }) => {
+    if (database.engine === 'postgres')
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+    await db.schema
+      .createTable('schemaVersions')
+      .ifNotExists()
+      .addColumn('version', 'integer', (column) => column.primaryKey())
+      .execute();
+
+    const applied = (await db.selectFrom('schemaVersions').selectAll().execute()).length;
+    if (applied > MIGRATIONS.length) {
+      throw new StartupError(
+        `The database has format ${applied} and this server knows only ${MIGRATIONS.length}. Upgrade the server.`,
+      );
+    }
+    for (const [index, migration] of MIGRATIONS.slice(applied).entries()) {
+      await migration(db);
+      await db
+        .insertInto('schemaVersions')
+        .values({ version: applied + index + 1 })
+        .execute();
+    }
+  });
+}

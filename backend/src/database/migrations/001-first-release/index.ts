@@ -1,0 +1,10 @@
+import type { Db } from '../../database';
+import { createAccountTables } from './accounts';
+import { createHouseholdTables } from './households';
+import { createListTables } from './lists';
+
+export async function firstRelease(db: Db) {
+  await createAccountTables(db);
+  await createHouseholdTables(db);
+  await createListTables(db);
+}

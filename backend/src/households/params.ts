@@ -1,0 +1,4 @@
+import { idField } from '@shared-recipe-shopping/core';
+import { z } from 'zod';
+
+export const householdParams = z.object({ householdId: idField });

@@ -1,0 +1,9 @@
+import type { CollectionName, Household } from '@shared-recipe-shopping/core';
+
+export type HouseholdRow = Omit<Household, 'members'> & Record<`${CollectionName}Revision`, number>;
+
+export interface HouseholdTables {
+  households: HouseholdRow;
+  /** `joinedAtRevision` orders members whose times are equal. */
+  memberships: { householdId: string; userId: string; joinedAt: string; joinedAtRevision: number };
+}

@@ -1,0 +1,59 @@
+import { LIMITS, RuleViolation, SECOND, type ErrorReply } from '@shared-recipe-shopping/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { API_REPLY_HEADERS } from './api';
+
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly retryAfterMs?: number,
+  ) {
+    super(message);
+  }
+}
+
+export const notSignedIn = () => new ApiError(401, 'not_signed_in', 'Sign in to continue');
+export const notAMember = () => new ApiError(403, 'not_a_member', 'You are not a member of this household');
+export const notFound = (message: string) => new ApiError(404, 'not_found', message);
+
+const REQUEST_FAULTS: Record<string, string> = {
+  FST_ERR_CTP_BODY_TOO_LARGE: `A request can be at most ${LIMITS.jsonBodyBytes / 1024 / 1024} MB`,
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as application/json',
+};
+// SQLite's and PostgreSQL's codes for a write that found no room.
+const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100']);
+
+function explain(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof RuleViolation) return new ApiError(409, 'limit_reached', error.message);
+  if (error.validation)
+    return new ApiError(400, 'invalid', error.validation[0]?.message ?? 'The request is not valid');
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError(
+      error.statusCode,
+      'bad_request',
+      REQUEST_FAULTS[error.code] ?? 'The request could not be read',
+    );
+  }
+  if (NO_ROOM.has(error.code))
+    return new ApiError(507, 'storage_full', "The server's disk is full, so nothing was saved");
+  return new ApiError(500, 'server_error', 'The server had a problem. Try again in a moment');
+}
+
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, retryAfterMs } = explain(error as FastifyError);
+  if (status >= 500 && !(error instanceof ApiError)) {
+    // The route's pattern and the stack only: URLs hold share codes, and database errors carry row values.
+    request.log.error(
+      { route: `${request.method} ${request.routeOptions.url}`, stack: error.stack },
+      'Request failed',
+    );
+  }
+  if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
+  return reply
+    .code(status)
+    .headers(API_REPLY_HEADERS)
+    .send({ error: { code, message } } satisfies ErrorReply);
+}

@@ -1,0 +1,23 @@
+import { EventEmitter } from 'node:events';
+
+export type LiveEvent =
+  /** `message` is JSON, ready for the household's sockets. */
+  | { type: 'change'; householdId: string; message: string }
+  /** Without `userId`, the household itself is gone. */
+  | { type: 'membershipEnded'; householdId: string; userId?: string }
+  | { type: 'sessionsEnded'; sessionIds: string[] };
+
+/** What committed transactions announced, in this process or another. */
+export class LiveFeed extends EventEmitter<{ event: [LiveEvent]; lost: [] }> {
+  /** While false, events are being missed. */
+  connected = false;
+
+  deliver(event: LiveEvent) {
+    this.emit('event', event);
+  }
+
+  setConnected(connected: boolean) {
+    this.connected = connected;
+    if (!connected) this.emit('lost');
+  }
+}

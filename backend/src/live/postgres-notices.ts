@@ -1,0 +1,85 @@
+import { SECOND } from '@shared-recipe-shopping/core';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Db } from '../database/database';
+import type { LiveEvent, LiveFeed } from './feed';
+
+const CHANNEL = 'live_events';
+// A NOTIFY payload must stay under 8,000 bytes.
+const PIECE_LENGTH = 7_900;
+const RECONNECT_DELAY = SECOND / 2;
+const PROBE_INTERVAL = 5 * SECOND;
+
+/** Sends an event in numbered pieces. PostgreSQL delivers a transaction's notices together, in order, on commit. */
+export async function notify(db: Db, event: LiveEvent) {
+  const encoded = Buffer.from(JSON.stringify(event)).toString('base64');
+  const count = Math.ceil(encoded.length / PIECE_LENGTH);
+  // Equal payloads in one transaction are dropped, hence the mark.
+  const mark = Math.random().toString(36).slice(2);
+  for (let index = 0; index < count; index++) {
+    const piece = encoded.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH);
+    await sql`select pg_notify(${CHANNEL}, ${`${mark} ${count - index - 1} ${piece}`})`.execute(db);
+  }
+}
+
+function assembleEvents(feed: LiveFeed) {
+  let encoded = '';
+  return ({ payload = '' }: pg.Notification) => {
+    const [, remaining, piece] = payload.split(' ');
+    encoded += piece;
+    if (remaining !== '0') return;
+    const event = JSON.parse(Buffer.from(encoded, 'base64').toString());
+    encoded = '';
+    feed.deliver(event);
+  };
+}
+
+/** Keeps a LISTEN connection up until the returned function is called. Rejects if the first attempt fails. */
+export async function listenForEvents(
+  connection: pg.ClientConfig,
+  feed: LiveFeed,
+  onConnect: (client: pg.Client) => Promise<void>,
+) {
+  let current: pg.Client | undefined;
+  let timer: NodeJS.Timeout | undefined;
+
+  function replace(client: pg.Client) {
+    if (client !== current) return;
+    current = undefined;
+    feed.setConnected(false);
+    void client.end();
+    clearTimeout(timer);
+    timer = setTimeout(() => connect().catch(() => {}), RECONNECT_DELAY);
+  }
+
+  async function connect() {
+    const client = (current = new pg.Client({ ...connection, query_timeout: PROBE_INTERVAL }));
+    client.on('error', () => replace(client));
+    client.on('notification', assembleEvents(feed));
+    try {
+      await client.connect();
+      await onConnect(client);
+      await client.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      replace(client);
+      throw error;
+    }
+    if (client !== current) return;
+    feed.setConnected(true);
+    // A cut connection that carries no traffic would otherwise look healthy.
+    timer = setInterval(() => client.query('select 1').catch(() => replace(client)), PROBE_INTERVAL);
+  }
+
+  async function stop() {
+    const client = current;
+    current = undefined;
+    clearTimeout(timer);
+    await client?.end();
+  }
+
+  await connect().catch(async (error) => {
+    await stop();
+    throw error;
+  });
+  return stop;
+}

@@ -1,0 +1,43 @@
+import { HOUR } from '@shared-recipe-shopping/core';
+import { cleanUp } from './clean-up';
+import type { Context } from './context';
+import { openDatabase } from './database/open';
+import { buildApp } from './http/app';
+import { createMailer } from './mail/create-mailer';
+import { keptSecretKey } from './secret-key';
+import { StartupError, type Settings } from './settings';
+
+function explainListenFailure({ code, message }: NodeJS.ErrnoException, { HOST, PORT }: Settings) {
+  if (code === 'EADDRINUSE')
+    return `Port ${PORT} is in use. Stop the other program, or choose another with PORT.`;
+  return `Cannot listen on HOST ${HOST}, PORT ${PORT}: ${message}`;
+}
+
+export async function startServer(settings: Settings, webRoot?: string) {
+  const database = await openDatabase(settings);
+  const context: Context = {
+    database,
+    mailer: createMailer(settings),
+    secretKey: settings.SECRET_KEY ?? keptSecretKey(settings.DATA_DIR),
+    now: Date.now,
+  };
+  const app = await buildApp(context, { trustedProxies: settings.TRUST_PROXY, webRoot });
+
+  const runCleanUp = () => cleanUp(context).catch(({ stack }) => app.log.error({ stack }, 'Clean-up failed'));
+  const cleaning = setInterval(runCleanUp, HOUR);
+
+  async function stop() {
+    clearInterval(cleaning);
+    await app.close();
+    await database.close();
+  }
+
+  try {
+    const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+    void runCleanUp();
+    return { address, stop };
+  } catch (error) {
+    await stop();
+    throw new StartupError(explainListenFailure(error as NodeJS.ErrnoException, settings));
+  }
+}

@@ -1,0 +1,89 @@
+import type { ListTotals, NewItem, RowChanges, ShoppingItem } from '@shared-recipe-shopping/core';
+import { compiledOnce } from '../database/compiled-once';
+import type { Db } from '../database/database';
+import type { ShoppingTables } from './tables';
+
+type ItemRow = ShoppingTables['items'];
+type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
+
+const toItem = (row: ItemRow): ShoppingItem => ({ ...row, parts: row.parts ? JSON.parse(row.parts) : [] });
+
+const itemsOf = (db: Db, householdId: string) =>
+  db.selectFrom('items').selectAll().where('householdId', '=', householdId);
+
+export const listItems = async (db: Db, householdId: string) =>
+  (await itemsOf(db, householdId).orderBy('position').execute()).map(toItem);
+
+const selectItem = compiledOnce((db, { householdId, id }: ItemKey) =>
+  itemsOf(db, householdId).where('id', '=', id),
+);
+
+/** The rows with these ids, and the merged rows, which may hold an id as a part. */
+export async function itemsAnswering(db: Db, householdId: string, ids: string[]) {
+  const own = ids.length === 1 ? await selectItem(db, { householdId, id: ids[0]! }) : [];
+  if (own.length > 0) return own.map(toItem);
+  const rows = await itemsOf(db, householdId)
+    .where((where) => where.or([where('id', 'in', ids), where('parts', 'is not', null)]))
+    .execute();
+  return rows.map(toItem);
+}
+
+/** The rows that these new items repeat or could merge into. */
+export async function itemsRelatedTo(db: Db, householdId: string, items: NewItem[]) {
+  const ids = items.map((item) => item.id);
+  const recipeIds = [...new Set(items.flatMap((item) => item.sourceRecipeId ?? []))];
+  const repeated =
+    ids.length === 1
+      ? await selectItem(db, { householdId, id: ids[0]! })
+      : await itemsOf(db, householdId).where('id', 'in', ids).execute();
+  const sameSource =
+    recipeIds.length > 0
+      ? await itemsOf(db, householdId).where('sourceRecipeId', 'in', recipeIds).execute()
+      : [];
+  return [...repeated, ...sameSource].map(toItem);
+}
+
+const selectTotals = compiledOnce((db, { householdId }: { householdId: string }) => {
+  const items = db.selectFrom('items').where('householdId', '=', householdId);
+  return db.selectNoFrom([
+    items.select((item) => item.fn.countAll<number>().as('count')).as('count'),
+    items.select((item) => item.fn.max('position').as('last')).as('lastPosition'),
+  ]);
+});
+
+export async function listTotals(db: Db, householdId: string): Promise<ListTotals> {
+  const [totals] = await selectTotals(db, { householdId });
+  return { count: totals?.count ?? 0, lastPosition: totals?.lastPosition ?? null };
+}
+
+const upsertItem = compiledOnce((db, row: ItemRow) => {
+  const { householdId, id, sourceRecipeId, sourceRecipeTitle, addedBy } = row;
+  const { name, nameKey, quantity, unit, status, position, boughtBy, boughtAt, updatedAt, parts } = row;
+  const changeable = {
+    name,
+    nameKey,
+    quantity,
+    unit,
+    status,
+    position,
+    boughtBy,
+    boughtAt,
+    updatedAt,
+    parts,
+  };
+  return db
+    .insertInto('items')
+    .values({ householdId, id, sourceRecipeId, sourceRecipeTitle, addedBy, ...changeable })
+    .onConflict((conflict) => conflict.columns(['householdId', 'id']).doUpdateSet(changeable));
+});
+
+export async function saveItems(
+  db: Db,
+  householdId: string,
+  { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
+) {
+  for (const item of upserted)
+    await upsertItem(db, { ...item, parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null });
+  if (removed.length > 0)
+    await db.deleteFrom('items').where('householdId', '=', householdId).where('id', 'in', removed).execute();
+}

@@ -1,0 +1,50 @@
+import type { ChangeMessage, CollectionChanges, CollectionName } from '@shared-recipe-shopping/core';
+import type { Context } from '../context';
+import { compiledOnce } from '../database/compiled-once';
+import type { Transaction } from '../database/database';
+import type { HouseholdRow } from '../households/tables';
+
+const saveRevisions = compiledOnce(
+  (
+    db,
+    { id, revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision }: HouseholdRow,
+  ) =>
+    db
+      .updateTable('households')
+      .set({ revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision })
+      .where('id', '=', id),
+);
+
+export interface HouseholdChange extends Pick<ChangeMessage, 'household' | 'write'> {
+  changes?: CollectionChanges;
+}
+
+/** The revision that the write in progress will have. */
+export const nextRevision = (locked: HouseholdRow) => locked.revision + 1;
+
+/** Raises a locked household's revision and pushes the change to its sockets after commit. */
+export async function publishChange(
+  { database }: Context,
+  transaction: Transaction,
+  locked: HouseholdRow,
+  { changes = {}, household, write }: HouseholdChange,
+) {
+  const revision = nextRevision(locked);
+  const raised = { ...locked, revision };
+  const since: ChangeMessage['since'] = {};
+  for (const name of Object.keys(changes) as CollectionName[]) {
+    since[name] = locked[`${name}Revision`];
+    raised[`${name}Revision`] = revision;
+  }
+  await saveRevisions(transaction.db, raised);
+  const message: ChangeMessage = {
+    type: 'change',
+    epoch: database.epoch(),
+    revision,
+    write,
+    changes,
+    since,
+    household,
+  };
+  transaction.announce({ type: 'change', householdId: locked.id, message: JSON.stringify(message) });
+}

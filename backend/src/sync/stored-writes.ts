@@ -1,0 +1,57 @@
+import { DAY, parseWriteKey, toWriteKey } from '@shared-recipe-shopping/core';
+import type { FastifyRequest } from 'fastify';
+import { compiledOnce } from '../database/compiled-once';
+import type { Db } from '../database/database';
+import { ApiError } from '../http/errors';
+import type { SyncTables } from './tables';
+
+export const WRITE_RETENTION = 180 * DAY;
+
+type StoredWrite = SyncTables['writes'];
+
+export function idempotencyKeyOf(request: FastifyRequest) {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined || (typeof key === 'string' && /^[ -~]{1,200}$/.test(key))) return key;
+  throw new ApiError(400, 'invalid', 'An Idempotency-Key has 1 to 200 printable ASCII characters');
+}
+
+const selectWrite = compiledOnce((db, key: Pick<StoredWrite, 'userId' | 'writer' | 'sequence'>) =>
+  db
+    .selectFrom('writes')
+    .select(['householdId', 'target', 'reply'])
+    .where('userId', '=', key.userId)
+    .where('writer', '=', key.writer)
+    .where('sequence', '=', key.sequence),
+);
+
+/** What this user's earlier request with the same key did. */
+export async function findEarlierWrite(db: Db, request: FastifyRequest) {
+  const key = idempotencyKeyOf(request);
+  return key
+    ? (await selectWrite(db, { userId: request.session.userId, ...parseWriteKey(key) }))[0]
+    : undefined;
+}
+
+export const storeWrite = compiledOnce(
+  (db, { userId, writer, sequence, householdId, target, reply, madeAt }: StoredWrite) =>
+    db.insertInto('writes').values({ userId, writer, sequence, householdId, target, reply, madeAt }),
+);
+
+const selectLatestWrite = compiledOnce((db, { userId, writer }: Pick<StoredWrite, 'userId' | 'writer'>) =>
+  db
+    .selectFrom('writes')
+    .select('sequence')
+    .where('userId', '=', userId)
+    .where('writer', '=', writer)
+    .orderBy('sequence', 'desc')
+    .limit(1),
+);
+
+export async function latestWriteKeys(db: Db, userId: string, writers: string[]) {
+  const keys: string[] = [];
+  for (const writer of writers) {
+    const [latest] = await selectLatestWrite(db, { userId, writer });
+    if (latest?.sequence) keys.push(toWriteKey(writer, latest.sequence));
+  }
+  return keys;
+}

@@ -1,0 +1,84 @@
+import { parseWriteKey, type WriteStamp } from '@shared-recipe-shopping/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import type { Transaction } from '../database/database';
+import { lockHouseholdOfMember } from '../households/queries';
+import type { HouseholdRow } from '../households/tables';
+import { JSON_TYPE } from '../http/api';
+import { ApiError, notAMember } from '../http/errors';
+import { publishChange, type HouseholdChange } from './revisions';
+import { findEarlierWrite, idempotencyKeyOf, storeWrite } from './stored-writes';
+
+export interface Write extends Transaction {
+  /** Locked until the write commits. */
+  household: HouseholdRow;
+  stamp: WriteStamp;
+}
+
+export interface WriteOutcome extends Omit<HouseholdChange, 'write'> {
+  /** Without one the answer is 204. */
+  reply?: unknown;
+}
+
+export const targetOf = (request: FastifyRequest) => `${request.method} ${request.routeOptions.url}`;
+
+export const keyReused = () =>
+  new ApiError(409, 'key_reused', 'This Idempotency-Key was used for another request');
+
+/** Keeps the reply under the request's key, if it has one. */
+export async function rememberReply(
+  context: Context,
+  { db }: Transaction,
+  request: FastifyRequest,
+  { householdId, reply }: { householdId: string; reply: string | null },
+) {
+  const key = idempotencyKeyOf(request);
+  if (!key) return;
+  const { userId } = request.session;
+  await storeWrite(db, {
+    userId,
+    ...parseWriteKey(key),
+    householdId,
+    target: targetOf(request),
+    reply,
+    madeAt: context.now(),
+  });
+}
+
+/**
+ * The one way to change a household: a transaction that holds its lock, honours the Idempotency-Key,
+ * raises the revision and pushes the changed rows. Name every collection that the route can change
+ * in `changes`, even when no row did, since the app waits for those to include its write.
+ */
+export async function writeToHousehold(
+  context: Context,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  work: (write: Write) => Promise<WriteOutcome>,
+  householdId = request.household.id,
+) {
+  const { userId } = request.session;
+  const key = idempotencyKeyOf(request);
+
+  const json = await context.database.transact(async (transaction) => {
+    const household = await lockHouseholdOfMember(transaction.db, householdId, userId);
+    if (!household) throw notAMember();
+
+    const earlier = await findEarlierWrite(transaction.db, request);
+    if (earlier) {
+      if (earlier.householdId !== householdId || earlier.target !== targetOf(request)) throw keyReused();
+      return earlier.reply;
+    }
+
+    const stamp = { householdId, userId, at: new Date(context.now()).toISOString() };
+    const outcome = await work({ ...transaction, household, stamp });
+    await publishChange(context, transaction, household, {
+      ...outcome,
+      write: key ? { userId, key } : undefined,
+    });
+    const json = outcome.reply === undefined ? null : JSON.stringify(outcome.reply);
+    await rememberReply(context, transaction, request, { householdId, reply: json });
+    return json;
+  });
+  return json === null ? reply.code(204).send() : reply.type(JSON_TYPE).send(json);
+}

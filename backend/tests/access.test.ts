@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { apiClient, householdOf } from './support/client';
+import { freshServer } from './support/each-test';
+
+const OPEN_TO_GUESTS = [
+  'GET /health',
+  // Signs in with its first message; see the socket's tests.
+  'GET /households/:householdId/live',
+];
+
+const OPEN_TO_NON_MEMBERS = ['GET /households', 'POST /households', 'POST /households/join'];
+
+async function walkRoutes() {
+  const routes = [];
+  const server = await freshServer({
+    beforeRoutes: (app) => app.addHook('onRoute', (route) => routes.push(route)),
+  });
+  const owner = await server.newUser();
+  const home = await householdOf(owner);
+  const values = { householdId: home.id, userId: owner.user.id };
+
+  async function call(client, name) {
+    const [method, pattern] = name.split(' ');
+    const path = pattern.replace(/:(\w+)/g, (_match, parameter) => values[parameter] ?? 'some-id');
+    return (await client[method.toLowerCase()](path, method === 'GET' ? undefined : {})).status;
+  }
+  const names = routes
+    .filter(({ method }) => method !== 'HEAD')
+    .map(({ method, url }) => `${method} ${url.slice(4)}`);
+  return { server, names, call };
+}
+
+test('the lists of open routes name only routes that exist', async () => {
+  const { names } = await walkRoutes();
+  expect(names).toEqual(expect.arrayContaining([...OPEN_TO_GUESTS, ...OPEN_TO_NON_MEMBERS]));
+});
+
+test('every route refuses guests and unknown tokens unless it is listed as open to them', async () => {
+  const { server, names, call } = await walkRoutes();
+  for (const name of names.filter((name) => !OPEN_TO_GUESTS.includes(name))) {
+    expect(await call(server.guest, name), name).toBe(401);
+    expect(await call(apiClient(server.origin, 'made-up'), name), name).toBe(401);
+  }
+});
+
+test('every route refuses non-members unless it is listed as open to them', async () => {
+  const { server, names, call } = await walkRoutes();
+  const outsider = await server.newUser();
+  await householdOf(outsider);
+  for (const name of names.filter((name) => ![...OPEN_TO_GUESTS, ...OPEN_TO_NON_MEMBERS].includes(name))) {
+    expect([403, 404], name).toContain(await call(outsider, name));
+  }
+});
