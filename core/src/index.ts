@@ -12,12 +12,7 @@ export * from './text';
 export { formatAmount, formatQuantity, speakAmount } from './quantities/format';
 export { COMMON_FRACTIONS } from './quantities/fractions';
 export { amountHint, kitchenHint, speakHint } from './quantities/hints';
-export {
-  LINE_BREAK,
-  parseIngredientLine,
-  parseIngredientLines,
-  type ParsedIngredient,
-} from './quantities/parse-line';
+export { LINE_BREAK, parseIngredientLine, parseIngredientLines } from './quantities/parse-line';
 export { parseQuantity, type ParsedQuantity } from './quantities/parse-quantity';
 export { quantityToText } from './quantities/quantity-text';
 export { scaleAmount, scaledShoppingItems, scaleQuantity, type Amount } from './quantities/scale';

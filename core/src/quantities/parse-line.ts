@@ -2,7 +2,7 @@ import { readLaterAmount } from './later-amount';
 import { readLeadingAmount, type Reading } from './leading-amount';
 import type { Amount } from './scale';
 
-export interface ParsedIngredient extends Amount {
+interface ParsedIngredient extends Amount {
   name: string;
 }
 

@@ -88,7 +88,9 @@ export function inflectUnit(typed: string, plural: boolean) {
   const unit = findUnit(typed);
   if (!unit) return typed;
   const folded = fold(typed);
-  const word = unit.words.find((pair) => pair.some((form) => fold(form) === folded))?.[plural ? 1 : 0];
+  const word = unit.words.find((pair) => pair.some((form) => form.replace(' ', '') === folded))?.[
+    plural ? 1 : 0
+  ];
   // "tbs" is short for one tablespoon; every other abbreviation that ends in s is a plural.
   if (!word) return plural || folded === 'tbs' ? typed : typed.replace(/s(\.?)$/i, '$1');
   if (typed === typed.toUpperCase()) return word.toUpperCase();

@@ -139,7 +139,12 @@ const Row = memo(function Row({ draft, number, autoFocus, showErrors, apply }: R
 
 const styles = StyleSheet.create({
   notice: { marginBottom: space.m },
-  row: { paddingTop: space.m, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
+  row: {
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+  },
   // Phones grow the field with its text by themselves.
   name: { ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }) },
 });

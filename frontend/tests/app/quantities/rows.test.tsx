@@ -5,6 +5,8 @@ import { checkIngredientDrafts, toIngredientDrafts } from '@/features/quantities
 import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
 
 const mockFieldDrawn = jest.fn();
+// Icons load their font after a test has ended.
+jest.mock('@/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/device/locale', () => ({ deviceLocale: () => 'en-US' }));
 jest.mock('@/features/quantities/AmountFields', () => {
   const { AmountFields } = jest.requireActual('@/features/quantities/AmountFields');

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
 
+// Icons load their font after a test has ended.
+jest.mock('@/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/device/locale', () => ({ deviceLocale: () => 'en-US' }));
 
 const ingredients = [
