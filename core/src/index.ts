@@ -24,3 +24,4 @@ export * from './shopping/change';
 export * from './shopping/order';
 export * from './shopping/parts';
 export * from './shopping/suggestions';
+export * from './accounts/names';

@@ -1,5 +1,4 @@
 import { idField } from '@shared-recipe-shopping/core';
-import type { FastifyRequest } from 'fastify';
 import { resumeSession, type Session } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../database/database';

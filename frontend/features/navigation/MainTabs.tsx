@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HouseholdMenu } from '@/features/households/HouseholdMenu';
 import { Icon, type IconName } from '@/ui/Icon';
 import { colors } from '@/ui/theme';
+import { SyncNotices } from './SyncNotices';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'recipes', title: 'Recipes', icon: 'restaurant' },
@@ -19,7 +21,14 @@ export function MainTabs() {
     <Tabs
       initialRouteName="shopping"
       backBehavior="initialRoute"
+      screenLayout={({ children }) => (
+        <>
+          <SyncNotices />
+          {children}
+        </>
+      )}
       screenOptions={{
+        headerTitle: () => <HouseholdMenu />,
         headerTitleAlign: 'center',
         tabBarActiveTintColor: colors.title,
         tabBarInactiveTintColor: colors.secondary,

@@ -1,12 +1,50 @@
-import { Stack } from 'expo-router';
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { watchConnectivity } from '@/device/connectivity';
+import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
+import { queryClient } from '@/sync/query-client';
+import { restoreSession, useSession } from '@/sync/session';
+import type { SyncClient } from '@/sync/sync-client';
+import { Loading } from '@/ui/EmptyState';
 import { UiProviders } from '@/ui/Providers';
+import { RootStack } from './RootStack';
+
+function useReconnect(sync?: SyncClient) {
+  useEffect(() => {
+    const stopFocus = focusManager.subscribe((focused) => focused && sync?.reconnect());
+    const stopOnline = onlineManager.subscribe(() => sync?.reconnect());
+    return () => {
+      stopFocus();
+      stopOnline();
+    };
+  }, [sync]);
+}
+
+function SessionScreens() {
+  const { restored, signedIn } = useSession();
+  const household = useActiveHousehold(signedIn?.sync);
+  useReconnect(signedIn?.sync);
+  useEffect(() => {
+    watchConnectivity();
+    void restoreSession();
+  }, []);
+
+  if (!restored) return <Loading />;
+  return (
+    <SignedInContext value={signedIn}>
+      <HouseholdContext value={household}>
+        <RootStack isSignedIn={Boolean(signedIn)} hasHousehold={Boolean(household)} />
+      </HouseholdContext>
+    </SignedInContext>
+  );
+}
 
 export function RootLayout() {
   return (
-    <UiProviders>
-      <Stack>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-      </Stack>
-    </UiProviders>
+    <QueryClientProvider client={queryClient}>
+      <UiProviders>
+        <SessionScreens />
+      </UiProviders>
+    </QueryClientProvider>
   );
 }

@@ -1,0 +1,1 @@
+export { SavedListsScreen as default } from '@/features/saved-lists/SavedListsScreen';

@@ -1,0 +1,1 @@
+export { HouseholdPickerScreen as default } from '@/features/households/HouseholdPickerScreen';

@@ -1,0 +1,1 @@
+export { CreateOrJoinScreen as default } from '@/features/households/CreateOrJoinScreen';

@@ -1,0 +1,1 @@
+export { HouseholdSettingsScreen as default } from '@/features/households/HouseholdSettingsScreen';

@@ -1,0 +1,1 @@
+export { SavedListScreen as default } from '@/features/saved-lists/SavedListScreen';

@@ -1,0 +1,85 @@
+import { householdNameSchema, joinHouseholdSchema, type Household } from '@shared-recipe-shopping/core';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { use, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import type { ZodType } from 'zod';
+import { newId } from '@/device/ids';
+import { HouseholdContext, useSignedIn } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { ScrollScreen } from '@/ui/Screen';
+import { SectionHeading } from '@/ui/SectionHeading';
+import { TextField } from '@/ui/TextField';
+import { layout, space } from '@/ui/theme';
+import { AccountLink } from './AccountLink';
+
+/** One field whose text is posted to `url`; the household in the reply becomes the active one. */
+function useEntryForm(url: string, fieldName: string, rule: ZodType<string>) {
+  const { sync } = useSignedIn();
+  // A retry with the same text repeats the key, so a lost reply does not make two households.
+  const [typed, setTyped] = useState(() => ({ text: '', key: newId() }));
+  const entering = useMutation({
+    async mutationFn() {
+      const checked = rule.safeParse(typed.text);
+      if (!checked.success) throw new Error(checked.error.issues[0]?.message);
+      const headers = { 'idempotency-key': typed.key };
+      const household = await sync.callOnline<Household>({
+        method: 'POST',
+        url,
+        data: { [fieldName]: checked.data },
+        headers,
+      });
+      sync.directory.add(household);
+      sync.switchTo(household.id);
+    },
+  });
+  const submit = () => !entering.isPending && entering.mutate();
+  return {
+    entered: entering.isSuccess,
+    button: { busy: entering.isPending, onPress: submit },
+    field: {
+      value: typed.text,
+      error: entering.error?.message,
+      onSubmitEditing: submit,
+      onChangeText(text: string) {
+        setTyped({ text, key: newId() });
+        if (entering.isError) entering.reset();
+      },
+    },
+  };
+}
+
+export function CreateOrJoinScreen() {
+  const hasHousehold = Boolean(use(HouseholdContext));
+  const create = useEntryForm('/households', 'name', householdNameSchema.shape.name);
+  const join = useEntryForm('/households/join', 'code', joinHouseholdSchema.shape.code);
+  const entered = hasHousehold && (create.entered || join.entered);
+
+  useEffect(() => {
+    if (entered) router.dismissTo('/shopping');
+  }, [entered]);
+
+  return (
+    <ScrollScreen>
+      <View style={layout.stack}>
+        <SectionHeading>Start a household</SectionHeading>
+        <TextField label="Household name" placeholder="Home" returnKeyType="done" {...create.field} />
+        <Button label="Create household" {...create.button} />
+      </View>
+      <View style={[layout.stack, { marginTop: space.l }]}>
+        <SectionHeading>Join a household</SectionHeading>
+        <TextField
+          label="Invite code"
+          hint="8 characters. Any member finds it in Household settings."
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="off"
+          returnKeyType="done"
+          {...join.field}
+        />
+        <Button variant="soft" label="Join household" {...join.button} />
+      </View>
+      {!hasHousehold && <AccountLink />}
+    </ScrollScreen>
+  );
+}

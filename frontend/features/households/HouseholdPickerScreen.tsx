@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect } from 'expo-router';
+import { use } from 'react';
+import { HouseholdContext, useHouseholds, useSignedIn } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { EmptyState, Loading } from '@/ui/EmptyState';
+import { ScrollScreen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { AccountLink } from './AccountLink';
+import { HouseholdChoices } from './HouseholdChoices';
+
+/** Shown while no household is active: after signing in, and after leaving one. */
+export function HouseholdPickerScreen() {
+  const { sync } = useSignedIn();
+  const active = use(HouseholdContext);
+  const households = useHouseholds();
+  const reading = useQuery({
+    queryKey: ['reading households'],
+    queryFn: () => sync.directory.refresh().then(() => true),
+  });
+
+  if (active) return <Redirect href="/shopping" />;
+  if (households?.length === 0) return <Redirect href="/households/new" />;
+  return (
+    <ScrollScreen>
+      {households && <Text centred>Choose the household to open.</Text>}
+      {households && <HouseholdChoices households={households} />}
+      {!households && !reading.error && <Loading />}
+      {!households && reading.error && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={reading.error.message}
+          hint="Your households could not be loaded."
+        >
+          <Button label="Try again" busy={reading.isFetching} onPress={reading.refetch} />
+        </EmptyState>
+      )}
+      <AccountLink />
+    </ScrollScreen>
+  );
+}

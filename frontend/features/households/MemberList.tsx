@@ -1,0 +1,56 @@
+import { initialsOf, type Member } from '@shared-recipe-shopping/core';
+import { StyleSheet, View } from 'react-native';
+import { useSignedIn } from '@/sync/hooks';
+import { Avatar } from '@/ui/Avatar';
+import { Card } from '@/ui/Card';
+import { IconButton } from '@/ui/IconButton';
+import { Text } from '@/ui/Text';
+import { colors, layout, radius, space } from '@/ui/theme';
+
+interface Props {
+  members: Member[];
+  /** Given to the creator only. */
+  onRemove?(member: Member): void;
+}
+
+export function MemberList({ members, onRemove }: Props) {
+  const { user } = useSignedIn();
+  return (
+    <Card style={styles.card}>
+      {members.map((member) => (
+        <View key={member.userId} style={[layout.row, styles.member]}>
+          <Avatar initials={initialsOf(member.displayName)} size={36} />
+          <View style={layout.grow}>
+            <Text variant="name">{member.displayName + (member.userId === user.id ? ' (you)' : '')}</Text>
+            {member.role === 'creator' && (
+              <Text variant="secondary" accessibilityLabel="Creator">
+                👑 Creator
+              </Text>
+            )}
+          </View>
+          {onRemove && member.userId !== user.id && (
+            <IconButton
+              icon="person-remove-outline"
+              label={`Remove ${member.displayName}`}
+              color={colors.danger}
+              onPress={() => onRemove(member)}
+            />
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.s },
+  member: {
+    minHeight: 60,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.button,
+    backgroundColor: colors.background,
+  },
+});

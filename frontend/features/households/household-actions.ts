@@ -1,0 +1,50 @@
+import { successorOf, type Household, type Member } from '@shared-recipe-shopping/core';
+
+/** Something that only the server can decide, with the question to ask before it. */
+export interface HouseholdAction {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  request: { method: string; url: string };
+  /** The user is no longer a member afterwards. */
+  exits?: boolean;
+}
+
+const CONTENT = 'its recipes, saved lists and shopping list';
+
+export const regenerateCode = ({ id }: Household): HouseholdAction => ({
+  title: 'Regenerate the invite code?',
+  message: 'The current code stops working. Members stay.',
+  confirmLabel: 'Regenerate',
+  request: { method: 'POST', url: `/households/${id}/invite-code` },
+});
+
+export const removeMember = ({ id, name }: Household, { userId, displayName }: Member): HouseholdAction => ({
+  title: 'Remove this member?',
+  message: `${displayName} loses access to ${name}, and the invite code is replaced.`,
+  confirmLabel: 'Remove',
+  request: { method: 'DELETE', url: `/households/${id}/members/${userId}` },
+});
+
+function whatLeavingMeans({ name, members, creatorId }: Household, userId: string) {
+  const successor = successorOf(members, userId);
+  if (!successor) return `You are the last member. Leaving deletes ${name} and everything in it: ${CONTENT}.`;
+  const succession = creatorId === userId ? ` ${successor.displayName} becomes the creator.` : '';
+  return `You will need an invite code to come back to ${name}.${succession}`;
+}
+
+export const leave = (household: Household, userId: string): HouseholdAction => ({
+  title: 'Leave this household?',
+  message: whatLeavingMeans(household, userId),
+  confirmLabel: 'Leave',
+  request: { method: 'DELETE', url: `/households/${household.id}/members/${userId}` },
+  exits: true,
+});
+
+export const deleteHousehold = ({ id, name }: Household): HouseholdAction => ({
+  title: 'Delete this household?',
+  message: `${name} and ${CONTENT} are deleted for every member. This cannot be undone.`,
+  confirmLabel: 'Delete household',
+  request: { method: 'DELETE', url: `/households/${id}` },
+  exits: true,
+});

@@ -1,0 +1,44 @@
+import { Stack } from 'expo-router';
+import { IconButton } from '@/ui/IconButton';
+import { typography } from '@/ui/theme';
+import { goBack } from './go-back';
+
+// Every route file needs a line here; one without it would be open to guests.
+const SIGNED_IN_SCREENS = {
+  'households/index': 'Your households',
+  'households/new': 'Create or join',
+};
+
+const HOUSEHOLD_SCREENS = {
+  'households/settings': 'Household settings',
+  'saved-lists/[listId]': 'Saved list',
+};
+
+const screensOf = (titles: Record<string, string>) =>
+  Object.entries(titles).map(([name, title]) => <Stack.Screen key={name} name={name} options={{ title }} />);
+
+export function RootStack({ isSignedIn, hasHousehold }: { isSignedIn: boolean; hasHousehold: boolean }) {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerTitleAlign: 'center',
+        headerTitleStyle: typography.heading,
+        headerLeft: ({ canGoBack }) =>
+          canGoBack || hasHousehold || !route.name.startsWith('households/') ? (
+            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+          ) : null,
+      })}
+    >
+      <Stack.Screen name="index" options={{ headerShown: false }} />
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" options={{ title: 'Sign in', headerShown: false }} />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn}>{screensOf(SIGNED_IN_SCREENS)}</Stack.Protected>
+      <Stack.Protected guard={hasHousehold}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        {screensOf(HOUSEHOLD_SCREENS)}
+      </Stack.Protected>
+      <Stack.Screen name="+not-found" options={{ headerShown: false }} />
+    </Stack>
+  );
+}

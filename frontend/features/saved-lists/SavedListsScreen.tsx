@@ -1,0 +1,71 @@
+import { countOf, savedListNameSchema } from '@shared-recipe-shopping/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { newId } from '@/device/ids';
+import { NotLoaded } from '@/features/navigation/NotLoaded';
+import { useCollection, useSubmit } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { MenuButton } from '@/ui/MenuButton';
+import { NameDialog } from '@/ui/NameDialog';
+import { Screen } from '@/ui/Screen';
+import { SectionHeading } from '@/ui/SectionHeading';
+import { layout, space } from '@/ui/theme';
+
+const { compare } = new Intl.Collator();
+const open = (listId: string) => router.navigate({ pathname: '/saved-lists/[listId]', params: { listId } });
+
+export function SavedListsScreen() {
+  const { rows, loaded } = useCollection('savedLists');
+  const submit = useSubmit();
+  const [naming, setNaming] = useState(false);
+
+  function create(name: string) {
+    const listId = newId();
+    submit({ type: 'createSavedList', listId, name });
+    open(listId);
+  }
+
+  return (
+    <Screen footer={<Button icon="add" label="New list" onPress={() => setNaming(true)} />}>
+      <FlatList
+        data={[...rows].sort((a, b) => compare(a.name, b.name))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: list }) => (
+          <MenuButton
+            icon="bookmark-outline"
+            label={list.name}
+            detail={countOf(list.items.length, 'item')}
+            onPress={() => open(list.id)}
+          />
+        )}
+        ListHeaderComponent={<SectionHeading>Saved lists</SectionHeading>}
+        ListEmptyComponent={
+          loaded ? (
+            <EmptyState
+              icon="bookmarks-outline"
+              title="No saved lists yet"
+              hint="Keep what you buy again and again, and add it all with one tap."
+            />
+          ) : (
+            <NotLoaded what="saved lists" />
+          )
+        }
+        contentContainerStyle={[layout.column, styles.content]}
+      />
+      {naming && (
+        <NameDialog
+          title="New list"
+          label="List name"
+          saveLabel="Create"
+          rule={savedListNameSchema.shape.name}
+          onSave={create}
+          onDismiss={() => setNaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.m, paddingVertical: space.l } });

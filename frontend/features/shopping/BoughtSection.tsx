@@ -1,0 +1,86 @@
+import { countOf, type ShoppingItem } from '@shared-recipe-shopping/core';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useHousehold, useSubmit } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { Icon } from '@/ui/Icon';
+import { SectionHeading } from '@/ui/SectionHeading';
+import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { ItemRow } from './ItemRow';
+import { useItemActions } from './use-item-actions';
+
+// These rows sit in the list's footer, outside its window, so they are drawn a page at a time.
+const PAGE = 25;
+
+export function BoughtSection({ items }: { items: ShoppingItem[] }) {
+  const { members } = useHousehold();
+  const submit = useSubmit();
+  const { toggle, remove } = useItemActions();
+  const [expanded, setExpanded] = useState(true);
+  const [shown, setShown] = useState(PAGE);
+  // Fixed when the question is asked, so that what others buy meanwhile stays.
+  const [idsToClear, setIdsToClear] = useState<string[]>();
+  if (items.length === 0 && !idsToClear) return null;
+
+  return (
+    <View testID="bought" style={styles.section}>
+      <Pressable
+        role="button"
+        aria-label={`Bought, ${countOf(items.length, 'item')}`}
+        aria-expanded={expanded}
+        onPress={() => setExpanded(!expanded)}
+        style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
+      >
+        <SectionHeading>Bought</SectionHeading>
+        <View style={styles.chevron}>
+          <Icon name={expanded ? 'chevron-up' : 'chevron-down'} color={colors.link} />
+        </View>
+      </Pressable>
+      {expanded &&
+        items
+          .slice(0, shown)
+          .map((item) => (
+            <ItemRow
+              key={item.id}
+              item={item}
+              buyer={members.find(({ userId }) => userId === item.boughtBy)?.displayName}
+              onToggle={toggle}
+              onDelete={remove}
+            />
+          ))}
+      {expanded && items.length > shown && (
+        <Button
+          variant="link"
+          label={`Show more (${items.length - shown} left)`}
+          onPress={() => setShown(shown + 4 * PAGE)}
+        />
+      )}
+      <Button variant="link" label="Clear bought" onPress={() => setIdsToClear(items.map(({ id }) => id))} />
+      {idsToClear && (
+        <ConfirmDialog
+          title="Clear bought?"
+          message={`This deletes ${countOf(idsToClear.length, 'bought item')} for everyone in the household.`}
+          confirmLabel="Clear"
+          onConfirm={() => {
+            submit({ type: 'clearBought', ids: idsToClear });
+            setIdsToClear(undefined);
+          }}
+          onDismiss={() => setIdsToClear(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: space.l },
+  heading: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    marginBottom: space.xs,
+    borderRadius: radius.button,
+  },
+  pressed: { backgroundColor: colors.fill },
+  chevron: { position: 'absolute', right: space.m },
+});

@@ -1,0 +1,21 @@
+import { SECOND } from '@shared-recipe-shopping/core';
+
+/** Doubles from half a second. The jitter keeps a server's clients from returning all at once. */
+export const backoffDelay = (failures: number, longest: number) =>
+  Math.min(longest, (SECOND / 2) * 2 ** failures) * (0.75 + Math.random() / 4);
+
+/** Runs one at a time. Calls made during a run share one further run, which starts after all of them. */
+export function oneAtATime(task: () => Promise<void>) {
+  let running: Promise<void> | undefined;
+  let next: Promise<void> | undefined;
+
+  function run(): Promise<void> {
+    if (!running) return (running = task().finally(() => (running = undefined)));
+    const runNext = () => {
+      next = undefined;
+      return run();
+    };
+    return (next ??= running.then(runNext, runNext));
+  }
+  return run;
+}
