@@ -1,6 +1,8 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { watchConnectivity } from '@/device/connectivity';
+import { startCrashReports } from '@/device/crash-reports';
+import { TimerAlerts } from '@/features/timers/TimerAlerts';
 import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
 import { queryClient } from '@/sync/query-client';
 import { restoreSession, useSession } from '@/sync/session';
@@ -8,6 +10,8 @@ import type { SyncClient } from '@/sync/sync-client';
 import { Loading } from '@/ui/EmptyState';
 import { UiProviders } from '@/ui/Providers';
 import { RootStack } from './RootStack';
+
+startCrashReports();
 
 function useReconnect(sync?: SyncClient) {
   useEffect(() => {
@@ -34,6 +38,7 @@ function SessionScreens() {
     <SignedInContext value={signedIn}>
       <HouseholdContext value={household}>
         <RootStack isSignedIn={Boolean(signedIn)} hasHousehold={Boolean(household)} />
+        <TimerAlerts />
       </HouseholdContext>
     </SignedInContext>
   );

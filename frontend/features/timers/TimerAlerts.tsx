@@ -2,10 +2,13 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onSignOut } from '@/sync/session';
 import { layout, space } from '@/ui/theme';
-import { useTimerStore } from './timer-store';
+import { forgetTimers, useTimerStore } from './timer-store';
 import { FinishedTimerCard } from './TimerCard';
 import { useTimerClock } from './use-timer-clock';
+
+onSignOut(forgetTimers);
 
 /**
  * Mount once, after the navigator. A finished timer lies over the top of any screen until it is dismissed.

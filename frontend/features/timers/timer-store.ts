@@ -54,7 +54,6 @@ const changeOne = (step: (timer: Timer, now: number) => Timer) => (id: string) =
 export const pauseTimer = changeOne(paused);
 export const resumeTimer = changeOne(resumed);
 export const cancelTimer = changeOne(cancelled);
-export const cancelAllTimers = () => change(cancelled);
 
 /** Returns why the timer was not started, or null. */
 export function addTimer(request: TimerRequest) {
@@ -98,6 +97,13 @@ export async function restoreTimers() {
   }
   finishDueTimers();
   republishTimers();
+}
+
+/** At sign-out. It reads the store too, since an expired session can end before the timers are restored. */
+export async function forgetTimers() {
+  const stored = await loadTimers().catch(() => []);
+  const timers = unionBy(allTimers(), stored, 'id').map(cancelled);
+  await Promise.all([commit(timers), ...timers.map(publish)]);
 }
 
 /** When another browser tab has changed the timers. */

@@ -5,14 +5,12 @@ import { run, scratchFolder } from './expo';
 
 const API_URL = 'https://kitchen.test';
 const output = await scratchFolder();
-// Metro's cache would carry this address into a real build.
-const cache = await scratchFolder();
 const read = (path) => readFile(join(output, path), 'utf8');
 
 // Without bytecode, since the Hermes compiler is not published for Linux on Arm.
 beforeAll(() =>
   run('cli', ['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', output], {
-    env: { EXPO_PUBLIC_API_URL: API_URL, TMPDIR: cache, TEMP: cache },
+    env: { EXPO_PUBLIC_API_URL: API_URL },
   }),
 );
 
