@@ -1,21 +1,30 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { reasonOf, SECRET_KEY_LENGTH, StartupError } from './settings';
+
+function createKey(path: string) {
+  // A link appears whole or not at all, so two first starts agree on one key.
+  const draft = `${path}.${randomUUID()}`;
+  try {
+    writeFileSync(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    linkSync(draft, path);
+  } catch (error) {
+    if (!existsSync(path)) throw error;
+  } finally {
+    rmSync(draft, { force: true });
+  }
+}
 
 /** Reads the key kept in the data folder, making it on the first start. */
 export function keptSecretKey(dataDir: string) {
   const path = join(dataDir, 'secret-key');
-  if (!existsSync(path)) {
-    // A link appears whole or not at all, so two first starts agree on one key.
-    const draft = `${path}.${process.pid}`;
-    writeFileSync(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
-    try {
-      linkSync(draft, path);
-    } catch (error) {
-      if (!existsSync(path)) throw error;
-    } finally {
-      rmSync(draft);
-    }
+  try {
+    if (!existsSync(path)) createKey(path);
+    const key = readFileSync(path, 'utf8').trim();
+    if (key.length < SECRET_KEY_LENGTH) throw new Error('it is too short. Delete it to get a new one');
+    return key;
+  } catch (error) {
+    throw new StartupError(`Cannot use the secret key in ${path}: ${reasonOf(error)}`);
   }
-  return readFileSync(path, 'utf8').trim();
 }

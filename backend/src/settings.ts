@@ -3,8 +3,13 @@ import ipaddr from 'ipaddr.js';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
-/** A reason the server cannot start that its operator can fix. Printed as one line. */
+/** A reason the command cannot run that its operator can fix. Printed as one line. */
 export class StartupError extends Error {}
+
+export const reasonOf = (error: unknown) => (error as Error).message.replace(/\n.*/s, '');
+
+export const DEFAULT_DATA_DIR = envPaths('shared-recipe-shopping', { suffix: '' }).data;
+export const SECRET_KEY_LENGTH = 32;
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 
@@ -24,13 +29,16 @@ const environmentSchema = z
       .default('127.0.0.1'),
     DATA_DIR: z
       .string()
-      .default(envPaths('shared-recipe-shopping', { suffix: '' }).data)
+      .default(DEFAULT_DATA_DIR)
       .transform((path) => resolve(path)),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
       .optional(),
-    SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+    SECRET_KEY: z
+      .string()
+      .min(SECRET_KEY_LENGTH, `must have at least ${SECRET_KEY_LENGTH} characters`)
+      .optional(),
     SMTP_URL: z
       .url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// address' })
       .optional(),

@@ -23,3 +23,11 @@ export interface Database {
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+/** The database could not be reached, or did not answer in time. A write may or may not have been made. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: NodeJS.ErrnoException) {
+    // A refusal by every address of a host name has a code but no message.
+    super(cause.message || cause.code, { cause });
+  }
+}

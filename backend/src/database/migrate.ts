@@ -8,7 +8,7 @@ const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstRelease];
 const MIGRATION_LOCK = 7_274_601;
 
 // Kysely's own migrator takes no lock and opens no transaction on SQLite.
-export function migrate(database: Database) {
+export function migrate(database: Pick<Database, 'engine' | 'transact'>) {
   return database.transact(async ({ db }) => {
     if (database.engine === 'postgres')
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);

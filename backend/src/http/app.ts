@@ -1,13 +1,15 @@
-import helmet from '@fastify/helmet';
-import websocket from '@fastify/websocket';
 import { LIMITS, MINUTE } from '@shared-recipe-shopping/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { acceptSockets } from '../live/sockets';
 import { ROUTE_GROUPS } from '../routes';
 import { API_REPLY_HEADERS, type Api } from './api';
+import { drainOnClose } from './draining';
 import { sendError } from './errors';
 import { guardRoutes } from './guard';
+import { SECURITY_HEADERS } from './security-headers';
+import { refuseAddress, refuseUnreadable } from './unrouted';
 import { serveWebApp } from './web-app';
 
 export interface AppOptions {
@@ -17,16 +19,6 @@ export interface AppOptions {
   /** Runs before any route is added, for tools that list the routes. */
   beforeRoutes?(app: FastifyInstance): unknown;
 }
-
-const CONTENT_SECURITY = {
-  'img-src': ["'self'", 'data:', 'blob:'],
-  // https: lets a web app that was built with a Sentry DSN report to it.
-  'connect-src': ["'self'", 'data:', 'blob:', 'https:'],
-  'font-src': ["'self'"],
-  'style-src': ["'self'", "'unsafe-inline'"],
-  // A home network may have no HTTPS.
-  'upgrade-insecure-requests': null,
-};
 
 function acceptEmptyJsonBodies(app: FastifyInstance) {
   // Many clients name the content type on every request, also on those without a body.
@@ -39,26 +31,29 @@ function acceptEmptyJsonBodies(app: FastifyInstance) {
 
 export async function buildApp(context: Context, { trustedProxies, webRoot, beforeRoutes }: AppOptions = {}) {
   const app = Fastify({
-    logger: { level: 'error' },
+    logger: { level: 'error', stream: process.stderr },
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: 2 * MINUTE,
+    // Also ends a reply that its client has stopped reading.
+    connectionTimeout: 2 * MINUTE,
+    // A request that arrives on an open connection during a stop is served like any other.
+    return503OnClosing: false,
     trustProxy: trustedProxies ?? false,
-    frameworkErrors: sendError,
+    frameworkErrors: refuseAddress,
+    clientErrorHandler: refuseUnreadable,
   });
   app.setValidatorCompiler(validatorCompiler);
   // Reply schemas describe the API; checking each reply against them would cost more than making it.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
   acceptEmptyJsonBodies(app);
+  drainOnClose(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: CONTENT_SECURITY },
-    strictTransportSecurity: { includeSubDomains: false },
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
   });
-  await app.register(websocket, {
-    options: { maxPayload: 1024 },
-    errorHandler: (_error, socket) => socket.terminate(),
-  });
+  await acceptSockets(app);
   await beforeRoutes?.(app);
 
   await app.register(

@@ -1,5 +1,7 @@
 import { LIMITS, RuleViolation, SECOND, type ErrorReply } from '@shared-recipe-shopping/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { DatabaseUnavailable } from '../database/database';
 import { API_REPLY_HEADERS } from './api';
 
 export class ApiError extends Error {
@@ -18,6 +20,8 @@ export const notAMember = () => new ApiError(403, 'not_a_member', 'You are not a
 export const notFound = (message: string) => new ApiError(404, 'not_found', message);
 
 const REQUEST_FAULTS: Record<string, string> = {
+  FST_ERR_BAD_URL: 'The address is not valid',
+  FST_ERR_MAX_PARAM_LENGTH: 'The address is too long',
   FST_ERR_CTP_BODY_TOO_LARGE: `A request can be at most ${LIMITS.jsonBodyBytes / 1024 / 1024} MB`,
   FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as application/json',
@@ -37,20 +41,27 @@ function explain(error: FastifyError): ApiError {
       REQUEST_FAULTS[error.code] ?? 'The request could not be read',
     );
   }
+  if (error instanceof DatabaseUnavailable)
+    return new ApiError(503, 'database_unavailable', 'The database does not answer. Try again in a moment');
   if (NO_ROOM.has(error.code))
     return new ApiError(507, 'storage_full', "The server's disk is full, so nothing was saved");
   return new ApiError(500, 'server_error', 'The server had a problem. Try again in a moment');
 }
 
+// During an outage every request fails alike, and must not fill the disk with it.
+const loggedLately = new LRUCache<string, true>({ max: 100, ttl: 10 * SECOND });
+
+/** The route's pattern and the stack only: URLs hold share codes, and database errors carry row values. */
+export function logFailure({ message, stack }: Error, request: FastifyRequest) {
+  const route = `${request.method} ${request.routeOptions.url}`;
+  if (loggedLately.has(route + message)) return;
+  loggedLately.set(route + message, true);
+  request.log.error({ route, stack }, 'Request failed');
+}
+
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, retryAfterMs } = explain(error as FastifyError);
-  if (status >= 500 && !(error instanceof ApiError)) {
-    // The route's pattern and the stack only: URLs hold share codes, and database errors carry row values.
-    request.log.error(
-      { route: `${request.method} ${request.routeOptions.url}`, stack: error.stack },
-      'Request failed',
-    );
-  }
+  if (status >= 500 && !(error instanceof ApiError)) logFailure(error, request);
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
   return reply
     .code(status)

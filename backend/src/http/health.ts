@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from './api';
-import { ApiError } from './errors';
 
 export function healthRoutes(api: Api, { database }: Context) {
   api.get(
@@ -15,9 +14,7 @@ export function healthRoutes(api: Api, { database }: Context) {
       },
     },
     async () => {
-      await sql`select 1`.execute(database.db).catch(() => {
-        throw new ApiError(503, 'database_unavailable', 'The database does not answer');
-      });
+      await sql`select 1`.execute(database.db);
       return { status: 'ok' as const };
     },
   );

@@ -19,7 +19,8 @@ export async function serveWebApp(app: FastifyInstance, webRoot: string | undefi
     });
   }
   app.setNotFoundHandler(async (request, reply) => {
-    const isPage = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|\?|$)/.test(request.url);
+    const isPage =
+      ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets)(\/|\?|$)/.test(request.url);
     if (!webRoot || !isPage) throw notFound('There is nothing at this address');
     return reply.sendFile('index.html');
   });

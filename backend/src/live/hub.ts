@@ -2,9 +2,8 @@ import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE, type LiveMessage } from '@shared-r
 import type { WebSocket } from 'ws';
 import type { Session } from '../accounts/sessions';
 import type { LiveEvent, LiveFeed } from './feed';
+import { cutOffIfBehind } from './sockets';
 
-// A client this far behind is cut off; it refetches when it comes back.
-const MAX_UNREAD_BYTES = 1024 * 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies LiveMessage);
 const READY = JSON.stringify({ type: 'ready' } satisfies LiveMessage);
 
@@ -56,11 +55,16 @@ export class SocketHub {
         if (ended.has(session.id)) socket.close(SOCKET_CLOSE.signedOut);
       return;
     }
-    for (const listener of this.households.get(event.householdId) ?? []) {
-      if (event.type === 'change') send(listener, event.message);
-      else if (!event.userId || event.userId === listener.session.userId)
-        listener.socket.close(SOCKET_CLOSE.notAMember);
+    const listeners = this.households.get(event.householdId);
+    if (!listeners) return;
+    if (event.type === 'change') {
+      // Encoded once, so that slow readers share one copy.
+      const message = Buffer.from(event.message);
+      for (const listener of listeners) send(listener, message);
+      return;
     }
+    for (const { socket, session } of listeners)
+      if (!event.userId || event.userId === session.userId) socket.close(SOCKET_CLOSE.notAMember);
   }
 
   // Pings tell the server about a dead peer. Apps cannot see pings, so they get a message as well.
@@ -74,8 +78,7 @@ export class SocketHub {
   }
 }
 
-function send({ socket, admitted }: Listener, message: string) {
-  if (!admitted || socket.readyState !== socket.OPEN) return;
-  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-  else socket.send(message);
+function send({ socket, admitted }: Listener, message: string | Buffer) {
+  cutOffIfBehind(socket);
+  if (admitted && socket.readyState === socket.OPEN) socket.send(message, { binary: false });
 }

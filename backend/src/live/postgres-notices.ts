@@ -4,11 +4,12 @@ import pg from 'pg';
 import type { Db } from '../database/database';
 import type { LiveEvent, LiveFeed } from './feed';
 
-const CHANNEL = 'live_events';
+const CHANNEL = 'shared_recipe_shopping';
 // A NOTIFY payload must stay under 8,000 bytes.
 const PIECE_LENGTH = 7_900;
 const RECONNECT_DELAY = SECOND / 2;
-const PROBE_INTERVAL = 5 * SECOND;
+const PROBE_INTERVAL = 2 * SECOND;
+const PROBE_TIME = 5 * SECOND;
 
 /** Sends an event in numbered pieces. PostgreSQL delivers a transaction's notices together, in order, on commit. */
 export async function notify(db: Db, event: LiveEvent) {
@@ -34,11 +35,14 @@ function assembleEvents(feed: LiveFeed) {
   };
 }
 
-/** Keeps a LISTEN connection up until the returned function is called. Rejects if the first attempt fails. */
+/**
+ * Keeps a LISTEN connection up until the returned function is called. Rejects if the first attempt fails.
+ * `probe` runs on connecting and every few seconds, and says whether the data is still the same as before.
+ */
 export async function listenForEvents(
   connection: pg.ClientConfig,
   feed: LiveFeed,
-  onConnect: (client: pg.Client) => Promise<void>,
+  probe: (client: pg.Client) => Promise<boolean>,
 ) {
   let current: pg.Client | undefined;
   let timer: NodeJS.Timeout | undefined;
@@ -52,13 +56,29 @@ export async function listenForEvents(
     timer = setTimeout(() => connect().catch(() => {}), RECONNECT_DELAY);
   }
 
+  // A cut connection that carries no traffic would otherwise look healthy.
+  function probeSoon(client: pg.Client) {
+    timer = setTimeout(async () => {
+      if (!(await probe(client).catch(() => false))) replace(client);
+      else if (client === current) probeSoon(client);
+    }, PROBE_INTERVAL);
+  }
+
   async function connect() {
-    const client = (current = new pg.Client({ ...connection, query_timeout: PROBE_INTERVAL }));
+    const client = (current = new pg.Client({ ...connection, query_timeout: PROBE_TIME }));
     client.on('error', () => replace(client));
-    client.on('notification', assembleEvents(feed));
+    const assemble = assembleEvents(feed);
+    client.on('notification', (notice) => {
+      try {
+        assemble(notice);
+      } catch {
+        // Anyone who can connect may notify on the channel. A fresh start makes the clients refetch.
+        replace(client);
+      }
+    });
     try {
       await client.connect();
-      await onConnect(client);
+      await probe(client);
       await client.query(`listen ${CHANNEL}`);
     } catch (error) {
       replace(client);
@@ -66,8 +86,7 @@ export async function listenForEvents(
     }
     if (client !== current) return;
     feed.setConnected(true);
-    // A cut connection that carries no traffic would otherwise look healthy.
-    timer = setInterval(() => client.query('select 1').catch(() => replace(client)), PROBE_INTERVAL);
+    probeSoon(client);
   }
 
   async function stop() {

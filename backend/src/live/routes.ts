@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { householdParams } from '../households/params';
 import type { Api } from '../http/api';
-import { ApiError, notSignedIn } from '../http/errors';
+import { ApiError, logFailure, notSignedIn } from '../http/errors';
 import { requireMember, requireSession } from '../http/guard';
 import { SocketHub } from './hub';
 
@@ -29,13 +29,13 @@ export function liveRoutes(api: Api, context: Context) {
 
   async function admit(socket: WebSocket, householdId: string, token: string) {
     const session = await requireSession(context, token);
+    if (!feed.connected) socket.close(SOCKET_CLOSE.tryAgain);
     if (socket.readyState !== socket.OPEN) return;
     // Watching first, then checking, leaves no moment in which a sign-out or a removal goes unnoticed.
     const startSending = hub.watch(householdId, session, socket);
     await requireSession(context, token);
     await requireMember(context.database.db, householdId, session.userId);
-    if (feed.connected) startSending();
-    else socket.close(SOCKET_CLOSE.tryAgain);
+    startSending();
   }
 
   api.get(
@@ -49,6 +49,7 @@ export function liveRoutes(api: Api, context: Context) {
         try {
           await admit(socket, request.params.householdId, readToken(data));
         } catch (error) {
+          if (!(error instanceof ApiError)) logFailure(error as Error, request);
           socket.close(
             (error instanceof ApiError && CLOSE_CODE_BY_STATUS[error.status]) || SOCKET_CLOSE.tryAgain,
           );
