@@ -1,18 +1,34 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const project = (name, include) => ({ extends: true, test: { name, include: [include] } });
+const project = (name, include, options) => ({
+  extends: true,
+  test: { name, include: [include], ...options },
+});
+const onBuiltServer = { globalSetup: 'backend/tests/support/build-first.js', testTimeout: 180_000 };
 
-export default defineConfig({
+const core = project('core', 'core/tests/**/*.test.ts');
+const sync = project('sync', 'frontend/tests/sync/**/*.test.ts');
+const api = project('api', 'backend/tests/**/*.test.ts', {
+  exclude: ['backend/tests/{faults,operations,postgres,package}/**'],
+});
+const server = project('server', 'backend/tests/{faults,operations}/**/*.test.ts', onBuiltServer);
+const postgres = project('postgres', 'backend/tests/postgres/**/*.test.ts', onBuiltServer);
+const packed = project('package', 'backend/tests/package/**/*.test.ts', { hookTimeout: 1_200_000 });
+
+/** `npm run test:postgres` and `npm run test:package` name their mode. */
+const PROJECTS_BY_MODE = {
+  test: [core, api, server, sync],
+  postgres: [api, server, postgres],
+  package: [packed],
+};
+
+export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
     setupFiles: ['core/tests/seed.ts'],
-    projects: [
-      project('core', 'core/tests/**/*.test.ts'),
-      project('api', 'backend/tests/**/*.test.ts'),
-      project('sync', 'frontend/tests/sync/**/*.test.ts'),
-    ],
+    projects: PROJECTS_BY_MODE[mode],
   },
-});
+}));

@@ -53,7 +53,9 @@ export async function startPostgresCluster() {
   control('start', '-o', `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c max_connections=300`);
   return {
     url: `postgres://test@127.0.0.1:${port}/postgres`,
-    restart: () => control('restart', '--mode=fast'),
+    /** `immediate` is a crash, which recovery follows. */
+    restart: (mode = 'fast') => control('restart', `--mode=${mode}`),
+    program: (name) => join(programs, name),
     stop() {
       control('stop', '--mode=immediate');
       rmSync(folder, { recursive: true });
