@@ -61,8 +61,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    // An export has no widget, and should not warn someone building the web app about an Apple team.
-    ...(process.argv.includes('export') ? [] : ['@bacons/apple-targets']),
+    // The web app has no widget, and its build should not warn about a missing Apple team.
+    ...(process.env.WEB_ONLY ? [] : ['@bacons/apple-targets']),
     // It uploads source maps, and fails a release build that has no token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
