@@ -1,3 +1,4 @@
+import { accountRoutes } from './accounts/routes';
 import type { Context } from './context';
 import { householdRoutes } from './households/routes';
 import type { Api } from './http/api';
@@ -7,6 +8,7 @@ import { savedListRoutes } from './saved-lists/routes';
 import { shoppingRoutes } from './shopping/routes';
 
 export const ROUTE_GROUPS: ((api: Api, context: Context) => void | Promise<void>)[] = [
+  accountRoutes,
   healthRoutes,
   householdRoutes,
   liveRoutes,

@@ -17,7 +17,7 @@ export async function startServer(settings: Settings, webRoot?: string) {
   const database = await openDatabase(settings);
   const context: Context = {
     database,
-    mailer: createMailer(settings),
+    mailer: await createMailer(settings),
     secretKey: settings.SECRET_KEY ?? keptSecretKey(settings.DATA_DIR),
     now: Date.now,
   };

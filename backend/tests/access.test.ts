@@ -3,12 +3,30 @@ import { apiClient, householdOf } from './support/client';
 import { freshServer } from './support/each-test';
 
 const OPEN_TO_GUESTS = [
+  'POST /auth/code',
+  'POST /auth/verify',
   'GET /health',
   // Signs in with its first message; see the socket's tests.
   'GET /households/:householdId/live',
 ];
 
-const OPEN_TO_NON_MEMBERS = ['GET /households', 'POST /households', 'POST /households/join'];
+const OPEN_TO_NON_MEMBERS = [
+  'POST /auth/sign-out',
+  'GET /me',
+  'PATCH /me',
+  'GET /me/sessions',
+  'DELETE /me/sessions/:sessionId',
+  'POST /me/sessions/end-others',
+  'POST /me/email/approval-code',
+  'POST /me/email/approval',
+  'POST /me/email/code',
+  'PUT /me/email',
+  'POST /me/deletion/code',
+  'POST /me/deletion',
+  'GET /households',
+  'POST /households',
+  'POST /households/join',
+];
 
 async function walkRoutes() {
   const routes = [];

@@ -25,3 +25,6 @@ export * from './shopping/order';
 export * from './shopping/parts';
 export * from './shopping/suggestions';
 export * from './accounts/names';
+export * from './accounts/addresses';
+export * from './accounts/rules';
+export * from './accounts/typed-code';

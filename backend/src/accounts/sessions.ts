@@ -1,10 +1,11 @@
-import { DAY, MINUTE } from '@shared-recipe-shopping/core';
+import { MINUTE, SESSION_IDLE_LIMIT, type Device } from '@shared-recipe-shopping/core';
+import type { ExpressionBuilder, Expression, SqlBool } from 'kysely';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { compiledOnce } from '../database/compiled-once';
-import type { Db } from '../database/database';
+import type { Db, Transaction } from '../database/database';
+import type { Tables } from '../database/tables';
 
-export const SESSION_IDLE_LIMIT = 90 * DAY;
 // Renewing on every request would turn each read into a write.
 const RENEWAL_INTERVAL = 5 * MINUTE;
 
@@ -15,11 +16,18 @@ export interface Session {
 
 const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
 
-export async function createSession(db: Db, userId: string, now: number) {
+export async function createSession(db: Db, userId: string, now: number, deviceName = 'Unnamed device') {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({ id: randomUUID(), tokenHash: hashToken(token), userId, lastUsedAt: now })
+    .values({
+      id: randomUUID(),
+      tokenHash: hashToken(token),
+      userId,
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    })
     .execute();
   return token;
 }
@@ -41,3 +49,34 @@ export async function resumeSession({ database, now }: Context, token: string): 
   }
   return session;
 }
+
+/** The asking device first, then by last use. */
+export async function listDevices({ database, now }: Context, asking: Session): Promise<Device[]> {
+  const sessions = await database.db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', asking.userId)
+    .where('lastUsedAt', '>', now() - SESSION_IDLE_LIMIT)
+    .orderBy((session) => session('id', '=', asking.id), 'desc')
+    .orderBy('lastUsedAt', 'desc')
+    .execute();
+  return sessions.map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+    id,
+    name: deviceName,
+    createdAt: new Date(createdAt).toISOString(),
+    lastUsedAt: new Date(lastUsedAt).toISOString(),
+    current: id === asking.id,
+  }));
+}
+
+type SessionFilter = (session: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>;
+
+/** The one way that sessions end, so that their sockets always close. Returns how many there were. */
+export async function endSessions({ db, announce }: Transaction, which: SessionFilter) {
+  const ended = await db.deleteFrom('sessions').where(which).returning('id').execute();
+  if (ended.length > 0) announce({ type: 'sessionsEnded', sessionIds: ended.map(({ id }) => id) });
+  return ended.length;
+}
+
+export const endOtherSessions = (transaction: Transaction, { id, userId }: Session) =>
+  endSessions(transaction, (session) => session('userId', '=', userId).and('id', '!=', id));

@@ -2,5 +2,16 @@ import type { User } from '@shared-recipe-shopping/core';
 
 export interface AccountTables {
   users: User;
-  sessions: { id: string; tokenHash: string; userId: string; lastUsedAt: number };
+  sessions: {
+    id: string;
+    tokenHash: string;
+    userId: string;
+    deviceName: string;
+    createdAt: number;
+    lastUsedAt: number;
+  };
+  /** One row for each address that was sent a code lately. `codes` is a JSON list of SentCode. */
+  codeLedgers: { addressKey: string; codes: string; expiresAt: number };
+  /** The current address has agreed that this session may move the account to another. */
+  addressApprovals: { sessionId: string; addressKey: string; expiresAt: number };
 }
