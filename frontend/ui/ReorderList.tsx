@@ -1,36 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View, type FlatListProps, type ViewStyle } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type FlatListProps } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
-import { Icon } from './Icon';
-import { colors, layout, radius, TOUCH_TARGET } from './theme';
+import type { SharedValue } from 'react-native-reanimated';
+import { DragHandle } from './DragHandle';
+import { layout, TOUCH_TARGET } from './theme';
 
 // The drop counts only when the row has settled, so it settles fast.
-const SETTLE = { duration: 100, dampingRatio: 1, damping: undefined, stiffness: undefined };
+const SETTLE = { mass: 0.2, stiffness: 600, damping: 22, overshootClamping: true, energyThreshold: 1e-4 };
 
-interface HandleProps {
-  label: string;
-  onGrab(): void;
-  onPress(): void;
-}
-
-function DragHandle({ label, onGrab, onPress }: HandleProps) {
-  return (
-    <View
-      {...(Platform.OS === 'web'
-        ? { onPointerDown: onGrab, style: NO_BROWSER_SCROLL }
-        : { onTouchStart: onGrab })}
-    >
-      <Pressable
-        role="button"
-        aria-label={label}
-        onPress={onPress}
-        style={({ pressed }) => [styles.handle, pressed && styles.pressed]}
-      >
-        <Icon name="reorder-three" size={26} color={colors.secondary} />
-      </Pressable>
-    </View>
-  );
-}
+const LONGEST_DRAG_MS = 15_000;
 
 type ListProps<Row> = Pick<
   FlatListProps<Row>,
@@ -64,7 +42,16 @@ export function ReorderList<Row extends { id: string }>({
 }: Props<Row>) {
   // A change from another member would cancel the drag, so it waits until the drop.
   const [frozenRows, setFrozenRows] = useState<Row[]>();
-  const leftItsPlace = useRef(false);
+  const gesture = useRef<{ isTouchActiveNative: SharedValue<boolean>; activeIndexAnim: SharedValue<number> }>(
+    undefined,
+  );
+
+  // A drag that the system interrupts may never report its end.
+  useEffect(() => {
+    if (!frozenRows) return;
+    const timer = setTimeout(() => setFrozenRows(undefined), LONGEST_DRAG_MS);
+    return () => clearTimeout(timer);
+  }, [frozenRows]);
 
   return (
     <DraggableFlatList
@@ -74,23 +61,20 @@ export function ReorderList<Row extends { id: string }>({
       renderItem={({ item, drag }) =>
         renderRow(
           item,
-          <DragHandle
-            label={handleLabel(item)}
-            onGrab={drag}
-            onPress={() => !leftItsPlace.current && onHandlePress(item)}
-          />,
+          <DragHandle label={handleLabel(item)} onGrab={drag} onPress={() => onHandlePress(item)} />,
         )
       }
+      onAnimValInit={(values) => (gesture.current = values)}
       onDragBegin={() => {
-        leftItsPlace.current = false;
+        // The library notices only fingers by itself, and without this a mouse cannot scroll by dragging.
+        gesture.current?.isTouchActiveNative.set(true);
         setFrozenRows(rows);
       }}
-      onPlaceholderIndexChange={() => (leftItsPlace.current = true)}
       onDragEnd={({ data, from, to }) => {
         const row = data[to];
         if (row && from !== to) onMove(row, data);
-        else if (row && frozenRows && !leftItsPlace.current) onHandlePress(row);
-        leftItsPlace.current = false;
+        // The library lets go of a row only when the order changes; the next slide anywhere would move it.
+        else gesture.current?.activeIndexAnim.set(-1);
         setFrozenRows(undefined);
       }}
       activationDistance={10}
@@ -105,16 +89,4 @@ export function ReorderList<Row extends { id: string }>({
 
 const keyOfRow = ({ id }: { id: string }) => id;
 
-const NO_BROWSER_SCROLL = { touchAction: 'none' } as ViewStyle;
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: TOUCH_TARGET },
-  handle: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-  pressed: { backgroundColor: colors.selected },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: TOUCH_TARGET } });

@@ -5,7 +5,7 @@ import {
   speakAmount,
   type ShoppingItem,
 } from '@shared-recipe-shopping/core';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
@@ -13,6 +13,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space, TOUCH_TARGET } from '@/ui/theme';
 import { SwipeToDelete } from './SwipeToDelete';
+import { useTap } from './use-tap';
 
 interface Props {
   item: ShoppingItem;
@@ -31,7 +32,7 @@ export const ItemRow = memo(function ItemRow({
   onToggle,
   onDelete,
 }: Props) {
-  const swiping = useRef(false);
+  const tap = useTap(() => onToggle(item));
   const bought = item.status === 'bought';
   const amount = formatAmount(item);
   const source = item.sourceRecipeTitle && `from ${item.sourceRecipeTitle}`;
@@ -40,14 +41,14 @@ export const ItemRow = memo(function ItemRow({
     .join(', ');
 
   return (
-    <SwipeToDelete onDelete={() => onDelete(item)} onSwipingChange={(value) => (swiping.current = value)}>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <SwipeToDelete onDelete={() => onDelete(item)}>
         <Pressable
           role="checkbox"
           aria-checked={bought}
           aria-label={spoken}
-          onPress={() => !swiping.current && onToggle(item)}
-          style={[layout.row, layout.grow]}
+          {...tap}
+          style={[layout.row, styles.face]}
         >
           {({ pressed }) => (
             <>
@@ -77,16 +78,16 @@ export const ItemRow = memo(function ItemRow({
             </>
           )}
         </Pressable>
-        {handle ?? (
-          <IconButton
-            icon="trash-outline"
-            label={`Delete ${item.name}`}
-            color={colors.secondary}
-            onPress={() => onDelete(item)}
-          />
-        )}
-      </View>
-    </SwipeToDelete>
+      </SwipeToDelete>
+      {handle ?? (
+        <IconButton
+          icon="trash-outline"
+          label={`Delete ${item.name}`}
+          color={colors.secondary}
+          onPress={() => onDelete(item)}
+        />
+      )}
+    </View>
   );
 });
 
@@ -97,6 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: colors.background,
   },
+  face: { backgroundColor: colors.background },
   ring: {
     width: 30,
     height: 30,
