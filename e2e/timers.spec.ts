@@ -1,3 +1,4 @@
+import { SESSION_IDLE_LIMIT } from '../backend/src/accounts/sessions';
 import { expect, openTab, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -81,14 +82,14 @@ test("two browser tabs keep each other's timers", async ({ family, phoneOf }) =>
   await expect(countdown(first)).toHaveText(['6:00']);
 });
 
-test('the timers go when the session ends', async ({ family, phoneOf }) => {
+test('the timers go when the session ends', async ({ server, family, phoneOf }) => {
   const page = await phoneOf(family.first);
   await openTimers(page);
   await startTimer(page, 'Eggs', '6');
   const stored = () => page.evaluate(() => localStorage.getItem('timers'));
   expect(await stored()).toContain('Eggs');
 
-  await family.first.post('/auth/sign-out');
+  server.clock.advance(SESSION_IDLE_LIMIT + 1);
   await page.reload();
   await expect.poll(stored).toBeNull();
 });
