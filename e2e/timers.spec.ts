@@ -1,4 +1,4 @@
-import { SESSION_IDLE_LIMIT } from '../backend/src/accounts/sessions';
+import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -89,7 +89,7 @@ test('the timers go when the session ends', async ({ server, family, phoneOf }) 
   const stored = () => page.evaluate(() => localStorage.getItem('timers'));
   expect(await stored()).toContain('Eggs');
 
-  server.clock.advance(SESSION_IDLE_LIMIT + 1);
+  server.clock.advance(365 * DAY);
   await page.reload();
   await expect.poll(stored).toBeNull();
 });
