@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot trace the name MD3LightTheme, and would bundle every component for it.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const colors = {
   background: '#FFFFFF',
@@ -47,9 +48,9 @@ export const layout = StyleSheet.create({
 });
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.link,
     background: colors.background,
     surface: colors.background,
