@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { apiClient, householdOf } from './support/client';
 import { freshServer } from './support/each-test';
+import { recipeIn, uploadPhoto } from './support/recipes';
 
 const OPEN_TO_GUESTS = [
   'POST /auth/code',
@@ -26,6 +27,11 @@ const OPEN_TO_NON_MEMBERS = [
   'GET /households',
   'POST /households',
   'POST /households/join',
+  'GET /retailer/recipes',
+  // The code is the permission. An import also checks the household in its body; see the sharing tests.
+  'GET /share/:code',
+  'GET /share/:code/photo',
+  'POST /share/:code/import',
 ];
 
 async function walkRoutes() {
@@ -35,7 +41,10 @@ async function walkRoutes() {
   });
   const owner = await server.newUser();
   const home = await householdOf(owner);
-  const values = { householdId: home.id, userId: owner.user.id };
+  const recipe = await recipeIn(home, owner);
+  const digest = (await uploadPhoto(owner, recipe)).body.photoUrl.split('/').at(-1);
+  const { code } = (await owner.post(`${recipe.path}/share`)).body;
+  const values = { householdId: home.id, userId: owner.user.id, recipeId: recipe.id, digest, code };
 
   async function call(client, name) {
     const [method, pattern] = name.split(' ');
@@ -45,7 +54,7 @@ async function walkRoutes() {
   const names = routes
     .filter(({ method }) => method !== 'HEAD')
     .map(({ method, url }) => `${method} ${url.slice(4)}`);
-  return { server, names, call };
+  return { server, owner, names, call };
 }
 
 test('the lists of open routes name only routes that exist', async () => {
@@ -68,4 +77,10 @@ test('every route refuses non-members unless it is listed as open to them', asyn
   for (const name of names.filter((name) => ![...OPEN_TO_GUESTS, ...OPEN_TO_NON_MEMBERS].includes(name))) {
     expect([403, 404], name).toContain(await call(outsider, name));
   }
+});
+
+test('the walk names a recipe, photo and code that exist', async () => {
+  const { owner, names, call } = await walkRoutes();
+  const reads = names.filter((name) => /^GET \/(recipes|share)\//.test(name));
+  expect(await Promise.all(reads.map((name) => call(owner, name)))).toEqual([200, 200, 200, 200]);
 });

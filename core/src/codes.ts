@@ -2,6 +2,7 @@
 export const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const INVITE_CODE_LENGTH = 8;
 export const SHARE_CODE_LENGTH = 6;
+export const SHARE_CODE_DAYS = 30;
 
 export const normalizeCode = (typed: string) =>
   typed

@@ -28,3 +28,6 @@ export * from './accounts/names';
 export * from './accounts/addresses';
 export * from './accounts/rules';
 export * from './accounts/typed-code';
+export * from './recipes/labels';
+export * from './recipes/recipe';
+export * from './recipes/search';

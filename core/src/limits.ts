@@ -10,6 +10,7 @@ export const LIMITS = {
   typedQuantity: 1_000_000,
   listQuantity: 1_000_000_000,
   servings: 99,
+  stepMinutes: 43_200,
 
   labelsPerRecipe: 10,
   ingredientsPerRecipe: 100,
@@ -24,6 +25,7 @@ export const LIMITS = {
   jsonBodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 40_000_000,
+  photoLongEdge: 1600,
 } as const;
 
 /** A limit as people read it: 5,000. */

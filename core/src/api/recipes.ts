@@ -1,15 +1,31 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
-import { idField, itemNameField, quantityField, requiredText, timeField, unitField } from './fields';
+import { formatLimit, LIMITS } from '../limits';
+import { uniqueLabels } from '../recipes/labels';
+import {
+  hasUniqueIds,
+  idField,
+  itemNameField,
+  quantityField,
+  requiredText,
+  timeField,
+  unitField,
+} from './fields';
 
 const SERVINGS_RULE = `Servings must be a whole number from 1 to ${LIMITS.servings}`;
+const MINUTES_RULE = `Minutes must be a whole number from 1 to ${formatLimit(LIMITS.stepMinutes)}`;
+const ORDER_RULE = "A step's order must be a whole number from 0";
+
+export const TOO_MANY_INGREDIENTS = `A recipe can have at most ${LIMITS.ingredientsPerRecipe} ingredients`;
+export const TOO_MANY_STEPS = `A recipe can have at most ${LIMITS.stepsPerRecipe} steps`;
 
 export const ingredientSchema = z
   .object({
     id: idField,
     name: itemNameField,
     quantity: quantityField(LIMITS.typedQuantity).nullable().default(null),
-    quantityMax: quantityField(LIMITS.typedQuantity).optional(),
+    quantityMax: z
+      .preprocess((max) => max ?? undefined, quantityField(LIMITS.typedQuantity).optional())
+      .optional(),
     unit: unitField.default(null),
   })
   .refine(({ quantity, quantityMax }) => quantityMax === undefined || (quantity ?? Infinity) < quantityMax, {
@@ -21,25 +37,51 @@ export type Ingredient = z.infer<typeof ingredientSchema>;
 export const stepSchema = z.object({
   id: idField,
   text: requiredText('The step', LIMITS.stepTextLength),
-  minutes: z.int().positive().nullable().default(null),
-  order: z.int().nonnegative(),
+  minutes: z
+    .int(MINUTES_RULE)
+    .min(1, MINUTES_RULE)
+    .max(LIMITS.stepMinutes, MINUTES_RULE)
+    .nullable()
+    .default(null),
+  order: z.int(ORDER_RULE).nonnegative(ORDER_RULE).default(0),
 });
 export type Step = z.infer<typeof stepSchema>;
+
+/** Steps with the same order stay as they were listed. */
+const numberedInOrder = (steps: Step[]) =>
+  [...steps].sort((a, b) => a.order - b.order).map((step, order) => ({ ...step, order }));
+
+export const labelField = requiredText('A label', LIMITS.labelLength);
 
 export const recipeContentSchema = z.object({
   title: requiredText('The title', LIMITS.recipeTitleLength),
   servings: z.int(SERVINGS_RULE).min(1, SERVINGS_RULE).max(LIMITS.servings, SERVINGS_RULE),
   ingredients: z
-    .array(ingredientSchema)
-    .max(LIMITS.ingredientsPerRecipe, `A recipe can have at most ${LIMITS.ingredientsPerRecipe} ingredients`),
+    .array(ingredientSchema, 'The ingredients must be a list')
+    .max(LIMITS.ingredientsPerRecipe, TOO_MANY_INGREDIENTS)
+    .refine(hasUniqueIds, 'Each ingredient needs an id of its own'),
   steps: z
-    .array(stepSchema)
-    .max(LIMITS.stepsPerRecipe, `A recipe can have at most ${LIMITS.stepsPerRecipe} steps`),
+    .array(stepSchema, 'The steps must be a list')
+    .max(LIMITS.stepsPerRecipe, TOO_MANY_STEPS)
+    .refine(hasUniqueIds, 'Each step needs an id of its own')
+    .overwrite(numberedInOrder),
   labels: z
-    .array(requiredText('A label', LIMITS.labelLength))
+    .array(labelField, 'The labels must be a list')
+    .overwrite(uniqueLabels)
     .max(LIMITS.labelsPerRecipe, `A recipe can have at most ${LIMITS.labelsPerRecipe} labels`),
 });
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
+
+const { ingredients, steps, labels } = recipeContentSchema.shape;
+
+export const newRecipeSchema = recipeContentSchema.extend({
+  id: idField,
+  ingredients: ingredients.default([]),
+  steps: steps.default([]),
+  labels: labels.default([]),
+});
+
+export const recipeChangesSchema = recipeContentSchema.partial();
 
 export const recipeSchema = recipeContentSchema.extend({
   id: z.string(),
@@ -51,3 +93,23 @@ export const recipeSchema = recipeContentSchema.extend({
   updatedAt: timeField,
 });
 export type Recipe = z.infer<typeof recipeSchema>;
+
+export const photoSizeField = z.enum(['full', 'thumbnail'], 'The size must be "full" or "thumbnail"');
+export type PhotoSize = z.infer<typeof photoSizeField>;
+
+export const shareCodeSchema = z.object({ code: z.string(), expiresAt: timeField });
+export type ShareCode = z.infer<typeof shareCodeSchema>;
+
+export const sharePreviewSchema = recipeContentSchema.extend({
+  photoUrl: z.string().nullable(),
+  expiresAt: timeField,
+});
+export type SharePreview = z.infer<typeof sharePreviewSchema>;
+
+export const retailerRecipeSchema = recipeContentSchema.extend({
+  id: z.string(),
+  externalId: z.string(),
+  origin: z.literal('retailer'),
+  photoUrl: z.null(),
+});
+export type RetailerRecipe = z.infer<typeof retailerRecipeSchema>;

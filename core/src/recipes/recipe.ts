@@ -1,0 +1,40 @@
+import type { Recipe, RecipeContent } from '../api/recipes';
+import type { WriteStamp } from '../api/sync';
+import { formatLimit, LIMITS } from '../limits';
+import { RuleViolation } from '../rule-violation';
+
+/** What a cook wrote, without anything that names a user or a household. */
+export const contentOf = ({ title, servings, ingredients, steps, labels }: RecipeContent): RecipeContent => ({
+  title,
+  servings,
+  ingredients,
+  steps,
+  labels,
+});
+
+export type NewRecipe = RecipeContent & Pick<Recipe, 'id'> & Partial<Pick<Recipe, 'origin' | 'externalId'>>;
+
+/** A recipe for a household that holds `recipeCount` already. */
+export function createRecipe(recipe: NewRecipe, recipeCount: number, stamp: WriteStamp): Recipe {
+  if (recipeCount >= LIMITS.recipesPerHousehold) {
+    throw new RuleViolation(
+      `A household can have at most ${formatLimit(LIMITS.recipesPerHousehold)} recipes`,
+    );
+  }
+  return {
+    id: recipe.id,
+    householdId: stamp.householdId,
+    ...contentOf(recipe),
+    photoUrl: null,
+    origin: recipe.origin ?? 'own',
+    externalId: recipe.externalId ?? null,
+    createdBy: stamp.userId,
+    updatedAt: stamp.at,
+  };
+}
+
+export const changeRecipe = (
+  recipe: Recipe,
+  changes: Partial<RecipeContent & Pick<Recipe, 'photoUrl'>>,
+  stamp: WriteStamp,
+): Recipe => ({ ...recipe, ...changes, updatedAt: stamp.at });
