@@ -1,25 +1,41 @@
-import type { User } from '@shared-recipe-shopping/core';
+import type { NewSession, User } from '@shared-recipe-shopping/core';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { reportError } from '@/device/crash-reports';
 import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
 import { smallStore } from '@/device/small-store';
-import { tokenStore } from '@/device/token-store';
 import { cachePrefix } from './cached-value';
 import { queryClient } from './query-client';
+import { revokeAtNextContact, sendRevocations } from './revocations';
 import { startSync } from './start-sync';
-import { fromStored, toStored } from './stored-format';
+import {
+  onSessionStoredElsewhere,
+  readStoredSession,
+  readStoredUser,
+  removeStoredToken,
+  removeStoredUser,
+  storeSession,
+  storeUser,
+} from './stored-session';
 import type { SyncClient } from './sync-client';
+import { oneAtATime } from './timing';
 import { queuePrefix } from './write-queue';
 
-const USER_KEY = 'session-user';
-
-export interface SignedIn {
-  user: User;
-  token: string;
+export interface SignedIn extends NewSession {
   sync: SyncClient;
 }
 
-export const useSession = create<{ restored: boolean; signedIn?: SignedIn }>(() => ({ restored: false }));
+interface SessionState {
+  restored: boolean;
+  signedIn?: SignedIn;
+  /** Set from a 401 until the next sign-in. */
+  endedByServer?: { unsent: number };
+}
+
+export const useSession = create<SessionState>(() => ({ restored: false }));
+const current = () => useSession.getState().signedIn;
 
 export interface SessionEnd {
   userId: string;
@@ -32,39 +48,141 @@ const cleanUps: ((end: SessionEnd) => unknown)[] = [];
 /** For features that keep something of the account on the device. */
 export const onSignOut = (cleanUp: (end: SessionEnd) => unknown) => void cleanUps.push(cleanUp);
 
-async function openSession(token: string, user: User) {
-  const sync = await startSync(user.id, token, () => {
-    if (useSession.getState().signedIn?.token === token) void endSession({ keepUnsent: true });
+let lastStep: Promise<void> = Promise.resolve();
+
+/** Keeps the clearing of one session from running into the start of the next. A failed step stops nothing. */
+const inTurn = (step: () => Promise<void>) => (lastStep = lastStep.then(step).catch(reportError));
+
+const removeDataOf = (end: SessionEnd) =>
+  Promise.allSettled([
+    removeUnder(largeStore, cachePrefix(end.userId)),
+    end.keepUnsent || removeUnder(smallStore, queuePrefix(end.userId)),
+    ...cleanUps.map(async (cleanUp) => cleanUp(end)),
+  ]);
+
+async function open({ token, user }: NewSession) {
+  const sync = await startSync(user.id, token, () =>
+    // In turn, since the first 401 can come before this function has finished.
+    inTurn(async () => {
+      if (current()?.token !== token) return;
+      useSession.setState({ endedByServer: { unsent: sync.queue.unsent.length } });
+      void endSession({ keepUnsent: true });
+    }),
+  );
+  useSession.setState({ signedIn: { user, token, sync }, endedByServer: undefined });
+  // A new name that was chosen on another device arrives as a push about a household.
+  sync.state.subscribe(({ households }, before) => {
+    const names = households?.map(
+      ({ members }) => members.find(({ userId }) => userId === user.id)?.displayName,
+    );
+    if (households !== before.households && names?.some((name) => name !== current()?.user.displayName))
+      void refreshUser();
   });
-  useSession.setState({ signedIn: { user, token, sync } });
+}
+
+function close({ token, sync }: SignedIn) {
+  if (current()?.token !== token) return;
+  useSession.setState({ signedIn: undefined });
+  sync.stop();
+  queryClient.clear();
+}
+
+function showUser(user: User) {
+  const signedIn = current();
+  if (signedIn?.user.id !== user.id || shallow(signedIn.user, user)) return false;
+  useSession.setState({ signedIn: { ...signedIn, user } });
+  return true;
+}
+
+/** Shows a new name or address everywhere, other tabs and the next start included. */
+export function updateUser(user: User) {
+  if (showUser(user)) void inTurn(() => storeUser(user));
+}
+
+export const refreshUser = oneAtATime(async () => {
+  const asking = current();
+  const reply = await asking?.sync.environment.api<User>({ url: '/me' }).catch(() => undefined);
+  // A reply that was on its way during a change would undo it.
+  if (reply && current() === asking) updateUser(reply.data);
+});
+
+/** Follows the stored session, which another tab may have changed. */
+async function adoptStored() {
+  const { token, user } = await readStoredSession();
+  const signedIn = current();
+  if (signedIn && signedIn.token !== token) {
+    close(signedIn);
+    // The other tab has dealt with unsent changes, but this one may have saved its cache again since.
+    await removeDataOf({ userId: signedIn.user.id, keepUnsent: true });
+  }
+  if (!token || !user) return;
+  if (current()) showUser(user);
+  else await open({ token, user });
+}
+
+/** iOS keeps the secure store through a reinstall, and a backup restores everything but the secure store. */
+async function dropHalfSession() {
+  const { token, user } = await readStoredSession();
+  if (token && !user) {
+    await revokeAtNextContact(token);
+    await removeStoredToken();
+  }
+  if (user && !token) {
+    await removeDataOf({ userId: user.id, keepUnsent: true });
+    await removeStoredUser();
+  }
+}
+
+function catchUp() {
+  void sendRevocations();
+  void refreshUser();
+}
+
+/** Call once, at the start. Needs no network, and goes on to Sign-in when the device's storage fails. */
+export async function restoreSession() {
+  await inTurn(() => dropHalfSession().then(adoptStored));
+  useSession.setState({ restored: true });
+  catchUp();
+  onSessionStoredElsewhere(() => inTurn(adoptStored));
+  onlineManager.subscribe(catchUp);
+  focusManager.subscribe((focused) => {
+    // A secure store that failed at the start may answer now.
+    if (focused) void inTurn(async () => (current() ? undefined : adoptStored())).then(catchUp);
+  });
+}
+
+export async function beginSession(session: NewSession) {
+  await inTurn(async () => {
+    const replaced = current();
+    if (replaced) close(replaced);
+    const earlier = await readStoredUser();
+    if (earlier && earlier.id !== session.user.id)
+      await removeDataOf({ userId: earlier.id, keepUnsent: true });
+    // The code is spent, so a store that fails must cost no more than signing in again at the next start.
+    await storeSession(session.token, session.user).catch(reportError);
+    await open(session);
+  });
+  void sendRevocations();
+  if (!current()) throw new Error("This device's storage cannot be read. Restart the app and try again.");
+}
+
+/** Takes a session off the device. Name it where a 401 may have ended it first, as after deleting the account. */
+export async function endSession({ keepUnsent }: { keepUnsent: boolean }, ending = current()) {
+  if (!ending) return;
+  close(ending);
+  if (!keepUnsent) useSession.setState({ endedByServer: undefined });
+  await inTurn(async () => {
+    // Another tab may have stored a newer session by now.
+    const { token } = await readStoredSession().catch(() => ending);
+    const isOwn = !token || token === ending.token;
+    if (isOwn) await removeStoredToken().catch(reportError);
+    await removeDataOf({ userId: ending.user.id, keepUnsent });
+    if (isOwn) await removeStoredUser();
+  });
 }
 
 /** Needs no network. */
-export async function restoreSession() {
-  const [token, storedUser] = await Promise.all([tokenStore.read(), smallStore.get(USER_KEY)]);
-  const user = fromStored<User>(storedUser);
-  if (token && user) await openSession(token, user);
-  useSession.setState({ restored: true });
-}
-
-export async function beginSession(token: string, user: User) {
-  await tokenStore.write(token);
-  await smallStore.set(USER_KEY, toStored(user));
-  await openSession(token, user);
-}
-
-export async function endSession({ keepUnsent }: { keepUnsent: boolean }) {
-  const { signedIn } = useSession.getState();
-  if (!signedIn) return;
-  const userId = signedIn.user.id;
-  useSession.setState({ signedIn: undefined });
-  signedIn.sync.stop();
-  queryClient.clear();
-  await Promise.allSettled([
-    tokenStore.clear(),
-    smallStore.remove(USER_KEY),
-    removeUnder(largeStore, cachePrefix(userId)),
-    keepUnsent || removeUnder(smallStore, queuePrefix(userId)),
-    ...cleanUps.map(async (cleanUp) => cleanUp({ userId, keepUnsent })),
-  ]);
+export async function signOut(signedIn: SignedIn) {
+  void inTurn(() => revokeAtNextContact(signedIn.token));
+  await endSession({ keepUnsent: false }, signedIn);
 }

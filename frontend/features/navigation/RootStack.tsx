@@ -5,6 +5,10 @@ import { goBack } from './go-back';
 
 // Every route file needs a line here; one without it would be open to guests.
 const SIGNED_IN_SCREENS = {
+  'account/index': 'Account',
+  'account/address': 'Change address',
+  'account/devices': 'Signed-in devices',
+  'account/delete': 'Delete account',
   'households/index': 'Your households',
   'households/new': 'Create or join',
 };

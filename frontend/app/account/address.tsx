@@ -1,0 +1,1 @@
+export { ChangeAddressScreen as default } from '@/features/account/ChangeAddressScreen';

@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+/** What the list of signed-in devices calls this one. */
+export const deviceName = () => Constants.deviceName || (Platform.OS === 'ios' ? 'iPhone' : 'Android phone');

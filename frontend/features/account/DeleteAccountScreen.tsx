@@ -1,0 +1,80 @@
+import { countOf, type CodeSent } from '@shared-recipe-shopping/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
+import { CodeForm } from '@/features/sign-in/CodeForm';
+import { SendCodeButtons, useFirstCode } from '@/features/sign-in/FirstCode';
+import { useSignedIn } from '@/sync/hooks';
+import { endSession } from '@/sync/session';
+import { Button } from '@/ui/Button';
+import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
+import { ScrollScreen } from '@/ui/Screen';
+import { ErrorText, Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+import { DeletionOutcomes } from './DeletionOutcomes';
+import { countUnsent } from './unsent';
+
+export function DeleteAccountScreen() {
+  const signedIn = useSignedIn();
+  const { user, sync } = signedIn;
+  const [request, setRequest] = useState<CodeRequest>();
+  // Read afresh, since who is in a household decides whether it survives.
+  const unsent = useQuery({
+    queryKey: ['before deleting the account'],
+    queryFn: () => sync.directory.refresh().then(() => countUnsent(signedIn)),
+    gcTime: 0,
+  });
+
+  const askForCode = () =>
+    requestCode(user.email, () => sync.callOnline<CodeSent>({ method: 'POST', url: '/me/deletion/code' }));
+  const firstCode = useFirstCode(askForCode, setRequest);
+
+  async function deleteAccount(code: string) {
+    await sync.callOnline({ method: 'POST', url: '/me/deletion', data: { code } });
+    await endSession({ keepUnsent: false }, signedIn);
+    showToast('Your account was deleted');
+  }
+
+  if (unsent.data === undefined) {
+    if (!unsent.error) return <Loading />;
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={unsent.error.message}
+        hint="Deleting your account needs a connection."
+      >
+        <Button label="Try again" busy={unsent.isFetching} onPress={unsent.refetch} />
+      </EmptyState>
+    );
+  }
+  return (
+    <ScrollScreen>
+      <Notice
+        danger
+        icon="warning-outline"
+        message="This cannot be undone. Your name and address are erased, and all your devices are signed out."
+      />
+      {unsent.data > 0 && <Notice message={`${countOf(unsent.data, 'unsent change')} will be lost.`} />}
+      <DeletionOutcomes />
+      {request ? (
+        <CodeForm
+          irreversible
+          request={request}
+          resend={askForCode}
+          onResent={setRequest}
+          submitLabel="Delete account for good"
+          submit={deleteAccount}
+        />
+      ) : (
+        <>
+          <Text>
+            To go on, you need a fresh code for <Text variant="name">{user.email}</Text>.
+          </Text>
+          <ErrorText>{firstCode.failure}</ErrorText>
+          <SendCodeButtons firstCode={firstCode} onSend={() => firstCode.send(user.email)} />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { profileSchema, type User } from '@shared-recipe-shopping/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { describeFailure } from '@/features/sign-in/code-request';
+import { useSignedIn } from '@/sync/hooks';
+import { updateUser } from '@/sync/session';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { TextField } from '@/ui/TextField';
+
+/** Stays open until the server has the name, so that a failed save loses nothing. */
+export function DisplayNameDialog({ onDismiss }: { onDismiss(): void }) {
+  const { user, sync } = useSignedIn();
+  const [displayName, setDisplayName] = useState(user.displayName);
+  const saving = useMutation({
+    async mutationFn() {
+      const { data, error } = profileSchema.safeParse({ displayName });
+      if (error) throw new Error(error.issues[0]?.message);
+      updateUser(await sync.callOnline<User>({ method: 'PATCH', url: '/me', data }));
+      // Pushes reach only the active household.
+      sync.directory.refresh().catch(() => {});
+      onDismiss();
+    },
+  });
+  const save = () => !saving.isPending && saving.mutate();
+
+  return (
+    <Dialog title="Change name" onDismiss={onDismiss} keepOnOutsideTap={displayName !== user.displayName}>
+      <TextField
+        label="Display name"
+        hint="Your households see it, and its initials on what you buy."
+        value={displayName}
+        error={saving.error && describeFailure(saving.error)}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onChangeText={setDisplayName}
+        onSubmitEditing={save}
+      />
+      <Button label="Save" busy={saving.isPending} onPress={save} />
+      <Button variant="link" label="Cancel" onPress={onDismiss} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,34 @@
+import { countOf } from '@shared-recipe-shopping/core';
+import { useState } from 'react';
+import { useSignedIn } from '@/sync/hooks';
+import { signOut } from '@/sync/session';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { countUnsent } from './unsent';
+
+export function SignOutButton() {
+  const signedIn = useSignedIn();
+  const [atStake, setAtStake] = useState(0);
+
+  async function signOutOrAsk() {
+    const unsent = await countUnsent(signedIn);
+    if (unsent > 0) setAtStake(unsent);
+    else await signOut(signedIn);
+  }
+
+  return (
+    <>
+      <Button pill icon="log-out-outline" label="Sign out" onPress={signOutOrAsk} />
+      {atStake > 0 && (
+        <ConfirmDialog
+          title="Sign out and lose changes?"
+          message={`${countOf(atStake, 'unsent change')} will be lost. To keep everything, stay signed in until you are back online.`}
+          confirmLabel="Sign out anyway"
+          cancelLabel="Stay signed in"
+          onConfirm={() => signOut(signedIn)}
+          onDismiss={() => setAtStake(0)}
+        />
+      )}
+    </>
+  );
+}

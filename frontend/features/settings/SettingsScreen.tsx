@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Profile } from '@/features/account/Profile';
+import { SignOutButton } from '@/features/account/SignOutButton';
+import { useHousehold } from '@/sync/hooks';
+import { MenuButton } from '@/ui/MenuButton';
+import { ScrollScreen } from '@/ui/Screen';
+import { layout } from '@/ui/theme';
+
+export function SettingsScreen() {
+  const household = useHousehold();
+  return (
+    <ScrollScreen>
+      <Profile />
+      <View style={layout.stack}>
+        <MenuButton
+          icon="home"
+          label="Household settings"
+          detail={`Members and invite code of ${household.name}`}
+          onPress={() => router.navigate('/households/settings')}
+        />
+        <MenuButton
+          icon="person"
+          label="Account"
+          detail="Name, address and devices"
+          onPress={() => router.navigate('/account')}
+        />
+      </View>
+      <View style={layout.grow} />
+      <SignOutButton />
+    </ScrollScreen>
+  );
+}

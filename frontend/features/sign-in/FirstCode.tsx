@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { Button } from '@/ui/Button';
+import type { CodeRequest } from './code-request';
+
+/** Asks for a flow's first code, and moves on only when there can be one to enter. */
+export function useFirstCode(
+  request: (email: string) => Promise<CodeRequest>,
+  onRequested: (request: CodeRequest, email: string) => void,
+) {
+  const { data, variables, isPending, mutate, reset } = useMutation({
+    mutationFn: request,
+    onSuccess: (requested, email) => requested.failure ?? onRequested(requested, email),
+  });
+  return {
+    busy: isPending,
+    failure: data?.failure,
+    send: (email: string) => !isPending && mutate(email),
+    clearFailure: () => data && reset(),
+    enterEarlierCode: data?.limited
+      ? () => onRequested({ ...data, failure: undefined }, variables)
+      : undefined,
+  };
+}
+
+interface Props {
+  firstCode: ReturnType<typeof useFirstCode>;
+  onSend(): void;
+}
+
+export function SendCodeButtons({ firstCode: { busy, enterEarlierCode }, onSend }: Props) {
+  return (
+    <>
+      <Button variant="green" pill label="Send code" busy={busy} onPress={onSend} />
+      {enterEarlierCode && <Button variant="link" label="I already have a code" onPress={enterEarlierCode} />}
+    </>
+  );
+}
