@@ -2,6 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect } from 'react';
 import { watchConnectivity } from '@/device/connectivity';
 import { startCrashReports } from '@/device/crash-reports';
+import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
 import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
 import { queryClient } from '@/sync/query-client';
@@ -28,6 +29,7 @@ function SessionScreens() {
   const { restored, signedIn } = useSession();
   const household = useActiveHousehold(signedIn?.sync);
   useReconnect(signedIn?.sync);
+  useResumePhotoUploads(signedIn?.sync);
   useEffect(() => {
     watchConnectivity();
     void restoreSession();

@@ -15,6 +15,11 @@ const SIGNED_IN_SCREENS = {
 
 const HOUSEHOLD_SCREENS = {
   'households/settings': 'Household settings',
+  'recipes/[recipeId]': 'Recipe',
+  'recipes/new': 'New recipe',
+  'recipes/edit/[recipeId]': 'Edit recipe',
+  'recipes/import': 'Import recipe',
+  'recipes/retailer/[externalId]': 'Retailer recipe',
   'saved-lists/[listId]': 'Saved list',
 };
 

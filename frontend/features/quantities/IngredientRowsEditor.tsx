@@ -1,4 +1,4 @@
-import { countOf, LIMITS } from '@shared-recipe-shopping/core';
+import { countOf, LIMITS, TOO_MANY_INGREDIENTS } from '@shared-recipe-shopping/core';
 import truncate from 'lodash/truncate';
 import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
@@ -12,7 +12,7 @@ import { AmountFields } from './AmountFields';
 import { editName, type NameEdit } from './editName';
 import { newIngredientDraft, type IngredientDraft } from './ingredientDrafts';
 
-const FULL = `A recipe can have at most ${LIMITS.ingredientsPerRecipe} ingredients.`;
+const FULL = `${TOO_MANY_INGREDIENTS}.`;
 
 type Edit = (drafts: IngredientDraft[]) => NameEdit;
 

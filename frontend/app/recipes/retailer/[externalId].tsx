@@ -1,0 +1,1 @@
+export { RetailerRecipeScreen as default } from '@/features/retailer/RetailerRecipeScreen';

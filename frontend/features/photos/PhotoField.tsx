@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { CameraDenied, pickPhoto, type PhotoSource } from '@/device/photo-picker';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { ErrorText } from '@/ui/Text';
+import { layout, space } from '@/ui/theme';
+import { Photo } from './Photo';
+
+/** The server's picture, one on this device, or with neither no picture. */
+export interface PhotoChoice {
+  url?: string | null;
+  jpeg?: string;
+}
+
+interface Props {
+  photo: PhotoChoice;
+  onChange(photo: PhotoChoice): void;
+  /** While a picture is being chosen and prepared. */
+  onBusy(busy: boolean): void;
+}
+
+export function PhotoField({ photo, onChange, onBusy }: Props) {
+  const [picking, setPicking] = useState<PhotoSource>();
+  const [problem, setProblem] = useState<'denied' | 'unreadable'>();
+  const hasPhoto = Boolean(photo.jpeg ?? photo.url);
+
+  async function pick(source: PhotoSource) {
+    setProblem(undefined);
+    setPicking(source);
+    onBusy(true);
+    const jpeg = await pickPhoto(source).catch((error) =>
+      setProblem(error instanceof CameraDenied ? 'denied' : 'unreadable'),
+    );
+    if (jpeg) onChange({ jpeg });
+    setPicking(undefined);
+    onBusy(false);
+  }
+
+  const picker = (source: PhotoSource) =>
+    ({
+      variant: 'soft',
+      busy: picking === source,
+      onPress: () => pick(source),
+      style: styles.button,
+    }) as const;
+
+  return (
+    <View style={layout.stack}>
+      {hasPhoto && <Photo {...photo} />}
+      <View style={styles.buttons}>
+        <Button icon="camera-outline" label="Take photo" {...picker('camera')} />
+        <Button icon="images-outline" label="Choose photo" {...picker('library')} />
+      </View>
+      {hasPhoto && <Button variant="link" label="Remove photo" onPress={() => onChange({})} />}
+      {problem === 'denied' && (
+        <Notice message="The app is not allowed to use the camera. Allow it in Settings, or choose a photo from your library.">
+          <Button
+            variant="link"
+            label="Settings"
+            spokenLabel="Open Settings"
+            onPress={() => Linking.openSettings()}
+          />
+        </Notice>
+      )}
+      <ErrorText>
+        {problem === 'unreadable' && 'That picture could not be opened. Try another one.'}
+      </ErrorText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  button: { flexGrow: 1 },
+});

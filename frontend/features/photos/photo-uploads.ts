@@ -1,0 +1,123 @@
+import { MINUTE, type Recipe } from '@shared-recipe-shopping/core';
+import { createStore } from 'zustand/vanilla';
+import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
+import { withPhotoForm } from '@/device/photo-form';
+import { RequestFailure } from '@/sync/api-client';
+import { fromStored, toStored } from '@/sync/stored-format';
+import type { SyncClient } from '@/sync/sync-client';
+import { catchUp, hasWriteFor } from '@/features/recipes/recipe-sync';
+
+const UPLOAD_TIME = 2 * MINUTE;
+const RETRY_INTERVAL = MINUTE;
+
+export const uploadsPrefix = (userId: string) => `photos/${userId}/`;
+
+interface Upload {
+  householdId: string;
+  recipeId: string;
+  /** In base64. */
+  jpeg: string;
+  failure?: RequestFailure;
+}
+
+/** Pictures that the server does not have yet, by recipe. They stay on the device until it has. */
+export class PhotoUploads {
+  readonly state = createStore<Record<string, Upload | undefined>>(() => ({}));
+  private sending = false;
+  private stopped = false;
+  private readonly retryTimer = setInterval(() => this.retryTemporaryFailures(), RETRY_INTERVAL);
+
+  constructor(
+    private readonly sync: SyncClient,
+    private readonly store: KeyValueStore,
+  ) {
+    sync.queue.state.subscribe(() => void this.drain());
+    sync.state.subscribe((now, before) => {
+      if ((before.socketDown && !now.socketDown) || (before.readFailed && !now.readFailed))
+        this.retryTemporaryFailures();
+    });
+    this.load().catch(() => {});
+  }
+
+  add(upload: Upload) {
+    // On a full device the picture lasts only until the app closes, which is mostly time enough.
+    this.store.set(this.keyOf(upload.recipeId), toStored(upload)).catch(() => {});
+    this.state.setState({ [upload.recipeId]: upload });
+    void this.drain();
+  }
+
+  discard(recipeId: string) {
+    this.store.remove(this.keyOf(recipeId)).catch(() => {});
+    this.state.setState({ [recipeId]: undefined });
+  }
+
+  retry(recipeId: string) {
+    const upload = this.state.getState()[recipeId];
+    if (upload?.failure) this.state.setState({ [recipeId]: { ...upload, failure: undefined } });
+    void this.drain();
+  }
+
+  stop() {
+    this.stopped = true;
+    clearInterval(this.retryTimer);
+  }
+
+  private get uploads() {
+    return Object.values(this.state.getState()).filter((upload) => upload !== undefined);
+  }
+
+  private keyOf(recipeId: string) {
+    return uploadsPrefix(this.sync.environment.userId) + recipeId;
+  }
+
+  private async load() {
+    for (const key of await keysUnder(this.store, this.keyOf(''))) {
+      const upload = fromStored<Upload>(await this.store.get(key));
+      if (upload) this.state.setState((held) => ({ [upload.recipeId]: upload, ...held }));
+    }
+    await this.drain();
+  }
+
+  private retryTemporaryFailures() {
+    for (const { recipeId, failure } of this.uploads) if (failure?.isTemporary) this.retry(recipeId);
+  }
+
+  /** A picture follows its recipe's own writes, and stays with a draft that was refused. */
+  private isReady({ recipeId, failure }: Upload) {
+    const { queue } = this.sync;
+    return !failure && !hasWriteFor([...queue.unsent, ...queue.state.getState().refused], recipeId);
+  }
+
+  private async drain() {
+    if (this.sending) return;
+    this.sending = true;
+    for (let next; !this.stopped && (next = this.uploads.find((upload) => this.isReady(upload)));)
+      await this.send(next);
+    this.sending = false;
+  }
+
+  private async send(upload: Upload) {
+    const { householdId, recipeId, jpeg } = upload;
+    let failure: RequestFailure | undefined;
+    try {
+      const { photoUrl } = await withPhotoForm(jpeg, (data) =>
+        this.sync.callOnline<Recipe>({
+          method: 'POST',
+          url: `/recipes/${recipeId}/photo`,
+          headers: { 'content-type': 'multipart/form-data' },
+          data,
+          timeout: UPLOAD_TIME,
+        }),
+      );
+      await catchUp(this.sync, householdId, (recipe) => recipe.photoUrl === photoUrl);
+    } catch (error) {
+      failure =
+        error instanceof RequestFailure ? error : new RequestFailure('This device may be full', 'device');
+    }
+    // The user may have chosen another picture meanwhile.
+    if (this.stopped || this.state.getState()[recipeId] !== upload) return;
+    const recipeIsGone = failure?.status === 404;
+    if (failure && !recipeIsGone) this.state.setState({ [recipeId]: { ...upload, failure } });
+    else this.discard(recipeId);
+  }
+}

@@ -1,0 +1,18 @@
+import { openEditor } from '@/features/recipes/navigation';
+import { kindOf } from '@/sync/writes';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import type { DraftWrite } from './drafts';
+
+/** It cannot be dismissed: the draft is saved or discarded in the editor. */
+export function DraftNotice({ draft: { write, refusal } }: { draft: DraftWrite }) {
+  return (
+    <Notice
+      danger
+      icon="alert-circle-outline"
+      message={`${kindOf(write).describe(write)} was not saved. ${refusal}.`}
+    >
+      <Button variant="link" label="Open draft" onPress={() => openEditor(write.recipeId)} />
+    </Notice>
+  );
+}

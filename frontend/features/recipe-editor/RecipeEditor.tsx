@@ -1,0 +1,143 @@
+import { labelsInUse } from '@shared-recipe-shopping/core';
+import { router } from 'expo-router';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/features/navigation/go-back';
+import { PhotoField } from '@/features/photos/PhotoField';
+import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
+import { backToRecipes, recipeHref } from '@/features/recipes/navigation';
+import { useCollection } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { SectionHeading } from '@/ui/SectionHeading';
+import { ErrorText } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import { LabelsField } from './LabelsField';
+import { LeaveGuard } from './LeaveGuard';
+import { checkForm, formsDiffer, toForm, type RecipeForm } from './recipe-form';
+import { RemoveButton } from './RemoveButton';
+import { StepList } from './StepList';
+import { useRecipeSaving, type Opened } from './use-recipe-saving';
+
+export function RecipeEditor({ opened }: { opened: Opened }) {
+  const { rows } = useCollection('recipes');
+  const knownLabels = useMemo(() => labelsInUse(rows), [rows]);
+  const current = rows.find(({ id }) => id === opened.recipeId);
+  const saving = useRecipeSaving(opened, current);
+
+  const [initialForm] = useState(() => toForm(opened.content));
+  const [form, setForm] = useState(initialForm);
+  const [photo, setPhoto] = useState(opened.photo);
+  const [preparingPhoto, setPreparingPhoto] = useState(false);
+  const [showErrors, setShowErrors] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const finished = useRef(false);
+
+  const checked = showErrors ? checkForm(form, knownLabels) : undefined;
+  const change = (changes: Partial<RecipeForm>) => setForm((before) => ({ ...before, ...changes }));
+
+  function save() {
+    if (finished.current) return;
+    const { content } = checkForm(form, knownLabels);
+    if (!content) return setShowErrors(true);
+    const saved = saving.save(content, photo);
+    if (saved.refusal) return setRefusal(saved.refusal);
+    finished.current = true;
+    if (current && opened.drafts.length === 0) goBack();
+    else router.replace(recipeHref(saved.recipeId));
+  }
+
+  function finishWith(action: () => void) {
+    finished.current = true;
+    backToRecipes();
+    action();
+  }
+
+  const above = (
+    <View style={styles.above}>
+      {opened.drafts.length > 0 && (
+        <Notice message={`This is a draft that was not saved. ${opened.drafts.at(-1)?.refusal}.`} />
+      )}
+      {opened.original && !current && (
+        <Notice message="This recipe has been deleted. Saving makes a new one." />
+      )}
+      <TextField
+        label="Title"
+        value={form.title}
+        onChangeText={(title) => change({ title })}
+        error={checked?.errors.title}
+        autoComplete="off"
+      />
+      <TextField
+        label="Servings"
+        hint="How many the amounts below are for."
+        value={form.servings}
+        onChangeText={(servings) => change({ servings })}
+        error={checked?.errors.servings}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      <PhotoField photo={photo} onChange={setPhoto} onBusy={setPreparingPhoto} />
+      <SectionHeading>Ingredients</SectionHeading>
+      <IngredientRowsEditor
+        drafts={form.ingredients}
+        onChange={(ingredients) => change({ ingredients })}
+        showErrors={showErrors}
+      />
+      <SectionHeading>Steps</SectionHeading>
+    </View>
+  );
+
+  const below = (
+    <>
+      <SectionHeading>Labels</SectionHeading>
+      <LabelsField
+        labels={form.labels}
+        newLabel={form.newLabel}
+        known={knownLabels}
+        error={checked?.errors.newLabel}
+        onChange={change}
+      />
+      {opened.drafts.length > 0 && (
+        <RemoveButton
+          verb="Discard"
+          noun="draft"
+          consequence="What was not saved will be lost."
+          onConfirm={() => finishWith(saving.discardDraft)}
+        />
+      )}
+      {current && (
+        <RemoveButton
+          verb="Delete"
+          noun="recipe"
+          consequence={`${current.title} is deleted for everyone in the household. Items on the shopping list stay.`}
+          onConfirm={() => finishWith(() => saving.remove(current))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorText centred>{checked?.problem || refusal}</ErrorText>
+          <Button label="Save" busy={preparingPhoto} onPress={save} />
+        </>
+      }
+    >
+      <StepList
+        steps={form.steps}
+        onChange={(steps) => change({ steps })}
+        showErrors={showErrors}
+        above={above}
+        below={below}
+      />
+      <LeaveGuard hasChanges={photo !== opened.photo || formsDiffer(initialForm, form)} finished={finished} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ above: { gap: space.l, paddingVertical: space.l } });

@@ -1,0 +1,23 @@
+import { contentOf, type Recipe, type RecipeContent } from '@shared-recipe-shopping/core';
+import type { RefusedWrite } from '@/sync/write-queue';
+import type { RecipeWrite } from '@/sync/writes/recipes';
+
+/** A refused write that holds what somebody typed into the editor. */
+export type DraftWrite = RefusedWrite & {
+  write: Extract<RecipeWrite, { type: 'createRecipe' | 'changeRecipe' }>;
+};
+
+export const isDraft = (refused: RefusedWrite): refused is DraftWrite =>
+  refused.write.type === 'createRecipe' || refused.write.type === 'changeRecipe';
+
+/** The refused changes over the recipe as it is now, or without a recipe the last thing saved. */
+export function draftContent(drafts: DraftWrite[], recipe?: Recipe): RecipeContent | undefined {
+  if (!recipe) return drafts.at(-1)?.write.content;
+  return drafts.reduce(
+    (content, { write }) => ({
+      ...content,
+      ...(write.type === 'changeRecipe' ? write.changes : write.content),
+    }),
+    contentOf(recipe),
+  );
+}

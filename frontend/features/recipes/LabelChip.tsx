@@ -1,0 +1,72 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** For a chip that is switched on and off. */
+  selected?: boolean;
+  icon?: IconName;
+  spokenLabel?: string;
+}
+
+export function LabelChip({ label, onPress, selected, icon, spokenLabel }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel ?? label}
+      // The first is for browsers and the second for phones.
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View style={[styles.chip, (pressed || selected) && styles.selected]}>
+          <Text variant="secondary" style={styles.label}>
+            {label}
+          </Text>
+          {(icon || selected) && <Icon name={icon ?? 'checkmark'} size={16} color={colors.title} />}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** Labels that are only read. */
+export function LabelList({ labels }: { labels: string[] }) {
+  if (labels.length === 0) return null;
+  return (
+    <View role="list" aria-label="Labels" style={styles.list}>
+      {labels.map((label) => (
+        <View key={label} role="listitem" style={[styles.chip, styles.plain]}>
+          <Text variant="secondary" style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.round,
+  },
+  selected: { backgroundColor: colors.selected, borderColor: colors.link },
+  plain: { paddingVertical: space.xs, borderWidth: 0, backgroundColor: colors.fill },
+  label: { flexShrink: 1, fontWeight: '600', color: colors.title },
+  list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.s },
+});

@@ -1,0 +1,46 @@
+import { countOf, type Recipe, type RetailerRecipe } from '@shared-recipe-shopping/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/features/photos/Photo';
+import { PHOTO_NOT_SAVED } from '@/features/photos/UploadNotice';
+import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+import { colors, layout, space } from '@/ui/theme';
+
+export type ListedRecipe = Recipe | RetailerRecipe;
+
+interface Props {
+  recipe: ListedRecipe;
+  onOpen(id: string): void;
+}
+
+export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
+  const { id, title, servings, ingredients, labels, photoUrl } = recipe;
+  const waiting = useWaitingPhoto(id);
+  return (
+    <Card onPress={() => onOpen(id)} style={styles.card}>
+      <Photo size="thumbnail" url={photoUrl} jpeg={waiting?.jpeg} />
+      <View style={[layout.grow, styles.text]}>
+        <Text variant="heading" testID="recipe-title">
+          {title}
+        </Text>
+        <Text variant="secondary">
+          {countOf(servings, 'serving')} · {countOf(ingredients.length, 'ingredient')}
+        </Text>
+        {labels.length > 0 && (
+          <Text variant="secondary" numberOfLines={2} style={styles.labels}>
+            {labels.join(' · ')}
+          </Text>
+        )}
+        {waiting?.failure && <Text variant="error">{PHOTO_NOT_SAVED}</Text>}
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: space.m },
+  text: { gap: space.xs },
+  labels: { color: colors.title },
+});

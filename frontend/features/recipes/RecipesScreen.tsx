@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NotLoaded } from '@/features/navigation/NotLoaded';
+import { RetailerRecipes } from '@/features/retailer/RetailerRecipes';
+import { useCollection, useHousehold } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { IconButton } from '@/ui/IconButton';
+import { Screen } from '@/ui/Screen';
+import { layout, space } from '@/ui/theme';
+import { openRecipe } from './navigation';
+import { RecipeList, type SearchProps } from './RecipeList';
+import { Segments } from './Segments';
+
+const SEGMENTS = ['Household', 'Retailer'] as const;
+const NEW = { icon: 'add', label: 'New recipe', onPress: () => router.navigate('/recipes/new') } as const;
+const IMPORT = {
+  icon: 'download-outline',
+  label: 'Import with code',
+  onPress: () => router.navigate('/recipes/import'),
+} as const;
+
+function HouseholdRecipes(search: SearchProps) {
+  const { rows, loaded } = useCollection('recipes');
+  return (
+    <RecipeList
+      {...search}
+      recipes={rows}
+      onOpen={openRecipe}
+      actions={
+        <>
+          <IconButton outlined {...IMPORT} />
+          <IconButton outlined {...NEW} />
+        </>
+      }
+      empty={
+        loaded ? (
+          <EmptyState
+            icon="restaurant-outline"
+            title="No recipes yet"
+            hint="Write one down, or copy one that a friend has shared."
+          >
+            <Button {...NEW} />
+            <Button variant="soft" {...IMPORT} />
+          </EmptyState>
+        ) : (
+          <>
+            <NotLoaded what="recipes" />
+            <Button {...NEW} />
+          </>
+        )
+      }
+    />
+  );
+}
+
+function Recipes() {
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Household');
+  const [query, setQuery] = useState('');
+  const List = segment === 'Household' ? HouseholdRecipes : RetailerRecipes;
+  return (
+    <Screen>
+      <View style={[layout.column, styles.segments]}>
+        <Segments choices={SEGMENTS} chosen={segment} onChoose={setSegment} />
+      </View>
+      <List query={query} onQueryChange={setQuery} />
+    </Screen>
+  );
+}
+
+/** Each household starts with a clear search. */
+export function RecipesScreen() {
+  return <Recipes key={useHousehold().id} />;
+}
+
+const styles = StyleSheet.create({ segments: { paddingTop: space.m, paddingBottom: space.s } });

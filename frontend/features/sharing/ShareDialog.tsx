@@ -1,0 +1,59 @@
+import { SHARE_CODE_DAYS, type ShareCode } from '@shared-recipe-shopping/core';
+import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import { useStore } from 'zustand';
+import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
+import { hasWriteFor } from '@/features/recipes/recipe-sync';
+import { OFFLINE_MESSAGE } from '@/sync/api-client';
+import { useIsOffline, useSignedIn } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { CopyableCode } from '@/ui/CopyableCode';
+import { Dialog } from '@/ui/Dialog';
+import { Loading } from '@/ui/EmptyState';
+import { ErrorText, Text } from '@/ui/Text';
+
+interface Props {
+  recipeId: string;
+  onDismiss(): void;
+}
+
+/** Makes a new code each time it opens. */
+export function ShareDialog({ recipeId, onDismiss }: Props) {
+  const { sync } = useSignedIn();
+  const offline = useIsOffline();
+  const photo = useWaitingPhoto(recipeId);
+  // The code holds what the server has, so this device's changes go first.
+  const isSyncing =
+    useStore(sync.queue.state, () => hasWriteFor(sync.queue.unsent, recipeId)) ||
+    Boolean(photo && !photo.failure);
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['share-code', useId()],
+    queryFn: () => sync.callOnline<ShareCode>({ method: 'POST', url: `/recipes/${recipeId}/share` }),
+    enabled: !isSyncing,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const problem = isSyncing ? offline && OFFLINE_MESSAGE : !isFetching && error?.message;
+
+  return (
+    <Dialog title="Share recipe" onDismiss={onDismiss}>
+      {data ? (
+        <>
+          <CopyableCode code={data.code} kind="share code" />
+          <Text variant="secondary" centred>
+            For {SHARE_CODE_DAYS} days, anyone with this code can import a copy of the recipe as it is now
+            {photo && ', without the photo that was not saved'}.
+          </Text>
+        </>
+      ) : problem ? (
+        <>
+          <ErrorText centred>{problem}</ErrorText>
+          <Button variant="soft" label="Try again" onPress={isSyncing ? () => sync.reconnect() : refetch} />
+        </>
+      ) : (
+        <Loading />
+      )}
+      <Button variant="link" label="Close" onPress={onDismiss} />
+    </Dialog>
+  );
+}
