@@ -16,6 +16,10 @@ const PORT_RULE = 'must be a whole number from 0 to 65535';
 const isLoopback = (host: string) =>
   host.toLowerCase() === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
 
+// A range of /0 would let every client choose the address that it is counted under.
+const isProxyAddress = (text: string) =>
+  z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(text).success && !text.endsWith('/0');
+
 const environmentSchema = z
   .object({
     PORT: z
@@ -51,10 +55,7 @@ const environmentSchema = z
       .string()
       .transform((list) => list.split(/[\s,]+/).filter(Boolean))
       .refine(
-        (proxies) =>
-          proxies.every(
-            (proxy) => /[.:]/.test(proxy) && (ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy)),
-          ),
+        (proxies) => proxies.every(isProxyAddress),
         "must list the proxies' IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8",
       )
       .optional(),

@@ -42,7 +42,8 @@ function unprivilegedUser() {
 export async function startPostgresCluster() {
   const programs = findPrograms();
   const user = unprivilegedUser();
-  const folder = mkdtempSync(join(tmpdir(), 'recipe-shopping-pg-'));
+  // Root's own TMPDIR may be closed to other users.
+  const folder = mkdtempSync(join(user ? '/tmp' : tmpdir(), 'recipe-shopping-pg-'));
   if (user) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
   const run = (program, ...args) =>

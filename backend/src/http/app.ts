@@ -1,6 +1,5 @@
 import { LIMITS, MINUTE } from '@shared-recipe-shopping/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { acceptSockets } from '../live/sockets';
 import { ROUTE_GROUPS } from '../routes';
@@ -8,6 +7,7 @@ import { API_REPLY_HEADERS, type Api } from './api';
 import { drainOnClose } from './draining';
 import { sendError } from './errors';
 import { guardRoutes } from './guard';
+import { readRequestsStrictly } from './reading-requests';
 import { SECURITY_HEADERS } from './security-headers';
 import { refuseAddress, refuseUnreadable } from './unrouted';
 import { serveWebApp } from './web-app';
@@ -18,15 +18,6 @@ export interface AppOptions {
   webRoot?: string;
   /** Runs before any route is added, for tools that list the routes. */
   beforeRoutes?(app: FastifyInstance): unknown;
-}
-
-function acceptEmptyJsonBodies(app: FastifyInstance) {
-  // Many clients name the content type on every request, also on those without a body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
 }
 
 export async function buildApp(context: Context, { trustedProxies, webRoot, beforeRoutes }: AppOptions = {}) {
@@ -42,11 +33,10 @@ export async function buildApp(context: Context, { trustedProxies, webRoot, befo
     frameworkErrors: refuseAddress,
     clientErrorHandler: refuseUnreadable,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  readRequestsStrictly(app);
   // Reply schemas describe the API; checking each reply against them would cost more than making it.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
-  acceptEmptyJsonBodies(app);
   drainOnClose(app);
 
   app.addHook('onRequest', (_request, reply, done) => {

@@ -28,12 +28,12 @@ const REQUEST_FAULTS: Record<string, string> = {
 };
 // SQLite's and PostgreSQL's codes for a write that found no room.
 const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100']);
+// SQLite ends such a transaction by itself, and the failure of Kysely's own rollback then hides the cause.
+const ROLLED_BACK_BY_SQLITE = 'cannot rollback - no transaction is active';
 
 function explain(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof RuleViolation) return new ApiError(409, 'limit_reached', error.message);
-  if (error.validation)
-    return new ApiError(400, 'invalid', error.validation[0]?.message ?? 'The request is not valid');
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(
       error.statusCode,
@@ -43,7 +43,7 @@ function explain(error: FastifyError): ApiError {
   }
   if (error instanceof DatabaseUnavailable)
     return new ApiError(503, 'database_unavailable', 'The database does not answer. Try again in a moment');
-  if (NO_ROOM.has(error.code))
+  if (NO_ROOM.has(error.code) || error.message === ROLLED_BACK_BY_SQLITE)
     return new ApiError(507, 'storage_full', "The server's disk is full, so nothing was saved");
   return new ApiError(500, 'server_error', 'The server had a problem. Try again in a moment');
 }
