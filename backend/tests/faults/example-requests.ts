@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { householdOf, newItem } from '../support/client';
+import { newRecipe, recipeIn, uploadPhoto } from '../support/recipes';
+
+/** A household with one of everything. Returns a valid value for each path parameter. */
+export async function furnish(client) {
+  const home = await householdOf(client);
+  const item = newItem('Milk');
+  await client.post(`${home.path}/items`, { items: [item] });
+  await client.post(`${home.path}/saved-lists`, { id: 'weekly', name: 'Weekly', items: [item] });
+  const recipe = await recipeIn(home, client);
+  return {
+    householdId: home.id,
+    userId: client.user.id,
+    sessionId: (await client.get('/me/sessions')).body.sessions[0].id,
+    itemId: item.id,
+    listId: 'weekly',
+    recipeId: recipe.id,
+    digest: (await uploadPhoto(client, recipe)).body.photoUrl.split('/').at(-1),
+    code: (await client.post(`${recipe.path}/share`)).body.code,
+  };
+}
+
+/** A valid body, with new ids, for every route that takes one. */
+export function exampleBodies({ householdId, itemId }) {
+  const [name, email, code] = ['Weekly', `${randomUUID()}@example.com`, '123456'];
+  const fields = { name: 'Flour', quantity: 200, unit: 'g' };
+  const item = { id: randomUUID(), ...fields };
+  const { id, ...recipe } = newRecipe('Cake', {
+    ingredients: [{ ...item, quantityMax: 250 }],
+    steps: [{ id: 'bake', text: 'Bake', minutes: 30, order: 0 }],
+    labels: ['sweet'],
+  });
+  const home = '/households/:householdId';
+  return {
+    'POST /auth/code': { email },
+    'POST /auth/verify': { email, code, deviceName: 'Phone' },
+    'PATCH /me': { displayName: 'Cook' },
+    'POST /me/deletion': { code },
+    'POST /me/email/approval-code': { email },
+    'POST /me/email/approval': { email, code },
+    'POST /me/email/code': { email },
+    'PUT /me/email': { email, code },
+    'POST /households': { name },
+    'POST /households/join': { code: 'ABCDEFGH' },
+    [`PATCH ${home}`]: { name },
+    [`POST ${home}/items`]: { items: [{ ...item, sourceRecipeId: id, sourceRecipeTitle: 'Cake' }] },
+    [`PATCH ${home}/items/:itemId`]: { ...fields, status: 'bought', afterId: 'gone', position: 1 },
+    [`POST ${home}/items/clear-bought`]: { ids: [itemId] },
+    [`POST ${home}/saved-lists`]: { id, name, items: [item] },
+    [`PATCH ${home}/saved-lists/:listId`]: { name },
+    [`POST ${home}/saved-lists/:listId/items`]: item,
+    [`PATCH ${home}/saved-lists/:listId/items/:itemId`]: fields,
+    [`POST ${home}/recipes`]: { id, ...recipe },
+    [`POST ${home}/recipes/from-retailer`]: { id, externalId: 'unknown' },
+    'PATCH /recipes/:recipeId': recipe,
+    'POST /share/:code/import': { householdId },
+  };
+}
