@@ -1,3 +1,4 @@
+import Sqlite from 'better-sqlite3';
 import { once } from 'node:events';
 import { chmodSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -110,6 +111,14 @@ test('processes that start together on an empty database all come up', { repeats
   const servers = await Promise.all([start(), start(), start()]);
   for (const { origin } of servers)
     expect((await apiClient(origin, 'unknown').get('/households')).status).toBe(401);
+});
+
+test('a start waits for another process that is setting up the same SQLite file', async () => {
+  const { env, withDatabase } = await freshDeployment(null);
+  const other = new Sqlite(join(env.DATA_DIR, 'database.sqlite')).exec('begin immediate');
+  const users = withDatabase(({ db }) => db.selectFrom('users').selectAll().execute());
+  other.close();
+  expect(await users).toEqual([]);
 });
 
 test("the data folder, the database and the key are their owner's alone", async () => {

@@ -1,0 +1,82 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { createSession } from '../../src/accounts/sessions';
+import { openDatabase } from '../../src/database/open';
+import { buildApp } from '../../src/http/app';
+import { readSettings } from '../../src/settings';
+import { apiClient, newItem, withKey } from '../support/client';
+import { SECRET_KEY } from '../support/databases';
+import { freshDeployment, namesOn } from '../support/deployment';
+import { readPhoto } from '../support/recipes';
+
+const FIXTURE = readFileSync(new URL('format-1.sql', import.meta.url), 'utf8');
+const WRITTEN_AT = Date.parse('2027-01-01T12:00:00Z');
+
+const rowsOf = async (db, query) => (await sql.raw(query).execute(db)).rows;
+
+async function openFixture() {
+  const { env } = await freshDeployment(null);
+  new Sqlite(join(env.DATA_DIR, 'database.sqlite')).exec(`begin; ${FIXTURE} commit;`).close();
+  const database = await openDatabase(readSettings(env));
+  onTestFinished(database.close);
+  return database;
+}
+
+test('a database of format 1 ends up with the tables of a new one', async () => {
+  const tablesOf = ({ db }) => rowsOf(db, 'select name, sql from sqlite_master order by name');
+  const fresh = await (await freshDeployment(null)).withDatabase(tablesOf);
+  const database = await openFixture();
+  expect(await tablesOf(database), 'A released migration never changes; add another').toEqual(fresh);
+  expect(await rowsOf(database.db, 'pragma foreign_key_check')).toEqual([]);
+});
+
+test('a database of format 1 opens whole', async () => {
+  const database = await openFixture();
+  const app = await buildApp({ database, secretKey: SECRET_KEY, now: () => WRITTEN_AT });
+  onTestFinished(() => app.close());
+  const [{ id: userId }] = await rowsOf(database.db, `select id from users where email = 'cook@example.com'`);
+  const token = await createSession(database.db, userId, WRITTEN_AT);
+  const cook = apiClient(await app.listen({ host: '127.0.0.1', port: 0 }), token);
+
+  expect((await cook.get('/me/sessions')).body.sessions).toMatchObject([
+    { current: true },
+    { name: 'Phone' },
+  ]);
+  const [household] = (await cook.get('/households')).body.households;
+  expect(household).toMatchObject({
+    name: 'Home',
+    members: [{ displayName: 'Cook' }, { displayName: 'Shopper' }],
+  });
+  const path = `/households/${household.id}`;
+  const read = async (part) => (await cook.get(`${path}/${part}`)).body;
+
+  expect((await read('items')).items).toMatchObject([
+    { name: 'Flour', quantity: 400, unit: 'g', sourceRecipeTitle: 'Chocolate Cake', parts: [{}, {}] },
+    { name: 'Crème fraîche 🥛', status: 'bought', boughtBy: household.members[1].userId },
+  ]);
+  expect((await read('frequencies')).frequencies).toContainEqual(
+    expect.objectContaining({ nameKey: 'flour', count: 2 }),
+  );
+  expect((await read('saved-lists')).savedLists).toMatchObject([
+    { name: 'Weekly', items: [{ name: 'Eggs', quantity: 6 }] },
+  ]);
+
+  const [{ code }] = await rowsOf(database.db, 'select code from shareCodes');
+  for (const recipe of [(await read('recipes')).recipes[0], (await cook.get(`/share/${code}`)).body]) {
+    expect(recipe).toMatchObject({
+      title: 'Chocolate Cake',
+      labels: ['Sweet'],
+      ingredients: [{ quantity: 200 }, { quantity: 1 / 3 }, { quantity: null }],
+      steps: [{ text: 'Mix' }, { minutes: 30 }, { order: 2 }],
+    });
+    expect((await readPhoto(cook, recipe.photoUrl)).body.toString('hex')).toMatch(/^ffd8.+ffd9$/);
+  }
+
+  // The first key was used before the upgrade.
+  for (const key of ['phone.1', 'phone.2'])
+    await cook.post(`${path}/items`, { items: [newItem(key)] }, withKey(key));
+  expect(await namesOn(cook, { path })).toEqual(['Flour', 'Crème fraîche 🥛', 'phone.2']);
+});
