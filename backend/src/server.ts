@@ -23,6 +23,8 @@ export async function startServer(settings: Settings, webRoot?: string) {
   };
   const app = await buildApp(context, { trustedProxies: settings.TRUST_PROXY, webRoot });
 
+  database.feed.on('lost', () => app.log.error('Live updates are paused until the database is back'));
+
   const runCleanUp = () => cleanUp(context).catch(({ stack }) => app.log.error({ stack }, 'Clean-up failed'));
   const cleaning = setInterval(runCleanUp, HOUR);
 

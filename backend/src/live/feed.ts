@@ -17,7 +17,8 @@ export class LiveFeed extends EventEmitter<{ event: [LiveEvent]; lost: [] }> {
   }
 
   setConnected(connected: boolean) {
+    const lost = this.connected && !connected;
     this.connected = connected;
-    if (!connected) this.emit('lost');
+    if (lost) this.emit('lost');
   }
 }

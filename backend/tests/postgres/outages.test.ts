@@ -66,10 +66,11 @@ test('phones catch up after the LISTEN connection is ended', async () => {
 });
 
 test('phones catch up after the LISTEN connection goes silent', async () => {
-  const { link, add, expectPhoneToCatchUp } = await phoneAndOtherProcess();
+  const { server, link, add, expectPhoneToCatchUp } = await phoneAndOtherProcess();
   link.silenceThoseThatSent('listen ');
   await add('Missed');
   await expectPhoneToCatchUp(['Missed']);
+  expect(server.output()).toContain('Live updates are paused');
 });
 
 test("another program's notice on the channel harms nothing", async () => {
