@@ -9,7 +9,8 @@ export type PhotoSource = 'camera' | 'library';
 
 export class CameraDenied extends Error {}
 
-async function toJpeg(uri: string) {
+/** An upright JPEG within the size limit, in base64. */
+export async function toJpeg(uri: string) {
   const context = ImageManipulator.manipulate(uri);
   // The picker may report a sideways photo's size as stored; the rendered one is upright.
   let image = await context.renderAsync();
@@ -24,12 +25,15 @@ async function toJpeg(uri: string) {
   return base64;
 }
 
-/** A JPEG in base64, or nothing if the user cancels. The system's library picker needs no permission. */
+/** The picture's address on the device, or nothing if the user cancels. The system's library picker needs no permission. */
 export async function pickPhoto(source: PhotoSource) {
   // A browser asks by itself, and opens its picker only straight from the tap.
   if (source === 'camera' && Platform.OS !== 'web' && !(await requestCameraPermissionsAsync()).granted)
     throw new CameraDenied();
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const [asset] = (await launch({ mediaTypes: 'images' })).assets ?? [];
-  return asset && toJpeg(asset.uri);
+  const { assets } = await launch({ mediaTypes: 'images' }).catch((error) => {
+    // Before Android 10 the camera also asks for storage as it opens.
+    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraDenied() : error;
+  });
+  return assets?.[0]?.uri;
 }

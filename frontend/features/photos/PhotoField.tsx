@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { CameraDenied, pickPhoto, type PhotoSource } from '@/device/photo-picker';
+import { CameraDenied, pickPhoto, toJpeg, type PhotoSource } from '@/device/photo-picker';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ErrorText } from '@/ui/Text';
@@ -16,31 +16,35 @@ export interface PhotoChoice {
 interface Props {
   photo: PhotoChoice;
   onChange(photo: PhotoChoice): void;
-  /** While a picture is being chosen and prepared. */
+  /** While a picture is being prepared. */
   onBusy(busy: boolean): void;
 }
 
 export function PhotoField({ photo, onChange, onBusy }: Props) {
-  const [picking, setPicking] = useState<PhotoSource>();
+  const [preparing, setPreparing] = useState<PhotoSource>();
   const [problem, setProblem] = useState<'denied' | 'unreadable'>();
   const hasPhoto = Boolean(photo.jpeg ?? photo.url);
 
   async function pick(source: PhotoSource) {
     setProblem(undefined);
-    setPicking(source);
-    onBusy(true);
-    const jpeg = await pickPhoto(source).catch((error) =>
+    const uri = await pickPhoto(source).catch((error) =>
       setProblem(error instanceof CameraDenied ? 'denied' : 'unreadable'),
     );
-    if (jpeg) onChange({ jpeg });
-    setPicking(undefined);
+    if (!uri) return;
+    setPreparing(source);
+    onBusy(true);
+    await toJpeg(uri).then(
+      (jpeg) => onChange({ jpeg }),
+      () => setProblem('unreadable'),
+    );
+    setPreparing(undefined);
     onBusy(false);
   }
 
   const picker = (source: PhotoSource) =>
     ({
       variant: 'soft',
-      busy: picking === source,
+      busy: preparing === source,
       onPress: () => pick(source),
       style: styles.button,
     }) as const;

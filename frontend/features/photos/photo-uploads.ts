@@ -23,7 +23,7 @@ interface Upload {
 /** Pictures that the server does not have yet, by recipe. They stay on the device until it has. */
 export class PhotoUploads {
   readonly state = createStore<Record<string, Upload | undefined>>(() => ({}));
-  private sending = false;
+  private sending?: { recipeId: string; request: AbortController };
   private stopped = false;
   private readonly retryTimer = setInterval(() => this.retryTemporaryFailures(), RETRY_INTERVAL);
 
@@ -47,6 +47,7 @@ export class PhotoUploads {
   }
 
   discard(recipeId: string) {
+    if (this.sending?.recipeId === recipeId) this.sending.request.abort();
     this.store.remove(this.keyOf(recipeId)).catch(() => {});
     this.state.setState({ [recipeId]: undefined });
   }
@@ -82,21 +83,21 @@ export class PhotoUploads {
     for (const { recipeId, failure } of this.uploads) if (failure?.isTemporary) this.retry(recipeId);
   }
 
-  /** A picture follows its recipe's own writes, and stays with a draft that was refused. */
+  /** A picture follows its recipe's own writes. */
   private isReady({ recipeId, failure }: Upload) {
-    const { queue } = this.sync;
-    return !failure && !hasWriteFor([...queue.unsent, ...queue.state.getState().refused], recipeId);
+    return !failure && !hasWriteFor(this.sync.queue.unsent, recipeId);
   }
 
   private async drain() {
-    if (this.sending) return;
-    this.sending = true;
-    for (let next; !this.stopped && (next = this.uploads.find((upload) => this.isReady(upload)));)
-      await this.send(next);
-    this.sending = false;
+    const next = this.uploads.find((upload) => this.isReady(upload));
+    if (!next || this.sending || this.stopped) return;
+    this.sending = { recipeId: next.recipeId, request: new AbortController() };
+    await this.send(next, this.sending.request.signal);
+    this.sending = undefined;
+    await this.drain();
   }
 
-  private async send(upload: Upload) {
+  private async send(upload: Upload, signal: AbortSignal) {
     const { householdId, recipeId, jpeg } = upload;
     let failure: RequestFailure | undefined;
     try {
@@ -107,6 +108,7 @@ export class PhotoUploads {
           headers: { 'content-type': 'multipart/form-data' },
           data,
           timeout: UPLOAD_TIME,
+          signal,
         }),
       );
       await catchUp(this.sync, householdId, (recipe) => recipe.photoUrl === photoUrl);
@@ -116,7 +118,9 @@ export class PhotoUploads {
     }
     // The user may have chosen another picture meanwhile.
     if (this.stopped || this.state.getState()[recipeId] !== upload) return;
-    const recipeIsGone = failure?.status === 404;
+    // A recipe that the server refused lives on as a draft, which keeps its picture.
+    const recipeIsGone =
+      failure?.status === 404 && !hasWriteFor(this.sync.queue.state.getState().refused, recipeId);
     if (failure && !recipeIsGone) this.state.setState({ [recipeId]: { ...upload, failure } });
     else this.discard(recipeId);
   }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type RefObject } from 'react';
-import { useClosingWarning } from '@/device/closing-warning';
+import { undoRefusedBack, useClosingWarning } from '@/device/leaving';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 
 interface Props {
@@ -13,9 +13,11 @@ interface Props {
 export function LeaveGuard({ hasChanges, finished }: Props) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data: { action } }) =>
-    finished.current ? navigation.dispatch(action) : setHeldBack(action),
-  );
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (finished.current) return navigation.dispatch(action);
+    undoRefusedBack(action);
+    setHeldBack(action);
+  });
   useClosingWarning(hasChanges);
 
   if (!heldBack) return null;

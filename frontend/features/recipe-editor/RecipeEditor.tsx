@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/features/navigation/go-back';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
-import { backToRecipes, recipeHref } from '@/features/recipes/navigation';
+import { backToRecipes, openRecipe, recipeHref } from '@/features/recipes/navigation';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -45,8 +45,10 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     const saved = saving.save(content, photo);
     if (saved.refusal) return setRefusal(saved.refusal);
     finished.current = true;
-    if (current && opened.drafts.length === 0) goBack();
-    else router.replace(recipeHref(saved.recipeId));
+    if (!opened.recipeId) router.replace(recipeHref(saved.recipeId));
+    else if (current && opened.drafts.length === 0) goBack();
+    // The page behind is not this recipe's, and may be that of the deleted one.
+    else finishWith(() => openRecipe(saved.recipeId));
   }
 
   function finishWith(action: () => void) {

@@ -27,7 +27,7 @@ export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange
         </Text>
         <TextField
           label={`Step ${number} minutes`}
-          placeholder="Minutes"
+          placeholder="–"
           hideLabel
           inputMode="numeric"
           autoComplete="off"
@@ -37,6 +37,9 @@ export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange
           containerStyle={styles.minutes}
           style={Boolean(errors.minutes) && styles.invalid}
         />
+        <Text variant="secondary" aria-hidden>
+          min
+        </Text>
         <IconButton
           icon="trash-outline"
           label={`Remove step ${number}`}
@@ -69,7 +72,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.outline,
     backgroundColor: colors.background,
   },
-  minutes: { width: 92 },
+  minutes: { width: 72 },
   invalid: { borderColor: colors.danger },
   text: {
     minHeight: 64,

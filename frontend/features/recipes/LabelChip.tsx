@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.selected, borderColor: colors.link },
   plain: { paddingVertical: space.xs, borderWidth: 0, backgroundColor: colors.fill },
-  label: { flexShrink: 1, fontWeight: '600', color: colors.title },
+  label: { flexShrink: 1, minWidth: 0, fontWeight: '600', color: colors.title },
   list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.s },
 });

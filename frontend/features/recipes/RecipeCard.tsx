@@ -10,6 +10,8 @@ import { colors, layout, space } from '@/ui/theme';
 
 export type ListedRecipe = Recipe | RetailerRecipe;
 
+const unbroken = (text: string) => text.replace(' ', '\u00a0');
+
 interface Props {
   recipe: ListedRecipe;
   onOpen(id: string): void;
@@ -26,7 +28,9 @@ export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
           {title}
         </Text>
         <Text variant="secondary">
-          {countOf(servings, 'serving')} · {countOf(ingredients.length, 'ingredient')}
+          {[countOf(servings, 'serving'), countOf(ingredients.length, 'ingredient')]
+            .map(unbroken)
+            .join(' · ')}
         </Text>
         {labels.length > 0 && (
           <Text variant="secondary" numberOfLines={2} style={styles.labels}>

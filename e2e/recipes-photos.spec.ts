@@ -1,0 +1,103 @@
+import { API_HEADER } from '@shared-recipe-shopping/core';
+import sharp from 'sharp';
+import { picture, readPhoto, uploadPhoto } from '../backend/tests/support/recipes';
+import { expect, test } from './support/fixtures';
+import {
+  button,
+  choosePhoto,
+  drawnPhotoWidth,
+  field,
+  onRecipe,
+  recipesTab,
+  shown,
+  storedRecipes,
+} from './support/recipes';
+
+const UPLOADS = '**/api/recipes/*/photo';
+const RETRY = 'Photo not saved, retry';
+
+async function newRecipeWithPhoto(page, image) {
+  await button(page, 'New recipe').click();
+  await field(page, 'Title').fill('Carrot soup');
+  await choosePhoto(page, await image.toBuffer());
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await button(page, 'Save').click();
+}
+
+const photoUrlIn =
+  ({ first, home }) =>
+  async () =>
+    (await storedRecipes(first, home))[0]?.photoUrl;
+
+test('a failed upload keeps the recipe and the picture, also over a restart, and is retried', async ({
+  family,
+  phoneOf,
+}) => {
+  const page = await recipesTab(phoneOf, family.first);
+  await page.route(UPLOADS, (route) => route.abort());
+  await newRecipeWithPhoto(page, picture(2400, 1800).withMetadata({ orientation: 6 }).jpeg());
+  await expect(button(page, RETRY)).toBeVisible();
+  expect(await storedRecipes(family.first, family.home)).toMatchObject([
+    { title: 'Carrot soup', photoUrl: null },
+  ]);
+
+  await page.reload();
+  await expect(button(page, RETRY)).toBeVisible();
+  // Upright and resized before any upload.
+  await expect.poll(drawnPhotoWidth(page)).toBe(1200);
+  await page.unroute(UPLOADS);
+  await button(page, RETRY).click();
+  await expect.poll(photoUrlIn(family)).toBeTruthy();
+  await expect(button(page, RETRY)).toHaveCount(0);
+  const { body } = await readPhoto(family.second, await photoUrlIn(family)());
+  expect(await sharp(body).metadata()).toMatchObject({ width: 1200, height: 1600 });
+
+  const other = await recipesTab(phoneOf, family.second);
+  await expect(other.getByRole('button', { name: /^Carrot soup/ }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    300,
+  );
+});
+
+test('a photo chosen offline follows its recipe when the connection returns, and is not enlarged', async ({
+  family,
+  phoneOf,
+}) => {
+  const page = await recipesTab(phoneOf, family.first);
+  await expect(shown(page, 'No recipes yet')).toBeVisible();
+  await page.network.cut();
+  await newRecipeWithPhoto(page, picture(640, 480).jpeg());
+  await expect.poll(drawnPhotoWidth(page)).toBe(640);
+  page.network.restore();
+  await expect.poll(photoUrlIn(family), { timeout: 40_000 }).toBeTruthy();
+});
+
+test('a refused new recipe keeps its picture in the draft', async ({ family, phoneOf }) => {
+  const page = await recipesTab(phoneOf, family.first);
+  const error = { code: 'limit_reached', message: 'A household can have at most 10,000 recipes' };
+  await page.route(
+    '**/api/households/*/recipes',
+    (route) => route.fulfill({ status: 409, headers: { [API_HEADER]: '1' }, json: { error } }),
+    { times: 1 },
+  );
+  const uploadTried = page.waitForResponse(UPLOADS);
+  await newRecipeWithPhoto(page, picture(640, 480).jpeg());
+  await uploadTried;
+  await button(page, 'Open draft').click();
+  await expect.poll(drawnPhotoWidth(page)).toBe(640);
+  await button(page, 'Save').click();
+  await expect.poll(photoUrlIn(family)).toBeTruthy();
+});
+
+test('a file that is no picture is explained, and a photo can be removed', async ({ family, phoneOf }) => {
+  const { page, recipe, stored } = await onRecipe({ family, phoneOf });
+  await uploadPhoto(family.second, recipe);
+  await expect.poll(drawnPhotoWidth(page)).toBe(40);
+  await button(page, 'Edit').click();
+  await choosePhoto(page, Buffer.from('plain text'));
+  await expect(shown(page, 'That picture could not be opened')).toBeVisible();
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await stored()).photoUrl).toBeNull();
+  await expect(page.getByRole('img', { name: 'Recipe photo' })).toHaveCount(0);
+});

@@ -1,2 +1,0 @@
-/** A phone gives no chance to ask before the app is closed. */
-export function useClosingWarning(_active: boolean) {}

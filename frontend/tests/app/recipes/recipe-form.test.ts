@@ -1,0 +1,65 @@
+import { expect, test } from '@jest/globals';
+import * as fc from 'fast-check';
+import {
+  addLabel,
+  checkForm,
+  EMPTY_RECIPE,
+  formsDiffer,
+  newStepDraft,
+  toForm,
+} from '@/features/recipe-editor/recipe-form';
+
+const formWith = (fields) => ({ ...toForm({ ...EMPTY_RECIPE, title: 'Soup' }), ...fields });
+
+test('opening and saving any recipe changes nothing', () => {
+  const text = fc.string({ minLength: 1, maxLength: 20 }).map((text) => text.trim() || 'x');
+  const rows = (row) =>
+    fc
+      .array(fc.record(row, { noNullPrototype: true }), { maxLength: 5 })
+      .map((list) => list.map((item, index) => ({ id: `id${index}`, ...item })));
+  const recipes = fc.record({
+    title: text,
+    servings: fc.integer({ min: 1, max: 99 }),
+    ingredients: rows({
+      name: text,
+      quantity: fc.option(fc.double({ min: 0.001, max: 1e6, noNaN: true })),
+      unit: fc.option(text),
+    }),
+    steps: rows({ text, minutes: fc.option(fc.integer({ min: 1, max: 43_200 })) }).map((steps) =>
+      steps.map((step, order) => ({ ...step, order })),
+    ),
+    labels: fc.subarray(['Vegan', 'quick']),
+  });
+  fc.assert(
+    fc.property(recipes, (recipe) => {
+      expect(checkForm(toForm(recipe), []).content).toEqual(recipe);
+      expect(formsDiffer(toForm(recipe), toForm(recipe))).toBe(false);
+    }),
+    { seed: 20270106 },
+  );
+});
+
+test.each([
+  [' 15 ', 15],
+  ['１５', 15],
+  ['', null],
+])('minutes typed as "%s" are %s', (minutes, read) => {
+  const steps = [newStepDraft(), { ...newStepDraft(), text: 'Stir', minutes }];
+  expect(checkForm(formWith({ steps }), []).content.steps).toMatchObject([{ minutes: read, order: 0 }]);
+});
+
+test.each(['0', '1,5', '-2', '1e3', 'ten', '43201'])(
+  'minutes typed as "%s" are refused at their row',
+  (minutes) => {
+    const steps = [newStepDraft(), { ...newStepDraft(), text: 'Stir', minutes }];
+    expect(checkForm(formWith({ steps }), []).problem).toBe(
+      'Step 2: Minutes must be a whole number from 1 to 43,200',
+    );
+  },
+);
+
+test('an eleventh label is refused, and a repeated one is not an eleventh', () => {
+  const labels = [...'abcdefghij'];
+  expect(addLabel(labels, 'k', []).error).toBe('A recipe can have at most 10 labels');
+  expect(addLabel(labels, ' A ', []).labels).toEqual(labels);
+});
