@@ -21,6 +21,9 @@ export const installWhatIsMissing = () =>
     },
     () => {
       removePatchedPackages();
-      step('Installing packages (a few minutes the first time)', 'npm install --include=dev --no-save');
+      step(
+        'Installing packages (a few minutes the first time)',
+        'npm install --include=dev --no-save --loglevel=error',
+      );
     },
   );

@@ -2,8 +2,9 @@ import { HEARTBEAT_INTERVAL_MS, SOCKET_CLOSE, type LiveMessage } from '@shared-r
 import type { WebSocket } from 'ws';
 import type { Session } from '../accounts/sessions';
 import type { LiveEvent, LiveFeed } from './feed';
-import { cutOffIfBehind } from './sockets';
 
+// A client this far behind is cut off; it refetches when it comes back.
+const MAX_UNREAD_BYTES = 1024 * 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies LiveMessage);
 const READY = JSON.stringify({ type: 'ready' } satisfies LiveMessage);
 
@@ -79,6 +80,7 @@ export class SocketHub {
 }
 
 function send({ socket, admitted }: Listener, message: string | Buffer) {
-  cutOffIfBehind(socket);
-  if (admitted && socket.readyState === socket.OPEN) socket.send(message, { binary: false });
+  if (!admitted || socket.readyState !== socket.OPEN) return;
+  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+  else socket.send(message, { binary: false });
 }

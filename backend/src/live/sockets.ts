@@ -1,16 +1,9 @@
 import websocket from '@fastify/websocket';
 import { SECOND } from '@shared-recipe-shopping/core';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
 
 const MAX_MESSAGE_BYTES = 1024;
-const MAX_UNREAD_BYTES = 1024 * 1024;
 const GOING_AWAY = 1001;
-
-/** A client that has stopped reading is cut off; it refetches when it comes back. */
-export function cutOffIfBehind(socket: WebSocket) {
-  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-}
 
 /** Lets routes take WebSockets, and bounds what any one of them can cost. */
 export async function acceptSockets(app: FastifyInstance) {
@@ -21,6 +14,4 @@ export async function acceptSockets(app: FastifyInstance) {
     errorHandler: (_error, socket) => socket.terminate(),
     preClose: async () => app.websocketServer.clients.forEach((socket) => socket.close(GOING_AWAY)),
   });
-  // Pings are answered even before sign-in, and the answers pile up like any other message.
-  app.websocketServer.on('connection', (socket) => socket.on('ping', () => cutOffIfBehind(socket)));
 }
