@@ -1,12 +1,11 @@
 import { codeSchema, codeSentSchema, profileSchema, userSchema } from '@shared-recipe-shopping/core';
 import type { Context } from '../context';
-import { leaveAllHouseholds, publishMemberChange } from '../households/changes';
-import { lockUser } from '../households/queries';
+import { publishMemberChange } from '../households/changes';
 import { noContent, type Api } from '../http/api';
 import type { Challenge } from './challenge';
+import { deleteAccount } from './delete-account';
 import { redeemCode } from './redeem-code';
 import { sendCode } from './send-code';
-import { endSessions } from './sessions';
 import { readUser, updateUser } from './users';
 
 const config = { access: 'user' } as const;
@@ -54,13 +53,9 @@ export function profileRoutes(api: Api, context: Context) {
     { config, schema: { summary: 'Delete the account', body: codeSchema, response: noContent } },
     async (request, reply) => {
       const { userId } = request.session;
-      await redeemCode(context, request, await deletionOf(userId), request.body.code, async (transaction) => {
-        await lockUser(transaction.db, userId);
-        // First, so that the user's sockets close as signed out rather than as no longer a member.
-        await endSessions(transaction, (session) => session('userId', '=', userId));
-        await leaveAllHouseholds(context, transaction, userId);
-        await transaction.db.deleteFrom('users').where('id', '=', userId).execute();
-      });
+      await redeemCode(context, request, await deletionOf(userId), request.body.code, (transaction) =>
+        deleteAccount(context, transaction, userId),
+      );
       return reply.code(204).send(null);
     },
   );

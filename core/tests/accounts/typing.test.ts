@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { codeDigitsIn, emailField } from '../../src';
+
+test.each([
+  [' Anna.Berg+Shop@Example.COM ', 'anna.berg+shop@example.com'],
+  ['\u202aanna@example.com\u202c', 'anna@example.com'],
+  ["o'brien@mail.example.co.uk", "o'brien@mail.example.co.uk"],
+  ['anna@Bücher.example', 'anna@bücher.example'],
+  ['anna@xn--e1afmkfd.xn--p1ai', 'anna@xn--e1afmkfd.xn--p1ai'],
+  ['प्रिया@उदाहरण.भारत', 'प्रिया@उदाहरण.भारत'],
+  ['1@163.com', '1@163.com'],
+])('%j is the address %s', (typed, address) => expect(emailField.parse(typed)).toBe(address));
+
+test.each([
+  'anna@',
+  '@example.com',
+  'anna@example',
+  'anna@example.com.',
+  'anna@example,com',
+  'anna@-example.com',
+  'anna@example..com',
+  'anna..berg@example.com',
+  'anna berg@example.com',
+  'anna@@example.com',
+  'anna@example.com@example.org',
+  '"anna"@example.com',
+  'anna(home)@example.com',
+  'mailto:anna@example.com',
+  'anna@192.0.2.1',
+  'anna@[192.0.2.1]',
+  'anna@exa%6dple.com',
+  '=?utf-8?q?b=40example.org?=@example.com',
+  'anna@example.com，b@example.com',
+  `${'a'.repeat(65)}@example.com`,
+  `a@${'label.'.repeat(42)}com`,
+])('%j is refused', (typed) => expect(emailField.safeParse(typed).success).toBe(false));
+
+test('two addresses are refused, whatever joins them', () => {
+  fc.assert(
+    fc.property(
+      fc.emailAddress(),
+      fc.string({ unit: 'binary', maxLength: 3 }),
+      fc.emailAddress(),
+      (one, between, two) => {
+        expect(emailField.safeParse(one + between + two).success).toBe(false);
+      },
+    ),
+  );
+});
+
+test('an accepted address is accepted again unchanged, and holds nothing that could end a mail header', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 2 }), (inserted) => {
+      const { data: address } = emailField.safeParse(`an${inserted}na@exam${inserted}ple.com`);
+      fc.pre(address !== undefined);
+      expect(emailField.parse(address)).toBe(address);
+      expect(address).toMatch(/^[^\s<>,;:"\\@]+@[^\s<>,;:"\\@]+$/);
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test.each([
+  [' 123 456', '123456'],
+  ['012-345\n', '012345'],
+  ['１２３４５６', '123456'],
+  ['٠١٢٣٤٥', '012345'],
+  ['12', '12'],
+  ['1234567', '123456'],
+  ['14:05  004217 is your code to sign in', '004217'],
+  ['abc', ''],
+])('a code field keeps of %j the digits %j', (text, digits) => expect(codeDigitsIn(text)).toBe(digits));

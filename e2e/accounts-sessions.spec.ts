@@ -1,0 +1,150 @@
+import { DAY } from '@shared-recipe-shopping/core';
+import { expect, openTab, test } from './support/fixtures';
+import { signInThroughScreen } from './support/sign-in';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const expectSignIn = (page) => expect(button(page, 'Send code')).toBeVisible();
+const statusOf = async (client) => (await client.get('/me')).status;
+const itemsOf = async ({ second, home }) =>
+  (await second.get(`${home.path}/items`)).body.items.map(({ name }) => name);
+
+async function addItem(page, name) {
+  await page.getByRole('textbox', { name: 'Add an item' }).fill(name);
+  await page.keyboard.press('Enter');
+  await expect(page.getByText(name, { exact: true })).toBeVisible();
+}
+
+async function signOut(page) {
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+}
+
+/** The keys of everything that the browser holds for the app. */
+const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('keyval-store'));
+    return [
+      ...Object.keys(localStorage),
+      ...(await done(database.transaction('keyval').objectStore('keyval').getAllKeys())),
+    ];
+  });
+
+test('signing out ends the session and leaves nothing on the device', async ({ family, phoneOf }) => {
+  const page = await phoneOf(family.first);
+  await addItem(page, 'Milk');
+  await expect.poll(() => itemsOf(family)).toEqual(['Milk']);
+  await expect.poll(async () => (await storedKeys(page)).join()).toMatch(/cache\/.*items/);
+
+  await signOut(page);
+  await expectSignIn(page);
+  await expect(page.getByRole('textbox', { name: 'E-mail address' })).toHaveValue('');
+  await expect.poll(() => statusOf(family.first)).toBe(401);
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await page.goBack();
+  await expect(page.getByText('Milk')).toBeHidden();
+});
+
+test('offline, signing out warns of unsent changes, works, and revokes the token at the next contact', async ({
+  family,
+  phoneOf,
+}) => {
+  const page = await phoneOf(family.first);
+  await page.network.cut();
+  await addItem(page, 'Milk');
+  await addItem(page, 'Eggs');
+  await signOut(page);
+  await expect(page.getByText('2 unsent changes will be lost')).toBeVisible();
+  await button(page, 'Stay signed in').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expectSignIn(page);
+  await expect.poll(() => storedKeys(page)).toEqual(['tokens-to-revoke']);
+
+  await page.reload();
+  await expectSignIn(page);
+  expect(await statusOf(family.first)).toBe(200);
+  page.network.restore();
+  await expect.poll(() => statusOf(family.first)).toBe(401);
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+  expect(await itemsOf(family)).toEqual([]);
+});
+
+test("no network error signs anyone out, not even a proxy's 401", async ({ family, phoneOf }) => {
+  const page = await phoneOf(family.first);
+  await expect.poll(async () => (await storedKeys(page)).join()).toMatch(/cache\/.*households/);
+  await page.network.cutSockets();
+  const faults = [
+    (route) => route.abort(),
+    (route) => route.fulfill({ status: 502, body: 'Bad gateway' }),
+    (route) =>
+      route.fulfill({ status: 401, json: { error: { code: 'portal', message: 'Log in to the Wi-Fi' } } }),
+  ];
+  for (const fault of faults) {
+    await page.route('**/api/**', fault);
+    await page.reload();
+    await expect(page.getByText('Offline — changes will sync')).toBeVisible();
+  }
+  await page.unrouteAll();
+  await addItem(page, 'Milk');
+  await expect.poll(() => itemsOf(family)).toEqual(['Milk']);
+});
+
+test('a 401 returns to Sign-in and keeps unsent changes for that user alone', async ({
+  server,
+  family,
+  phoneOf,
+}) => {
+  const page = await phoneOf(family.first);
+  await page.network.cut();
+  await addItem(page, 'Milk');
+  await family.first.post('/auth/sign-out');
+  page.network.restore();
+  await expect(
+    page.getByText('This device was signed out. Sign in again to send 1 unsent change.'),
+  ).toBeVisible();
+
+  await signInThroughScreen(page, family.second.user.email, server.lastCode);
+  await page.getByRole('button', { name: /^Home/ }).click();
+  await expect(page.getByText('Your list is empty')).toBeVisible();
+  await signOut(page);
+  await expectSignIn(page);
+  expect(await itemsOf(family)).toEqual([]);
+
+  await page.reload();
+  await signInThroughScreen(page, family.first.user.email, server.lastCode);
+  await expect.poll(() => itemsOf(family)).toEqual(['Milk']);
+});
+
+test('a session that has lain unused for 90 days leads to Sign-in', async ({ server, family, phoneOf }) => {
+  const page = await phoneOf(family.first);
+  await page.goto('about:blank');
+  server.clock.advance(90 * DAY);
+  await page.goto(server.origin);
+  await expect(page.getByText('This device was signed out.')).toBeVisible();
+});
+
+test("a second tab's unsent changes are warned of, and that tab follows a sign-out and a sign-in", async ({
+  server,
+  family,
+  phoneOf,
+}) => {
+  const page = await phoneOf(family.first);
+  await expect.poll(async () => (await storedKeys(page)).join()).toMatch(/cache\/.*households/);
+  const tab = await page.context().newPage();
+  await tab.goto(server.origin);
+  await expect(tab.getByText('Your list is empty')).toBeVisible();
+  await page.network.cut();
+  await addItem(tab, 'Milk');
+
+  await signOut(page);
+  await expect(page.getByText('1 unsent change will be lost')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expectSignIn(tab);
+  await expect.poll(() => storedKeys(page)).toEqual(['tokens-to-revoke']);
+
+  page.network.restore();
+  await signInThroughScreen(page, family.second.user.email, server.lastCode);
+  await expect(button(tab, `Account (${family.second.user.email})`)).toBeVisible();
+  expect(await itemsOf(family)).toEqual([]);
+});
