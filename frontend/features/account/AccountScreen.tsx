@@ -30,7 +30,6 @@ export function AccountScreen() {
           onPress={() => router.navigate('/account/devices')}
         />
       </View>
-      <View style={layout.grow} />
       <SignOutButton />
       <Button
         variant="danger"

@@ -1,6 +1,6 @@
 import type { CodeSent, User } from '@shared-recipe-shopping/core';
+import { router } from 'expo-router';
 import { useState } from 'react';
-import { goBack } from '@/features/navigation/go-back';
 import { AddressForm } from '@/features/sign-in/AddressForm';
 import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
 import { CodeForm } from '@/features/sign-in/CodeForm';
@@ -35,7 +35,7 @@ export function ChangeAddressScreen() {
     });
     updateUser(changed);
     showToast(`Your address is now ${changed.email}`);
-    goBack();
+    router.dismissTo('/account');
   }
 
   if (!awaited) {
@@ -81,7 +81,7 @@ export function ChangeAddressScreen() {
         key={from}
         request={request}
         resend={step.resend}
-        onResent={(again) => setAwaited((now) => (now?.from === from ? { from, request: again } : now))}
+        onResent={(again) => setAwaited({ from, request: again })}
         submitLabel={step.submitLabel}
         submit={step.submit}
       />

@@ -4,6 +4,7 @@ import { useSignedIn } from '@/sync/hooks';
 import { signOut } from '@/sync/session';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { space } from '@/ui/theme';
 import { countUnsent } from './unsent';
 
 export function SignOutButton() {
@@ -18,11 +19,17 @@ export function SignOutButton() {
 
   return (
     <>
-      <Button pill icon="log-out-outline" label="Sign out" onPress={signOutOrAsk} />
+      <Button
+        pill
+        icon="log-out-outline"
+        label="Sign out"
+        style={{ marginTop: space.xl }}
+        onPress={signOutOrAsk}
+      />
       {atStake > 0 && (
         <ConfirmDialog
           title="Sign out and lose changes?"
-          message={`${countOf(atStake, 'unsent change')} will be lost. To keep everything, stay signed in until you are back online.`}
+          message={`${countOf(atStake, 'unsent change')} will be lost. To keep everything, stay signed in until all is saved.`}
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           onConfirm={() => signOut(signedIn)}

@@ -1,13 +1,16 @@
 import { keysUnder } from '@/device/key-value-store';
+import { largeStore } from '@/device/large-store';
 import { smallStore } from '@/device/small-store';
+import { uploadsPrefix } from '@/features/photos/photo-uploads';
 import type { SignedIn } from '@/sync/session';
 import { keyOf, queuePrefix } from '@/sync/write-queue';
 
-/** How many changes would be lost by leaving the account now, those made in other browser tabs included. */
+/** The changes and photos that leaving the account now would lose, those of other browser tabs included. */
 export async function countUnsent({ user, sync: { queue } }: SignedIn) {
   const prefix = queuePrefix(user.id);
   const stored = await keysUnder(smallStore, prefix).catch(() => []);
   const changes = new Set([...stored.map((key) => key.slice(prefix.length)), ...queue.unsent.map(keyOf)]);
   for (const queued of queue.writes) if (queue.isAccepted(queued)) changes.delete(keyOf(queued));
-  return changes.size;
+  const photos = await keysUnder(largeStore, uploadsPrefix(user.id)).catch(() => []);
+  return changes.size + photos.length;
 }

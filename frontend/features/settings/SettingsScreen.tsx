@@ -26,7 +26,6 @@ export function SettingsScreen() {
           onPress={() => router.navigate('/account')}
         />
       </View>
-      <View style={layout.grow} />
       <SignOutButton />
     </ScrollScreen>
   );

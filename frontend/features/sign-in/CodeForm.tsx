@@ -41,17 +41,16 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
   });
   const send = (digits: string) => !submitting.isPending && submitting.mutate(digits);
 
-  const resending = useMutation({
-    mutationFn: resend,
-    onSuccess(again) {
-      onResent({ delivery: request.delivery, ...again });
-      if (again.failure) return;
-      showToast('A new code was sent');
-      setCode('');
-      submitting.reset();
-      field.current?.focus();
-    },
-  });
+  const resending = useMutation({ mutationFn: resend });
+  // Given to each call, since only such a callback is dropped when the user has moved on meanwhile.
+  function afterResend(again: CodeRequest) {
+    onResent({ delivery: request.delivery, ...again });
+    if (again.failure) return;
+    showToast('A new code was sent');
+    setCode('');
+    submitting.reset();
+    field.current?.focus();
+  }
 
   function type(text: string) {
     const digits = codeDigitsIn(text);
@@ -97,7 +96,11 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
         onPress={() => send(code)}
       />
       <ErrorText centred>{request.failure}</ErrorText>
-      <ResendButton resendAt={request.resendAt} busy={resending.isPending} onPress={resending.mutate} />
+      <ResendButton
+        resendAt={request.resendAt}
+        busy={resending.isPending}
+        onPress={() => resending.mutate(undefined, { onSuccess: afterResend })}
+      />
     </View>
   );
 }

@@ -86,7 +86,10 @@ const styles = StyleSheet.create({
   form: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: space.l, paddingTop: space.xl },
   welcome: { alignItems: 'center', gap: space.s, paddingBottom: space.s },
   emblem: {
-    padding: space.l,
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 3,
     borderColor: colors.outline,
     borderRadius: radius.round,

@@ -1,0 +1,131 @@
+import './mocks';
+import { expect, test } from '@jest/globals';
+import { ANNA, device, secureStore } from './device';
+
+const TOKEN = 'the-token';
+const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+const revoked = () =>
+  device.requests.filter(({ url }) => url === '/auth/sign-out').map(({ authorization }) => authorization);
+const keysOutsideSecureStore = () => [...device.small.keys(), ...device.large.keys()];
+
+/** A new run of the app, with nothing in memory. */
+async function launch(startTime = 0) {
+  jest.clearAllTimers();
+  jest.resetModules();
+  const session = jest.requireActual('@/sync/session');
+  const { focusManager } = jest.requireActual('@tanstack/react-query');
+  void session.restoreSession();
+  await settle(startTime);
+  expect(session.useSession.getState().restored).toBe(true);
+  return {
+    ...session,
+    signedIn: () => session.useSession.getState().signedIn,
+    async returnToApp() {
+      focusManager.setFocused(false);
+      focusManager.setFocused(true);
+      await settle();
+    },
+  };
+}
+
+async function signedInWithData() {
+  const app = await launch();
+  await app.beginSession({ token: TOKEN, user: ANNA });
+  device.large.set('cache/anna/households', 'cached');
+  device.small.set('queue/anna/run.1', 'unsent');
+  device.replies['/auth/sign-out'] = () => ({ status: 204 });
+  return app;
+}
+
+test('the token is kept in the secure store only, for this phone, and the next start needs no network', async () => {
+  await signedInWithData();
+  expect(secureStore.setItemAsync).toHaveBeenLastCalledWith('session-token', TOKEN, {
+    keychainAccessible: 'this device only',
+  });
+  expect(JSON.stringify([...device.small, ...device.large])).not.toContain(TOKEN);
+
+  device.online = false;
+  expect((await launch()).signedIn()).toMatchObject({ token: TOKEN, user: ANNA });
+});
+
+test('a token that outlives a reinstall is revoked, not used', async () => {
+  await signedInWithData();
+  device.small.clear();
+  device.large.clear();
+
+  expect((await launch()).signedIn()).toBeUndefined();
+  expect(revoked()).toEqual([`Bearer ${TOKEN}`]);
+  expect(device.secure.size).toBe(0);
+});
+
+test('a backup that is restored without the token keeps only the unsent changes', async () => {
+  await signedInWithData();
+  device.secure.clear();
+  expect((await launch()).signedIn()).toBeUndefined();
+  expect(keysOutsideSecureStore()).toEqual(['queue/anna/run.1']);
+});
+
+test.each([
+  ['fails', () => Promise.reject(new Error('Could not decrypt'))],
+  ['never answers', () => new Promise(() => {})],
+])('a secure store that %s leads to Sign-in, loses nothing, and is tried again', async (_name, fault) => {
+  await signedInWithData();
+  device.secureStoreFault = fault;
+  const app = await launch(3000);
+  expect(app.signedIn()).toBeUndefined();
+
+  device.secureStoreFault = undefined;
+  await app.returnToApp();
+  expect(app.signedIn()).toMatchObject({ token: TOKEN });
+  expect(device.large.size).toBe(1);
+});
+
+test("with a broken secure store one can still sign in and out, and the earlier user's cache goes", async () => {
+  await signedInWithData();
+  device.secureStoreFault = () => Promise.reject(new Error('Could not encrypt'));
+  const app = await launch();
+  await app.beginSession({ token: 'second-token', user: { ...ANNA, id: 'second' } });
+  await app.returnToApp();
+  expect(app.signedIn().user.id).toBe('second');
+  expect(keysOutsideSecureStore()).toEqual(['queue/anna/run.1']);
+
+  await app.signOut(app.signedIn());
+  await settle();
+  expect(revoked()).toEqual(['Bearer second-token']);
+});
+
+test('signed out offline, only the token remains, in the secure store, until the server has taken it', async () => {
+  const app = await signedInWithData();
+  device.online = false;
+  await app.signOut(app.signedIn());
+  expect(keysOutsideSecureStore()).toEqual([]);
+  expect([...device.secure.keys()]).toEqual(['tokens-to-revoke']);
+
+  expect((await launch()).signedIn()).toBeUndefined();
+  device.online = true;
+  device.replies['/auth/sign-out'] = () => ({
+    status: 503,
+    body: { error: { code: 'down', message: 'Down' } },
+  });
+  await settle(60_000);
+  expect(device.secure.size).toBe(1);
+  device.replies['/auth/sign-out'] = () => ({ status: 204 });
+  await settle(60_000);
+  expect(revoked().at(-1)).toBe(`Bearer ${TOKEN}`);
+  expect(device.secure.size).toBe(0);
+});
+
+test('a name from another device shows on a return to the app, and a late reply undoes no change', async () => {
+  const app = await signedInWithData();
+  device.replies['/me'] = () => ({ body: { ...ANNA, displayName: 'Annie' } });
+  await app.returnToApp();
+  expect(app.signedIn().user.displayName).toBe('Annie');
+
+  device.replies['/me'] = () => new Promise((resolve) => setTimeout(resolve, 1000, { body: ANNA }));
+  await app.returnToApp();
+  app.updateUser({ ...ANNA, email: 'new@example.com' });
+  await settle(1000);
+  expect(app.signedIn().user.email).toBe('new@example.com');
+  device.online = false;
+  expect((await launch()).signedIn().user.email).toBe('new@example.com');
+});

@@ -1,0 +1,142 @@
+import './mocks';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { describeWait } from '@/features/sign-in/code-request';
+import { SignInScreen } from '@/features/sign-in/SignInScreen';
+import { queryClient } from '@/sync/query-client';
+import { endSession, useSession } from '@/sync/session';
+import { UiProviders } from '@/ui/Providers';
+import { ANNA, device } from './device';
+
+jest.mock('expo-constants', () => ({
+  deviceName: `Kitchen\nphone ${'x'.repeat(100)}`,
+  expoConfig: { extra: { serverPort: 8080 } },
+}));
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 320, height: 568 },
+  insets: { top: 20, left: 0, right: 0, bottom: 0 },
+};
+
+const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000 + 1));
+const verifications = () =>
+  device.requests.filter(({ url }) => url === '/auth/verify').map(({ body }) => body);
+
+async function launch() {
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <QueryClientProvider client={queryClient}>
+        <UiProviders>
+          <SignInScreen />
+        </UiProviders>
+      </QueryClientProvider>
+    </SafeAreaProvider>,
+  );
+  await wait();
+}
+
+async function relaunchAfter(seconds) {
+  screen.unmount();
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  await launch();
+}
+
+async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await wait();
+}
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await wait();
+}
+
+async function askForCode() {
+  await type('E-mail address', ' Anna@Example.com');
+  await press('Send code');
+}
+
+beforeEach(async () => {
+  device.replies['/auth/code'] = () => ({ body: { delivery: 'mail' } });
+  device.replies['/auth/verify'] = () => ({ body: { token: 'the-token', user: ANNA } });
+  await launch();
+});
+afterEach(() => act(() => endSession({ keepUnsent: false })));
+
+test('the fields ask the phone for the e-mail keyboard, the number pad and autofill', async () => {
+  expect(screen.getByLabelText('E-mail address').props).toMatchObject({
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  });
+  await askForCode();
+  const { props } = screen.getByLabelText('Code');
+  expect(props).toMatchObject({ inputMode: 'numeric', autoComplete: 'one-time-code', autoFocus: true });
+  expect(props.maxLength).toBeUndefined();
+});
+
+test('the code is sent at its sixth digit, once, though autofill delivers it twice', async () => {
+  await askForCode();
+  await type('Code', '01234');
+  expect(verifications()).toEqual([]);
+  fireEvent.changeText(screen.getByLabelText('Code'), ' 012 345');
+  await type('Code', '012345');
+
+  expect(verifications()).toEqual([
+    { email: ANNA.email, code: '012345', deviceName: `Kitchen phone ${'x'.repeat(46)}` },
+  ]);
+  expect(useSession.getState().signedIn.user).toEqual(ANNA);
+  expect([...device.small.keys()]).toEqual(['session-user']);
+});
+
+test('the countdown runs, also while the app is closed, and the place is kept', async () => {
+  await askForCode();
+  await wait(10);
+  expect(screen.getByText('Resend code in 20 seconds')).toBeVisible();
+  await relaunchAfter(15);
+  expect(screen.getByText(ANNA.email)).toBeVisible();
+  expect(screen.getByText('Resend code in 5 seconds')).toBeVisible();
+  await wait(5.5);
+  await press('Resend code');
+  expect(screen.getByText('Resend code in 30 seconds')).toBeVisible();
+
+  await relaunchAfter(300);
+  await type('Code', '123456');
+  expect(verifications()).toMatchObject([{ email: ANNA.email, code: '123456' }]);
+});
+
+test('a resend that is answered after signing in leaves no address for the next user', async () => {
+  await askForCode();
+  await wait(31);
+  device.replies['/auth/code'] = () =>
+    new Promise((resolve) => setTimeout(resolve, 5000, { body: { delivery: 'mail' } }));
+  await press('Resend code');
+  await type('Code', '123456');
+  screen.unmount();
+  await wait(5);
+  expect([...device.small.keys()]).toEqual(['session-user']);
+});
+
+test('a place that was left hours ago is forgotten, address and all', async () => {
+  await askForCode();
+  await relaunchAfter(2 * 3600);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('');
+  expect(device.small.size).toBe(0);
+});
+
+test('with no connection the typed address stays', async () => {
+  device.online = false;
+  await askForCode();
+  expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(' Anna@Example.com');
+});
+
+test.each([
+  [1, '1 second'],
+  [60_000, '60 seconds'],
+  [60_001, '2 minutes'],
+  [7_200_001, '3 hours'],
+])('a wait of %i ms reads %s', (ms, words) => expect(describeWait(ms)).toBe(words));
