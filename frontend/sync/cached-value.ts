@@ -2,8 +2,6 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { KeyValueStore } from '@/device/key-value-store';
 import { fromStored, toStored } from './stored-format';
 
-const SAVE_DELAY_MS = 300;
-
 export const cachePrefix = (userId: string) => `cache/${userId}/`;
 
 export interface CacheHome {
@@ -24,6 +22,8 @@ export class CachedValue<Value> {
   constructor(
     private readonly home: CacheHome,
     readonly queryKey: string[],
+    /** Lets a burst of changes to a large value share one save. */
+    private readonly saveDelayMs = 0,
   ) {
     this.storeKey = cachePrefix(home.userId) + queryKey.join('/');
     home.queryClient.setQueryDefaults(queryKey, { gcTime: Infinity, structuralSharing: false });
@@ -43,7 +43,7 @@ export class CachedValue<Value> {
   set(value: Value) {
     if (this.closed) return;
     this.home.queryClient.setQueryData(this.queryKey, value);
-    this.saveTimer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
+    this.saveTimer ??= setTimeout(() => this.save(), this.saveDelayMs);
   }
 
   close() {

@@ -15,6 +15,8 @@ import { applyRowChanges, withIncluded, type Snapshot } from './snapshot';
 import { oneAtATime } from './timing';
 import { keyOf, type WriteQueue } from './write-queue';
 
+const SAVE_DELAY_MS = 300;
+
 /** The device's copy of one collection of one household. */
 export class Collection<Name extends CollectionName> {
   readonly cache: CachedValue<Snapshot<Name>>;
@@ -28,7 +30,7 @@ export class Collection<Name extends CollectionName> {
     readonly householdId: string,
     readonly name: Name,
   ) {
-    this.cache = new CachedValue(home, ['household', householdId, name]);
+    this.cache = new CachedValue(home, ['household', householdId, name], SAVE_DELAY_MS);
     this.overlay = new Overlay(home.userId, householdId, name);
     this.loaded = this.cache.load();
   }

@@ -13,8 +13,9 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
-import { LiveFeed, type LiveEvent } from '../live/feed';
+import { LiveFeed } from '../live/feed';
 import type { Database } from './database';
+import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
 export const SQLITE_FILE_NAME = 'database.sqlite';
@@ -55,6 +56,8 @@ export function openSqlite(path: string): Database {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  // Savepoints keep their journal here.
+  connection.pragma('temp_store = MEMORY');
 
   const db = new Kysely<Tables>({ dialect: createDialect(connection) });
   const feed = new LiveFeed();
@@ -67,14 +70,7 @@ export function openSqlite(path: string): Database {
     db,
     feed,
     epoch: () => epoch,
-    async transact(work) {
-      const events: LiveEvent[] = [];
-      const result = await db
-        .transaction()
-        .execute((db) => work({ db, announce: (event) => events.push(event) }));
-      for (const event of events) feed.deliver(event);
-      return result;
-    },
+    transact: groupCommits(db, feed),
     snapshot: (work) => db.transaction().setAccessMode('read only').execute(work),
     close: () => db.destroy(),
   };

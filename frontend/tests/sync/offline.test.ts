@@ -126,6 +126,32 @@ describe('offline', () => {
     expect(phone.sync.queue.writes).toEqual([]);
   });
 
+  test('a recipe that was deleted meanwhile does not cost its queued items', async () => {
+    const { devices, pass, serverItems, callServer, home } = await startWorld();
+    const [phone] = devices;
+    const cake = { id: 'cake', title: 'Cake', servings: 4, ingredients: [], steps: [], labels: [] };
+    expect(await callServer('POST', `${home.path}/recipes`, cake)).toMatchObject({ title: 'Cake' });
+    phone.goOffline();
+    phone.add(flour(200));
+    await callServer('DELETE', '/recipes/cake');
+    phone.offline = false;
+    await pass(15);
+    expect(phone.rows('recipes')).toEqual([]);
+    expect(await serverItems()).toMatchObject([{ quantity: 200, sourceRecipeTitle: 'Cake' }]);
+  });
+
+  test('two members dragging at once end with the same order', async () => {
+    const { devices, pass, serverItems } = await startWorld();
+    const [a, b, c, d] = ['A', 'B', 'C', 'D'].map((name) => newItem(name));
+    devices[0].add(a, b, c, d);
+    await pass(3);
+    devices[0].change(d, { afterId: a.id });
+    devices[1].change(c, { afterId: a.id });
+    await pass(3);
+    const lists = [await serverItems(), ...devices.map((device) => device.rows('items'))];
+    expect(lists.map((items) => names(items).join(''))).toEqual(['ACDB', 'ACDB', 'ACDB']);
+  });
+
   test('what needs a connection fails at once, without a request', async () => {
     const { devices, pass, network } = await startWorld();
     devices[0].goOffline();

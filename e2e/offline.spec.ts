@@ -1,0 +1,82 @@
+import { newItem } from '../backend/tests/support/client';
+import { expect, test } from './support/fixtures';
+import { addItem, bought, itemRow, offlineBanner, toBuy } from './support/shopping';
+
+const storedItems = async ({ first, home }) => (await first.get(`${home.path}/items`)).body.items;
+
+// The copy on the device follows the screen after a moment.
+const cacheToBeSaved = (page) => page.waitForTimeout(1500);
+
+test('changes made offline survive closing the app and land once', async ({ family, phoneOf }) => {
+  await family.second.post(`${family.home.path}/items`, { items: [newItem('Old'), newItem('Eggs')] });
+  const page = await phoneOf(family.first);
+  await expect(toBuy(page)).toHaveCount(2);
+  await expect(offlineBanner(page)).toBeHidden();
+  await cacheToBeSaved(page);
+
+  await page.network.cut();
+  await expect(offlineBanner(page)).toBeVisible();
+  await addItem(page, 'Milk');
+  await itemRow(page, 'Eggs').tap();
+  await itemRow(page, 'Old').tap();
+  await page.getByRole('button', { name: 'Delete Old', exact: true }).tap();
+  await page.reload();
+  await expect(page.getByRole('checkbox')).toHaveText([/Milk/, /Eggs.*FC/]);
+
+  page.network.restore();
+  await expect(offlineBanner(page)).toBeHidden();
+  expect(await storedItems(family)).toMatchObject([{ name: 'Eggs', status: 'bought' }, { name: 'Milk' }]);
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+});
+
+test("two tabs of one browser keep each other's unsent changes", async ({ family, phoneOf, server }) => {
+  const page = await phoneOf(family.first);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(server.origin);
+  await expect(otherTab.getByText('Your list is empty')).toBeVisible();
+  await page.network.cut();
+  await addItem(page, 'Milk');
+  await addItem(otherTab, 'Eggs');
+  await otherTab.close();
+  await page.reload();
+  page.network.restore();
+  await expect.poll(async () => (await storedItems(family)).map(({ name }) => name).sort()).toEqual(['Eggs', 'Milk']);
+});
+
+test('without its socket the app shows the banner and polls', async ({ family, phoneOf }) => {
+  const page = await phoneOf(family.first);
+  await page.network.cutSockets();
+  await expect(offlineBanner(page)).toBeVisible();
+  await family.second.post(`${family.home.path}/items`, { items: [newItem('Milk')] });
+  await expect(itemRow(page, 'Milk')).toBeVisible();
+});
+
+test('a refused change is reported until it is dismissed, and the next one lands', async ({ family, phoneOf }) => {
+  const milk = newItem('Milk');
+  await family.second.post(`${family.home.path}/items`, { items: [milk] });
+  const page = await phoneOf(family.first);
+  await expect(toBuy(page)).toHaveCount(1);
+  await page.network.cut();
+  await family.second.delete(`${family.home.path}/items/${milk.id}`);
+  await itemRow(page, 'Milk').tap();
+  await addItem(page, 'Eggs');
+  page.network.restore();
+
+  const report = page.getByText('Ticking Milk was not saved. That item is no longer on the list.');
+  await expect(report).toBeVisible();
+  await expect.poll(() => storedItems(family)).toMatchObject([{ name: 'Eggs' }]);
+  await expect(bought(page)).toHaveCount(0);
+  await page.getByRole('button', { name: 'Dismiss' }).tap();
+  await expect(report).toBeHidden();
+});
+
+test('events that the server holds back show when it releases them', async ({ family, phoneOf, server }) => {
+  const page = await phoneOf(family.first);
+  await addItem(page, 'Eggs');
+  await cacheToBeSaved(page);
+  server.events.hold();
+  await family.second.post(`${family.home.path}/items`, { items: [newItem('Milk')] });
+  await expect(toBuy(page)).toHaveText(['Eggs']);
+  server.events.release();
+  await expect(toBuy(page)).toHaveText(['Eggs', 'Milk']);
+});
