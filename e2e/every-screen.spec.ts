@@ -6,14 +6,17 @@ import { button, field, shown } from './support/recipes';
 import { addField, offlineBanner } from './support/shopping';
 import { askForCode, codeField } from './support/sign-in';
 
-const long = (start, length) => `${start} ${'Donaudampfschifffahrtsgesellschaftskapitän'.repeat(5)}`.slice(0, length);
+const long = (start, length) =>
+  `${start} ${'Donaudampfschifffahrtsgesellschaftskapitän'.repeat(5)}`.slice(0, length);
 
 /** Elements that reach past the side of the window, unless they sit in a row that scrolls sideways. */
 function findOverflow() {
   const scrollsSideways = (element) =>
     element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('[dir], button, input, textarea')]
-    .filter((element) => element.checkVisibility() && element.getBoundingClientRect().right > window.innerWidth + 1)
+    .filter(
+      (element) => element.checkVisibility() && element.getBoundingClientRect().right > window.innerWidth + 1,
+    )
     .filter((element) => !scrollsSideways(element))
     .map((element) => element.textContent || element.outerHTML);
 }
@@ -23,12 +26,18 @@ async function inspect(page, name) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.waitForTimeout(400);
   const { width } = page.viewportSize();
-  if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${name}.png` });
+  if (process.env.SCREENSHOTS)
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${width}-${name}.png` });
 
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
   const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), name).toEqual([]);
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      name,
+    )
+    .toEqual([]);
   expect.soft(await page.evaluate(findOverflow), name).toEqual([]);
 }
 
@@ -53,7 +62,10 @@ async function crowdedHousehold(server) {
   await other.patch(`${home.path}/items/${items[2].id}`, { status: 'bought' });
   await cook.post(`${home.path}/saved-lists`, { id: 'weekly', name: long('Weekly', 80), items });
   const recipe = await recipeIn(home, cook, long('Cake', 80), {
-    ingredients: [ingredient(long('Flour', 100), amount.quantity, amount.unit), ingredient('Salt', 0.125, 'tsp')],
+    ingredients: [
+      ingredient(long('Flour', 100), amount.quantity, amount.unit),
+      ingredient('Salt', 0.125, 'tsp'),
+    ],
     steps: [{ id: 'bake', order: 0, text: long('Bake', 200), minutes: 35 }],
     labels: [long('A', 24), long('B', 24), 'quick'],
   });
@@ -142,7 +154,14 @@ for (const viewport of [
 
     test('on settings full of long names', async ({ server, phoneOf }) => {
       const page = await phoneOf((await crowdedHousehold(server)).cook, { viewport });
-      for (const path of ['settings', 'households/settings', 'account', 'account/address', 'account/devices', 'account/delete']) {
+      for (const path of [
+        'settings',
+        'households/settings',
+        'account',
+        'account/address',
+        'account/devices',
+        'account/delete',
+      ]) {
         await page.goto(`${server.origin}/${path}`);
         await expect(page.getByRole('button').first()).toBeVisible();
         await inspect(page, path.replace('/', '-'));

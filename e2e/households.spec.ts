@@ -11,7 +11,10 @@ async function openSettings(page) {
   await page.getByRole('button', { name: /^\W*Household settings/ }).click();
 }
 
-test('the picker is on every tab, leads to Create/Join, and the choice is remembered', async ({ family, phoneOf }) => {
+test('the picker is on every tab, leads to Create/Join, and the choice is remembered', async ({
+  family,
+  phoneOf,
+}) => {
   await family.first.post(`${family.home.path}/items`, { items: [newItem('Milk')] });
   const page = await phoneOf(family.first);
   for (const tab of ['Recipes', 'Saved lists', 'Shopping', 'Timers', 'Settings']) {
@@ -34,7 +37,10 @@ test('the picker is on every tab, leads to Create/Join, and the choice is rememb
   await expect(toBuy(page)).toHaveText(['Milk']);
 });
 
-test('the creator renames, copies and regenerates the code, and removes a member', async ({ family, phoneOf }) => {
+test('the creator renames, copies and regenerates the code, and removes a member', async ({
+  family,
+  phoneOf,
+}) => {
   const milk = newItem('Milk');
   await family.second.post(`${family.home.path}/items`, { items: [milk] });
   await family.second.patch(`${family.home.path}/items/${milk.id}`, { status: 'bought' });
@@ -62,7 +68,10 @@ test('the creator renames, copies and regenerates the code, and removes a member
   await expect(bought(creator)).toHaveAccessibleName('Milk, bought by Former member');
 });
 
-test('the role passes on when the creator leaves, and the last member is warned', async ({ family, phoneOf }) => {
+test('the role passes on when the creator leaves, and the last member is warned', async ({
+  family,
+  phoneOf,
+}) => {
   const [creator, member] = [await phoneOf(family.first), await phoneOf(family.second)];
   await openSettings(member);
   await expect(button(member, 'Leave')).toBeVisible();
@@ -83,7 +92,10 @@ test('the role passes on when the creator leaves, and the last member is warned'
   expect((await family.second.get('/households')).body.households).toEqual([]);
 });
 
-test('what needs a connection says "You\'re offline" and keeps what was typed', async ({ family, phoneOf }) => {
+test('what needs a connection says "You\'re offline" and keeps what was typed', async ({
+  family,
+  phoneOf,
+}) => {
   const page = await phoneOf(family.first);
   await page.network.cut();
   await expect(offlineBanner(page)).toBeVisible();

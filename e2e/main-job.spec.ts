@@ -19,10 +19,16 @@ test.afterEach(async () => {
 
 async function codeInTerminal(email) {
   await expect.poll(server.output).toContain(email);
-  return server.output().split('\n').findLast((line) => line.includes(email)).match(/\d{6}/)[0];
+  return server
+    .output()
+    .split('\n')
+    .findLast((line) => line.includes(email))
+    .match(/\d{6}/)[0];
 }
 
-test('the main job on the built server: two people, a scaled recipe, one live list, a restart', async ({ newPhone }) => {
+test('the main job on the built server: two people, a scaled recipe, one live list, a restart', async ({
+  newPhone,
+}) => {
   async function signedIn(email) {
     const page = await newPhone();
     await page.goto(server.origin);
@@ -79,7 +85,8 @@ test('the main job on the built server: two people, a scaled recipe, one live li
   // A new browser has no copy, so all that it shows comes from the restarted server.
   const fresh = await signedIn('head.cook@example.com');
   await fresh.getByRole('button', { name: /^Home/ }).click();
-  for (const page of [a, b, fresh]) await expect(page.getByRole('checkbox')).toHaveText([/Eggs/, /Cocoa/, /Flour300 g.*BS$/]);
+  for (const page of [a, b, fresh])
+    await expect(page.getByRole('checkbox')).toHaveText([/Eggs/, /Cocoa/, /Flour300 g.*BS$/]);
   await openTab(fresh, 'Recipes');
   await expect(fresh.getByTestId('recipe-title')).toHaveText(['Chocolate Cake']);
 });

@@ -40,7 +40,9 @@ test("two tabs of one browser keep each other's unsent changes", async ({ family
   await otherTab.close();
   await page.reload();
   page.network.restore();
-  await expect.poll(async () => (await storedItems(family)).map(({ name }) => name).sort()).toEqual(['Eggs', 'Milk']);
+  await expect
+    .poll(async () => (await storedItems(family)).map(({ name }) => name).sort())
+    .toEqual(['Eggs', 'Milk']);
 });
 
 test('without its socket the app shows the banner and polls', async ({ family, phoneOf }) => {
@@ -51,7 +53,10 @@ test('without its socket the app shows the banner and polls', async ({ family, p
   await expect(itemRow(page, 'Milk')).toBeVisible();
 });
 
-test('a refused change is reported until it is dismissed, and the next one lands', async ({ family, phoneOf }) => {
+test('a refused change is reported until it is dismissed, and the next one lands', async ({
+  family,
+  phoneOf,
+}) => {
   const milk = newItem('Milk');
   await family.second.post(`${family.home.path}/items`, { items: [milk] });
   const page = await phoneOf(family.first);

@@ -3,9 +3,14 @@ import { expect, openTab, test } from './support/fixtures';
 import { button, field } from './support/recipes';
 import { toBuy } from './support/shopping';
 
-
-test('acceptance check 10: a saved list of 4 is added in one write, with a toast', async ({ family, phoneOf }) => {
-  const items = [newItem('Milk', { quantity: 1.5, unit: 'l' }), ...['Eggs', 'Rice', 'Tea'].map((name) => newItem(name))];
+test('acceptance check 10: a saved list of 4 is added in one write, with a toast', async ({
+  family,
+  phoneOf,
+}) => {
+  const items = [
+    newItem('Milk', { quantity: 1.5, unit: 'l' }),
+    ...['Eggs', 'Rice', 'Tea'].map((name) => newItem(name)),
+  ];
   await family.first.post(`${family.home.path}/saved-lists`, { id: 'weekly', name: 'Weekly', items });
   const page = await phoneOf(family.second);
   const writes = [];
@@ -50,7 +55,9 @@ test('a list is made, edited and renamed offline, syncs, and is deleted', async 
   await expect(page.getByRole('button', { name: /^Edit / })).toHaveText(['Brown sugar⅓ cup']);
 
   page.network.restore();
-  await expect.poll(stored).toMatchObject([{ name: 'Cakes', items: [{ name: 'Brown sugar', quantity: 1 / 3 }] }]);
+  await expect
+    .poll(stored)
+    .toMatchObject([{ name: 'Cakes', items: [{ name: 'Brown sugar', quantity: 1 / 3 }] }]);
   await button(page, 'Delete list').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('No saved lists yet')).toBeVisible();

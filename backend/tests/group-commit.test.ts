@@ -6,7 +6,11 @@ test('of transactions that arrive together, a failing one leaves no row and no e
   const { database } = (await freshServer()).context;
   const heard = [];
   const allHeard = new Promise((resolve) =>
-    database.feed.on('event', (event) => event.sessionIds?.[0].startsWith('job ') && heard.push(event.sessionIds[0]) === 2 && resolve()),
+    database.feed.on(
+      'event',
+      (event) =>
+        event.sessionIds?.[0].startsWith('job ') && heard.push(event.sessionIds[0]) === 2 && resolve(),
+    ),
   );
   const outcomes = await Promise.allSettled(
     ['job a', 'job fails', 'job b'].map((name) =>

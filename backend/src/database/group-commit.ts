@@ -2,11 +2,9 @@ import { CompiledQuery } from 'kysely';
 import type { LiveEvent, LiveFeed } from '../live/feed';
 import type { Database, Db, Transaction } from './database';
 
-const [SAVEPOINT, RELEASE, ROLL_BACK] = ['savepoint job', 'release job', 'rollback to job'].map((sql) => CompiledQuery.raw(sql)) as [
-  CompiledQuery,
-  CompiledQuery,
-  CompiledQuery,
-];
+const [SAVEPOINT, RELEASE, ROLL_BACK] = ['savepoint job', 'release job', 'rollback to job'].map((sql) =>
+  CompiledQuery.raw(sql),
+) as [CompiledQuery, CompiledQuery, CompiledQuery];
 
 interface Job {
   work(transaction: Transaction): Promise<unknown>;

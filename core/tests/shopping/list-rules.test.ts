@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addItems, changeItem, formatAmount, itemsBought, itemsToBuy, MAX_PARTS, partsOf, removeParts } from '../../src';
+import {
+  addItems,
+  changeItem,
+  formatAmount,
+  itemsBought,
+  itemsToBuy,
+  MAX_PARTS,
+  partsOf,
+  removeParts,
+} from '../../src';
 
 const stamp = { householdId: 'home', userId: 'cook', at: '2027-01-01T00:00:00.000Z' };
 
@@ -41,9 +50,18 @@ test('taking some adds away leaves exactly the others', () => {
     fc.property(newItems, fc.func(fc.boolean()), (items, isDoomed) => {
       const list = add([], items);
       const kept = items.filter(({ id }) => !isDoomed(id));
-      const { upserted, removed } = removeParts(list, items.map(({ id }) => id).filter((id) => isDoomed(id)), stamp);
+      const { upserted, removed } = removeParts(
+        list,
+        items.map(({ id }) => id).filter((id) => isDoomed(id)),
+        stamp,
+      );
       const after = withRows(list, upserted).filter(({ id }) => !removed.includes(id));
-      expect(after.flatMap(partsOf).map(({ id }) => id).sort()).toEqual(kept.map(({ id }) => id).sort());
+      expect(
+        after
+          .flatMap(partsOf)
+          .map(({ id }) => id)
+          .sort(),
+      ).toEqual(kept.map(({ id }) => id).sort());
       expect(totalOf(after)).toBe(totalOf(kept));
     }),
   );
@@ -53,8 +71,17 @@ test.each([
   [3, '1 cup'],
   [300, '100 cups'],
 ])('a third of a cup added %i times is %s, in a row of bounded size', (times, shown) => {
-  const third = (index) => ({ id: `add-${index}`, name: 'Milk', quantity: 1 / 3, unit: 'cup', sourceRecipeId: 'cake' });
-  const [row] = add([], Array.from({ length: times }, (_, index) => third(index)));
+  const third = (index) => ({
+    id: `add-${index}`,
+    name: 'Milk',
+    quantity: 1 / 3,
+    unit: 'cup',
+    sourceRecipeId: 'cake',
+  });
+  const [row] = add(
+    [],
+    Array.from({ length: times }, (_, index) => third(index)),
+  );
   expect([formatAmount(row), row.parts.length]).toEqual([shown, Math.min(times, MAX_PARTS)]);
 });
 
@@ -64,7 +91,10 @@ test('any run of moves gives the order that moving in an array gives', () => {
   fc.assert(
     fc.property(moves, (pairs) => {
       const order = ['a', 'b', 'c', 'd'];
-      let list = add([], order.map((id) => ({ id, name: id })));
+      let list = add(
+        [],
+        order.map((id) => ({ id, name: id })),
+      );
       for (const [from, to] of pairs) {
         const [id] = order.splice(from, 1);
         order.splice(to, 0, id);
@@ -77,9 +107,17 @@ test('any run of moves gives the order that moving in an array gives', () => {
 });
 
 test('bought items stand latest first', () => {
-  const list = add([], ['a', 'b', 'c'].map((id) => ({ id, name: id })));
+  const list = add(
+    [],
+    ['a', 'b', 'c'].map((id) => ({ id, name: id })),
+  );
   const bought = [1, 2, 0].flatMap((index, second) =>
-    changeItem([], list[index], { status: 'bought' }, { ...stamp, at: new Date(second * 1000).toISOString() }),
+    changeItem(
+      [],
+      list[index],
+      { status: 'bought' },
+      { ...stamp, at: new Date(second * 1000).toISOString() },
+    ),
   );
   expect(itemsBought(bought).map(({ id }) => id)).toEqual(['a', 'c', 'b']);
 });

@@ -15,7 +15,9 @@ jest.mock('axios', () => {
 });
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
-jest.mock('@/device/large-store', () => ({ largeStore: jest.requireActual('@/device/small-store').smallStore }));
+jest.mock('@/device/large-store', () => ({
+  largeStore: jest.requireActual('@/device/small-store').smallStore,
+}));
 jest.mock('@/device/server-address', () => ({ serverOrigin: () => mockOrigin }));
 
 const PATIENCE = { timeout: 30_000 };
@@ -37,7 +39,8 @@ afterAll(() => standIn.kill());
 
 const control = (role, name) => screen.findByRole(role, { name }, PATIENCE);
 const press = async (name) => fireEvent.press(await control('button', name));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
 test('the whole app signs in, makes a household, scales a recipe and shares a live list', async () => {
   render(<ExpoRoot context={getMockContext('./app')} location="/" />);
