@@ -15,8 +15,9 @@ const householdOfMember = (db: Db, { id, userId }: { id: string; userId: string 
   householdsOf(db, userId).where('households.id', '=', id);
 
 const selectHouseholdOfMember = compiledOnce(householdOfMember);
+// PostgreSQL reads again only the rows that it locks, and the membership may end during the wait.
 const selectAndLockHouseholdOfMember = compiledOnce((db, key: { id: string; userId: string }) =>
-  householdOfMember(db, key).forNoKeyUpdate('households'),
+  householdOfMember(db, key).forNoKeyUpdate(['households', 'memberships']),
 );
 
 export const findHouseholdOfMember = async (db: Db, id: string, userId: string) =>
@@ -30,7 +31,7 @@ export const listHouseholdRows = (db: Db, userId: string) =>
 
 /** Locks in the order of ids, so that two callers cannot block each other. */
 export const lockHouseholdsOf = (db: Db, userId: string) =>
-  householdsOf(db, userId).orderBy('households.id').forNoKeyUpdate('households').execute();
+  householdsOf(db, userId).orderBy('households.id').forNoKeyUpdate(['households', 'memberships']).execute();
 
 export async function lockUser(db: Db, userId: string) {
   await db

@@ -1,6 +1,6 @@
 import { SOCKET_CLOSE } from '@shared-recipe-shopping/core';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { apiClient, householdOf } from '../support/client';
+import { apiClient, householdOf, newItem, withKey } from '../support/client';
 import { POSTGRES_URL, scratchStorage } from '../support/databases';
 import { startServerProcess } from '../support/server-process';
 import { startSmtpServer } from '../support/smtp';
@@ -104,7 +104,7 @@ test('of two accounts that move to one address at once, one gets it', async () =
   expect(tally(await Promise.all(moves.map((move) => move())))).toEqual({ 200: 1, 409: 1 });
 });
 
-test('members who delete their accounts at once, amid other requests, leave the household to the one who stays', async () => {
+test('members who delete their accounts at once, while writing, leave the household to the one who stays', async () => {
   const leavers = await times(4, (index) => signIn(index, `${index}.${email}`));
   const stayer = await signIn(0);
   const home = await householdOf(...leavers, stayer);
@@ -114,9 +114,10 @@ test('members who delete their accounts at once, amid other requests, leave the 
     times(4, (index) => leavers[index].post('/me/deletion', { code: codes[index] })),
     times(36, (index) =>
       [
+        (leaver) => leaver.post(`${home.path}/items`, { items: [newItem(`Item ${index}`)] }, withKey()),
         (leaver) => leaver.patch('/me', { displayName: `Name ${index}` }),
         (leaver) => leaver.post('/households', { name: 'Another' }),
-      ][index % 2](leavers[Math.floor(index / 2) % 4]),
+      ][index % 3](leavers[index % 4]),
     ),
   ]);
   expect(tally(deletions)).toEqual({ 204: 4 });
