@@ -149,6 +149,8 @@ for (const viewport of [
       await inspect(page, 'retailer-recipe');
       await page.goto(`${server.origin}/recipes/import`);
       await field(page, 'Share code').fill((await cook.post(`${recipe.path}/share`)).body.code);
+      await button(page, 'Preview recipe').click();
+      await expect(button(page, 'Import')).toBeVisible();
       await inspect(page, 'import');
     });
 

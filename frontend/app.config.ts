@@ -42,7 +42,7 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins change the native projects in reverse order, so this one has the last word.
     './plugins/without-push',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: WHITE },

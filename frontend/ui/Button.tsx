@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   pill: { borderRadius: radius.round },
   disabled: { opacity: 0.5 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

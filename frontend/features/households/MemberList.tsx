@@ -1,4 +1,5 @@
 import { initialsOf, type Member } from '@shared-recipe-shopping/core';
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useSignedIn } from '@/sync/hooks';
 import { Avatar } from '@/ui/Avatar';
@@ -23,9 +24,7 @@ export function MemberList({ members, onRemove }: Props) {
           <View style={layout.grow}>
             <Text variant="name">{member.displayName + (member.userId === user.id ? ' (you)' : '')}</Text>
             {member.role === 'creator' && (
-              <Text variant="secondary" accessibilityLabel="Creator">
-                👑 Creator
-              </Text>
+              <View style={styles.role}><Image source={require('@/assets/crown.svg')} alt="" style={styles.crown} /><Text variant="secondary">Creator</Text></View>
             )}
           </View>
           {onRemove && member.userId !== user.id && (
@@ -44,6 +43,8 @@ export function MemberList({ members, onRemove }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: space.s },
+  role: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  crown: { width: 16, height: 16 },
   member: {
     minHeight: 60,
     paddingHorizontal: space.s,

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HouseholdMenu } from '@/features/households/HouseholdMenu';
 import { Icon, type IconName } from '@/ui/Icon';
 import { colors } from '@/ui/theme';
-import { SyncNotices } from './SyncNotices';
+import { TabScreen } from './TabScreen';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'recipes', title: 'Recipes', icon: 'restaurant' },
@@ -21,12 +21,7 @@ export function MainTabs() {
     <Tabs
       initialRouteName="shopping"
       backBehavior="initialRoute"
-      screenLayout={({ children }) => (
-        <>
-          <SyncNotices />
-          {children}
-        </>
-      )}
+      screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
       screenOptions={{
         headerTitle: () => <HouseholdMenu />,
         headerTitleAlign: 'center',
@@ -55,5 +50,5 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 16, fontWeight: '600', marginHorizontal: -5 },
+  label: { fontSize: 11, lineHeight: 16, fontWeight: '600', marginHorizontal: -5, maxWidth: 120 },
 });

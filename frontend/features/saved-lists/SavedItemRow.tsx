@@ -1,4 +1,4 @@
-import { formatAmount, speakAmount, type SavedItem } from '@shared-recipe-shopping/core';
+import { formatAmount, type SavedItem } from '@shared-recipe-shopping/core';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
@@ -15,7 +15,7 @@ export function SavedItemRow({ item, onEdit, onDelete }: Props) {
     <View style={[layout.row, styles.row]}>
       <Pressable
         role="button"
-        aria-label={[`Edit ${item.name}`, speakAmount(item)].filter(Boolean).join(', ')}
+        aria-label={`Edit ${item.name} ${formatAmount(item)}`}
         onPress={onEdit}
         style={({ pressed }) => [layout.row, layout.grow, styles.item, pressed && styles.pressed]}
       >

@@ -10,6 +10,8 @@ import { TextField } from '@/ui/TextField';
 import { colors, layout, radius, space, TOUCH_TARGET } from '@/ui/theme';
 
 const TYPING_PAUSE_MS = 60;
+// Above an open keyboard. A new row further down cannot show that the add worked.
+const ROWS_IN_SIGHT = 5;
 
 export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
   const submit = useSubmit();
@@ -17,6 +19,7 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const [lastAdded, setLastAdded] = useState<string>();
   const [search, setSearch] = useState({ typed: '', at: 0 });
   // The first key searches at once; only a burst of keys is thinned out.
   const [searchFor] = useState(() =>
@@ -33,6 +36,7 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
   function type(typed: string) {
     setText(typed);
     setError(undefined);
+    setLastAdded(undefined);
     searchFor(typed);
   }
 
@@ -43,8 +47,9 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
     const problem = name.success
       ? submit({ type: 'addItems', items: [{ id: newId(), name: name.data }] })
       : name.error.issues[0]?.message;
-    if (problem) setError(problem);
-    else type('');
+    if (problem) return setError(problem);
+    type('');
+    if (toBuy.length >= ROWS_IN_SIGHT) setLastAdded(name.data);
   }
 
   return (
@@ -58,6 +63,7 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
           round
           value={text}
           error={error}
+          hint={lastAdded && `Added ${lastAdded} at the end of the list`}
           autoComplete="off"
           returnKeyType="done"
           submitBehavior="submit"

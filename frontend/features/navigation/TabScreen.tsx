@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { layout } from '@/ui/theme';
+import { SyncNotices } from './SyncNotices';
+
+// A browser keeps the other tabs under the open one, where the keyboard would still reach their controls.
+const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+export function TabScreen({ children }: { children: ReactNode }) {
+  const focused = useIsFocused();
+  return (
+    <View style={[layout.grow, !focused && COVERED]}>
+      <SyncNotices />
+      {children}
+    </View>
+  );
+}
