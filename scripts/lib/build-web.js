@@ -28,6 +28,7 @@ export const buildWeb = () =>
     () => {
       step('Building the web app (about a minute)', 'expo export --platform web --output-dir ../dist/web', {
         cwd: 'frontend',
+        env: { WEB_ONLY: '1' },
       });
       compressFiles(join(ROOT, 'dist/web'));
     },
