@@ -35,7 +35,7 @@ async function serve() {
   function stopAndExit() {
     // A database that hangs would keep its connections open for ever.
     setTimeout(() => process.exit(1), LONGEST_STOP);
-    return stop().then(() => process.exit(0));
+    return stop().then(() => process.exit());
   }
   // Under npm, one Ctrl+C arrives twice.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stopAndExit()));
