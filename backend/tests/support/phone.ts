@@ -4,18 +4,9 @@ import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { createApiClient } from '@/sync/api-client';
 import { SyncClient } from '@/sync/sync-client';
+import { memoryStore } from '../../../frontend/tests/sync/support/device';
 import { newItem } from './client';
 import { eventually } from './deployment';
-
-function memoryStore() {
-  const values = new Map();
-  return {
-    get: async (key) => values.get(key),
-    set: async (key, value) => void values.set(key, value),
-    remove: async (key) => void values.delete(key),
-    keys: async () => [...values.keys()],
-  };
-}
 
 /** The app's real sync client, on one household. Nothing nudges it afterwards: it must recover by itself. */
 export async function startPhone(url, { user, token }, home) {
