@@ -29,6 +29,8 @@ async function callStandIn(...call) {
 }
 
 beforeAll(async () => {
+  // Replies arrive from a real server at any moment, so updates cannot all be inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   globalThis.WebSocket = jest.requireActual('../../../node_modules/ws/index.js');
   standIn = fork(`${__dirname}/support/stand-in-process.mts`, { execArgv: ['--import', 'tsx'] });
   await once(standIn, 'message');
