@@ -24,7 +24,9 @@ test('changes made offline survive closing the app and land once', async ({ fami
   await expect(page.getByRole('checkbox')).toHaveText([/Milk/, /Eggs.*FC/]);
 
   page.network.restore();
-  await expect.poll(() => storedItems(family)).toMatchObject([{ name: 'Eggs', status: 'bought' }, { name: 'Milk' }]);
+  await expect
+    .poll(() => storedItems(family))
+    .toMatchObject([{ name: 'Eggs', status: 'bought' }, { name: 'Milk' }]);
   await expect(offlineBanner(page)).toBeHidden();
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 });

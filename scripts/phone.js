@@ -11,10 +11,12 @@ await buildServer();
 process.env.HOST ||= '0.0.0.0';
 // Whoever holds the phone is at this terminal, and can read a sign-in code from it.
 process.env.TERMINAL_CODES ||= 'true';
+// The server's command would take these for its own.
+const expoArguments = process.argv.splice(2);
 await import('../dist/server/cli.js');
 
 const expo = join(ROOT, 'node_modules/expo/bin/cli');
-const metro = spawn(process.execPath, [expo, 'start', '--dev-client', ...process.argv.slice(2)], {
+const metro = spawn(process.execPath, [expo, 'start', '--dev-client', ...expoArguments], {
   cwd: join(ROOT, 'frontend'),
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   stdio: 'inherit',

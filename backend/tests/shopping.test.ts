@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { newItem, withKey } from './support/client';
 import { freshHousehold } from './support/each-test';
@@ -173,6 +174,18 @@ describe('moving', () => {
     expect(await move(a, { afterId: b.id })).toBe('bac');
     expect(await move(c, { afterId: null })).toBe('cba');
     expect(await move(c, { afterId: 'gone', position: 1e6 })).toBe('bac');
+  });
+
+  test('any run of moves gives the order that moving in an array gives', async () => {
+    const { add, list, creator, path } = await shop();
+    const order = ['a', 'b', 'c', 'd', 'e'];
+    await add(...order.map((id) => ({ id, name: id })));
+    for (const [from, to] of fc.sample(fc.tuple(fc.nat(4), fc.nat(4)), 150)) {
+      const [id] = order.splice(from, 1);
+      order.splice(to, 0, id);
+      await creator.patch(`${path}/${id}`, { afterId: order[to - 1] ?? null });
+      expect((await list()).map((item) => item.id)).toEqual(order);
+    }
   });
 
   test('a thousand moves into one gap keep the order', async () => {

@@ -45,7 +45,9 @@ export async function resumeSession({ database, now }: Context, token: string): 
       .updateTable('sessions')
       .set({ lastUsedAt: now() })
       .where('id', '=', session.id)
-      .execute();
+      .execute()
+      // On a full disk, reading must go on; the next request tries again.
+      .catch(() => {});
   }
   return session;
 }

@@ -22,6 +22,18 @@ export const SQLITE_FILE_NAME = 'database.sqlite';
 
 /** A writing transaction takes the whole database at its start, which stands in for row locks. */
 class LockingDriver extends SqliteDriver {
+  constructor(
+    database: SqliteDatabase,
+    private readonly isInTransaction: () => boolean,
+  ) {
+    super({ database });
+  }
+
+  // On a full disk SQLite has rolled back already, and a second rollback's error would hide the cause.
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.isInTransaction()) await super.rollbackTransaction(connection);
+  }
+
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     await connection.executeQuery(
       CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
@@ -45,7 +57,7 @@ function createDialect(connection: Sqlite.Database) {
     close: () => connection.close(),
   };
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => new LockingDriver({ database }),
+    createDriver: () => new LockingDriver(database, () => connection.inTransaction),
     createQueryCompiler: () => new CompilerWithoutRowLocks(),
   });
 }

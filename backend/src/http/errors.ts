@@ -28,8 +28,6 @@ const REQUEST_FAULTS: Record<string, string> = {
 };
 // SQLite's and PostgreSQL's codes for a write that found no room.
 const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100']);
-// SQLite ends such a transaction by itself, and the failure of Kysely's own rollback then hides the cause.
-const ROLLED_BACK_BY_SQLITE = 'cannot rollback - no transaction is active';
 
 function explain(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -43,7 +41,7 @@ function explain(error: FastifyError): ApiError {
   }
   if (error instanceof DatabaseUnavailable)
     return new ApiError(503, 'database_unavailable', 'The database does not answer. Try again in a moment');
-  if (NO_ROOM.has(error.code) || error.message === ROLLED_BACK_BY_SQLITE)
+  if (NO_ROOM.has(error.code))
     return new ApiError(507, 'storage_full', "The server's disk is full, so nothing was saved");
   return new ApiError(500, 'server_error', 'The server had a problem. Try again in a moment');
 }

@@ -1,4 +1,10 @@
-import type { ListTotals, NewItem, RowChanges, ShoppingItem } from '@shared-recipe-shopping/core';
+import {
+  findItem,
+  type ListTotals,
+  type NewItem,
+  type RowChanges,
+  type ShoppingItem,
+} from '@shared-recipe-shopping/core';
 import { compiledOnce } from '../database/compiled-once';
 import type { Db } from '../database/database';
 import type { ShoppingTables } from './tables';
@@ -14,6 +20,9 @@ const itemsOf = (db: Db, householdId: string) =>
 export const listItems = async (db: Db, householdId: string) =>
   (await itemsOf(db, householdId).orderBy('position').execute()).map(toItem);
 
+export const listBoughtItems = async (db: Db, householdId: string) =>
+  (await itemsOf(db, householdId).where('status', '=', 'bought').execute()).map(toItem);
+
 const selectItem = compiledOnce((db, { householdId, id }: ItemKey) =>
   itemsOf(db, householdId).where('id', '=', id),
 );
@@ -26,6 +35,18 @@ export async function itemsAnswering(db: Db, householdId: string, ids: string[])
     .where((where) => where.or([where('id', 'in', ids), where('parts', 'is not', null)]))
     .execute();
   return rows.map(toItem);
+}
+
+/** The two rows on either side of the place behind `afterId`, which is all that most moves need. */
+export async function itemsAround(db: Db, { householdId, id }: ShoppingItem, afterId: string | null) {
+  const above = afterId ? findItem(await itemsAnswering(db, householdId, [afterId]), afterId) : undefined;
+  const below = await itemsOf(db, householdId)
+    .where('id', 'not in', [id, above?.id ?? id])
+    .where('position', '>=', above?.position ?? Number.MIN_SAFE_INTEGER)
+    .orderBy('position')
+    .limit(1)
+    .execute();
+  return [...(above ? [above] : []), ...below.map(toItem)];
 }
 
 /** The rows that these new items repeat or could merge into. */

@@ -24,7 +24,15 @@ import { collectionRoute } from '../sync/collection-route';
 import { nextRevision } from '../sync/revisions';
 import { writeToHousehold, type Write } from '../sync/write';
 import { listFrequencies, recordAdds } from './frequency-queries';
-import { itemsAnswering, itemsRelatedTo, listItems, listTotals, saveItems } from './item-queries';
+import {
+  itemsAnswering,
+  itemsAround,
+  itemsRelatedTo,
+  listBoughtItems,
+  listItems,
+  listTotals,
+  saveItems,
+} from './item-queries';
 
 const ITEMS = '/households/:householdId/items';
 const itemParams = params.extend({ itemId: idField });
@@ -98,13 +106,14 @@ export function shoppingRoutes(api: Api, context: Context) {
       writeToHousehold(context, request, reply, async (write) => {
         const { db, household, stamp } = write;
         const { itemId } = request.params;
-        const isMove = request.body.afterId !== undefined;
-        const rows = await (isMove
-          ? listItems(db, household.id)
-          : itemsAnswering(db, household.id, [itemId]));
-        const item = findItem(rows, itemId);
+        const { afterId } = request.body;
+        const item = findItem(await itemsAnswering(db, household.id, [itemId]), itemId);
         if (!item) throw itemGone();
-        const upserted = changeItem(rows, item, request.body, stamp);
+        const neighbours = afterId === undefined ? [] : await itemsAround(db, item, afterId);
+        let upserted = changeItem(neighbours, item, request.body, stamp);
+        // The neighbours had to make room, so every row must be numbered anew.
+        if (upserted.length > 1)
+          upserted = changeItem(await listItems(db, household.id), item, request.body, stamp);
         return { changes: await saved(write, { upserted }), reply: findItem(upserted, item.id) };
       }),
   );
@@ -142,7 +151,7 @@ export function shoppingRoutes(api: Api, context: Context) {
     },
     (request, reply) =>
       writeToHousehold(context, request, reply, async (write) => {
-        const removed = stillBought(await listItems(write.db, write.household.id), request.body.ids);
+        const removed = stillBought(await listBoughtItems(write.db, write.household.id), request.body.ids);
         return { changes: await saved(write, { removed }) };
       }),
   );

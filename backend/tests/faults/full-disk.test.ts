@@ -1,3 +1,4 @@
+import { HOUR } from '@shared-recipe-shopping/core';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { apiClient, newItem, withKey } from '../support/client';
@@ -32,6 +33,8 @@ test('on a full disk a write is refused whole, reads go on, and the retry succee
 
   const makeRoom = await fillDisk(server.context.database);
   expect(await creator.post(`${home.path}/items`, batch, key)).toMatchObject(FULL);
+  // By now a session is due for renewal, which is a write too.
+  server.clock.advance(HOUR);
   expect(await member.get(`${home.path}/items`)).toMatchObject({ status: 200, body: { items: [] } });
   expect(changes).toEqual([]);
 

@@ -4,7 +4,7 @@ import { toNameKey } from '../text';
 import { placeAfter } from './order';
 import { findItem } from './parts';
 
-/** The rows that change with `item`. `list` is read only for a move, and must then be the whole list. */
+/** The rows that change with `item`. `list` is read only for a move. */
 export function changeItem(
   list: ShoppingItem[],
   item: ShoppingItem,

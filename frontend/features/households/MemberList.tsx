@@ -24,7 +24,10 @@ export function MemberList({ members, onRemove }: Props) {
           <View style={layout.grow}>
             <Text variant="name">{member.displayName + (member.userId === user.id ? ' (you)' : '')}</Text>
             {member.role === 'creator' && (
-              <View style={styles.role}><Image source={require('@/assets/crown.svg')} alt="" style={styles.crown} /><Text variant="secondary">Creator</Text></View>
+              <View style={styles.role}>
+                <Image source={require('@/assets/crown.svg')} alt="" style={styles.crown} />
+                <Text variant="secondary">Creator</Text>
+              </View>
             )}
           </View>
           {onRemove && member.userId !== user.id && (

@@ -7,10 +7,14 @@ import {
   type Amount,
   type Ingredient,
 } from '@shared-recipe-shopping/core';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/Text';
 import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
 import { ServingsStepper } from './ServingsStepper';
+
+// More than fit on a screen with the stepper. Those further down follow a step one frame later.
+const ROWS_IN_SIGHT = 25;
 
 interface Props {
   ingredients: Ingredient[];
@@ -20,19 +24,25 @@ interface Props {
 }
 
 export function ScaledIngredients({ ingredients, baseServings, servings, onServingsChange }: Props) {
+  const laterServings = useDeferredValue(servings);
   const hasNumberInName = ingredients.some(({ name }) => /[\d¼-¾⅐-⅞]/.test(name));
   return (
     <View style={styles.section}>
       <ServingsStepper servings={servings} baseServings={baseServings} onChange={onServingsChange} />
       {ingredients.length > 0 && (
         <View role="list" aria-label="Ingredients" style={styles.list}>
-          {ingredients.map((ingredient) => (
-            <Row
-              key={ingredient.id}
-              name={ingredient.name}
-              amount={scaleAmount(ingredient, baseServings, servings)}
-            />
-          ))}
+          <Rows
+            ingredients={ingredients}
+            end={ROWS_IN_SIGHT}
+            baseServings={baseServings}
+            servings={servings}
+          />
+          <Rows
+            ingredients={ingredients}
+            start={ROWS_IN_SIGHT}
+            baseServings={baseServings}
+            servings={laterServings}
+          />
         </View>
       )}
       {servings !== baseServings && (
@@ -42,6 +52,23 @@ export function ScaledIngredients({ ingredients, baseServings, servings, onServi
       )}
     </View>
   );
+}
+
+interface RowsProps extends Omit<Props, 'onServingsChange'> {
+  start?: number;
+  end?: number;
+}
+
+function Rows({ ingredients, start, end, baseServings, servings }: RowsProps) {
+  return ingredients
+    .slice(start, end)
+    .map((ingredient) => (
+      <Row
+        key={ingredient.id}
+        name={ingredient.name}
+        amount={scaleAmount(ingredient, baseServings, servings)}
+      />
+    ));
 }
 
 function Row({ name, amount }: { name: string; amount: Amount }) {
