@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { layout, space } from '@/ui/theme';
-import type { AmountDraft, AmountErrors } from './amountDraft';
+import type { AmountDraft, AmountErrors } from './amount-draft';
 import { QuantityField } from './QuantityField';
 
 interface Props {

@@ -7,10 +7,10 @@ import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
-import { checkAmountDraft, isBlankDraft } from './amountDraft';
+import { checkAmountDraft, isBlankDraft } from './amount-draft';
 import { AmountFields } from './AmountFields';
-import { editName, type NameEdit } from './editName';
-import { newIngredientDraft, type IngredientDraft } from './ingredientDrafts';
+import { editName, type NameEdit } from './edit-name';
+import { newIngredientDraft, type IngredientDraft } from './ingredient-drafts';
 
 const FULL = `${TOO_MANY_INGREDIENTS}.`;
 

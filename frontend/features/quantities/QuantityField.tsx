@@ -5,7 +5,7 @@ import { deviceLocale } from '@/device/locale';
 import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
-import { readQuantity } from './amountDraft';
+import { readQuantity } from './amount-draft';
 import { FractionKeys } from './FractionKeys';
 
 interface Props {

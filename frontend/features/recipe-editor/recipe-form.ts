@@ -7,12 +7,12 @@ import {
 } from '@shared-recipe-shopping/core';
 import type { ZodSafeParseResult } from 'zod';
 import { newId } from '@/device/ids';
-import { isBlankDraft } from '@/features/quantities/amountDraft';
+import { isBlankDraft } from '@/features/quantities/amount-draft';
 import {
   checkIngredientDrafts,
   toIngredientDrafts,
   type IngredientDraft,
-} from '@/features/quantities/ingredientDrafts';
+} from '@/features/quantities/ingredient-drafts';
 import { changedFields } from '@/sync/changed-fields';
 
 const rules = recipeContentSchema.shape;

@@ -8,7 +8,7 @@ import {
   toAmountDraft,
   type AmountErrors,
   type AmountRow,
-} from '@/features/quantities/amountDraft';
+} from '@/features/quantities/amount-draft';
 import { changedFields } from '@/sync/changed-fields';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';

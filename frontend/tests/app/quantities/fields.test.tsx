@@ -1,7 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { checkAmountDraft, toAmountDraft } from '@/features/quantities/amountDraft';
+import { checkAmountDraft, toAmountDraft } from '@/features/quantities/amount-draft';
 import { QuantityField } from '@/features/quantities/QuantityField';
 
 let mockLocale = 'en-US';

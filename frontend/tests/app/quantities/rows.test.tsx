@@ -1,7 +1,7 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { checkIngredientDrafts, toIngredientDrafts } from '@/features/quantities/ingredientDrafts';
+import { checkIngredientDrafts, toIngredientDrafts } from '@/features/quantities/ingredient-drafts';
 import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
 
 const mockFieldDrawn = jest.fn();

@@ -6,7 +6,7 @@ import {
   isBlankDraft,
   toAmountDraft,
   type AmountDraft,
-} from './amountDraft';
+} from './amount-draft';
 
 export interface IngredientDraft extends AmountDraft {
   id: string;

@@ -1,8 +1,8 @@
 import { LIMITS, LINE_BREAK, parseIngredientLines } from '@shared-recipe-shopping/core';
 import { newId } from '@/device/ids';
 import { deviceLocale } from '@/device/locale';
-import { isBlankDraft, toAmountDraft } from './amountDraft';
-import { newIngredientDraft, type IngredientDraft } from './ingredientDrafts';
+import { isBlankDraft, toAmountDraft } from './amount-draft';
+import { newIngredientDraft, type IngredientDraft } from './ingredient-drafts';
 
 export interface NameEdit {
   drafts: IngredientDraft[];
