@@ -2,9 +2,9 @@ import { DAY } from '@shared-recipe-shopping/core';
 import { createSession } from '../backend/src/accounts/sessions';
 import { apiClient, householdOf, newItem } from '../backend/tests/support/client';
 import { expect, openTab, test } from './support/fixtures';
+import { button } from './support/locators';
 import { codeField, signInThroughScreen } from './support/sign-in';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openAccount(page, entry?) {

@@ -1,8 +1,8 @@
 import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
+import { button } from './support/locators';
 import { signInThroughScreen } from './support/sign-in';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const expectSignIn = (page) => expect(button(page, 'Send code')).toBeVisible();
 const statusOf = async (client) => (await client.get('/me')).status;
 const itemsOf = async ({ second, home }) =>

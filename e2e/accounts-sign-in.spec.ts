@@ -3,11 +3,11 @@ import { scratchStorage } from '../backend/tests/support/databases';
 import { BUILT, startServerProcess } from '../backend/tests/support/server-process';
 import { startSmtpServer } from '../backend/tests/support/smtp';
 import { expect, test as base } from './support/fixtures';
+import { button } from './support/locators';
 import { askForCode, codeField, signInThroughScreen } from './support/sign-in';
 
 const ADDRESS = 'anna.berg@example.com';
 const wrongFor = (code) => (code === '000000' ? '111111' : '000000');
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 const test = base.extend({
   /** A phone on the Sign-in screen, whose clock a test can move. */

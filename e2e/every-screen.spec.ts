@@ -2,7 +2,7 @@ import axe from 'axe-core';
 import { householdOf, newItem } from '../backend/tests/support/client';
 import { ingredient, recipeIn } from '../backend/tests/support/recipes';
 import { expect, openTab, test } from './support/fixtures';
-import { button, field, shown } from './support/recipes';
+import { button, field, shown } from './support/locators';
 import { addField, offlineBanner } from './support/shopping';
 import { askForCode, codeField } from './support/sign-in';
 

@@ -1,6 +1,6 @@
 import { newItem } from '../backend/tests/support/client';
 import { expect, openTab, test } from './support/fixtures';
-import { button } from './support/recipes';
+import { button } from './support/locators';
 import { bought, offlineBanner, toBuy } from './support/shopping';
 
 const menu = (page) => page.getByRole('button', { name: /Switch household/ });

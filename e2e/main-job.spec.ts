@@ -1,7 +1,8 @@
 import { scratchStorage } from '../backend/tests/support/databases';
 import { BUILT, startServerProcess } from '../backend/tests/support/server-process';
 import { expect, openTab, test } from './support/fixtures';
-import { button, field, rowsOf } from './support/recipes';
+import { button, field } from './support/locators';
+import { rowsOf } from './support/recipes';
 import { bought, itemRow, offlineBanner, toBuy } from './support/shopping';
 import { signInThroughScreen } from './support/sign-in';
 

@@ -1,7 +1,8 @@
 import { ingredient, recipeIn, stepsOf } from '../backend/tests/support/recipes';
 import { expect, test } from './support/fixtures';
 import { centreOf, slide } from './support/gestures';
-import { button, field, onRecipe, recipesTab, rowsOf, shown, storedRecipes } from './support/recipes';
+import { button, field, shown } from './support/locators';
+import { onRecipe, recipesTab, rowsOf, storedRecipes } from './support/recipes';
 
 async function inEditor(fixtures, fields?) {
   const opened = await onRecipe(fixtures, fields);

@@ -1,16 +1,14 @@
 import { newItem } from '../backend/tests/support/client';
 import { ingredient, newRecipe, recipeIn } from '../backend/tests/support/recipes';
 import { expect, openTab, test } from './support/fixtures';
+import { button, field, shown } from './support/locators';
 import {
-  button,
-  field,
   listedTitles,
   onRecipe,
   openRecipe,
   recipesTab,
   rowsOf,
   searchField,
-  shown,
   storedRecipes,
 } from './support/recipes';
 import { offlineBanner, toBuy } from './support/shopping';

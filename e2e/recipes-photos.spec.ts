@@ -2,16 +2,8 @@ import { API_HEADER } from '@shared-recipe-shopping/core';
 import sharp from 'sharp';
 import { picture, readPhoto, uploadPhoto } from '../backend/tests/support/recipes';
 import { expect, test } from './support/fixtures';
-import {
-  button,
-  choosePhoto,
-  drawnPhotoWidth,
-  field,
-  onRecipe,
-  recipesTab,
-  shown,
-  storedRecipes,
-} from './support/recipes';
+import { button, field, shown } from './support/locators';
+import { choosePhoto, drawnPhotoWidth, onRecipe, recipesTab, storedRecipes } from './support/recipes';
 
 const UPLOADS = '**/api/recipes/*/photo';
 const RETRY = 'Photo not saved, retry';

@@ -2,15 +2,13 @@ import { DAY } from '@shared-recipe-shopping/core';
 import { householdOf } from '../backend/tests/support/client';
 import { recipeIn, uploadPhoto } from '../backend/tests/support/recipes';
 import { expect, test } from './support/fixtures';
+import { button, field, shown } from './support/locators';
 import {
-  button,
   drawnPhotoWidth,
-  field,
   listedTitles,
   onRecipe,
   recipesTab,
   rowsOf,
-  shown,
   storedRecipes,
 } from './support/recipes';
 import { offlineBanner } from './support/shopping';

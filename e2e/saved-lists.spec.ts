@@ -1,6 +1,6 @@
 import { newItem } from '../backend/tests/support/client';
 import { expect, openTab, test } from './support/fixtures';
-import { button, field } from './support/recipes';
+import { button, field } from './support/locators';
 import { toBuy } from './support/shopping';
 
 test('acceptance check 10: a saved list of 4 is added in one write, with a toast', async ({

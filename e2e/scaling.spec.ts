@@ -1,6 +1,7 @@
 import { ingredient } from '../backend/tests/support/recipes';
 import { expect, openTab, test } from './support/fixtures';
-import { button, field, onRecipe, recipesTab, rowsOf, shown } from './support/recipes';
+import { button, field, shown } from './support/locators';
+import { onRecipe, recipesTab, rowsOf } from './support/recipes';
 import { toBuy } from './support/shopping';
 
 const storedItems = async ({ first, home }) => (await first.get(`${home.path}/items`)).body.items;

@@ -1,7 +1,7 @@
 import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const countdown = (page) => page.getByRole('timer');
 const finished = (page) => page.getByRole('alert').filter({ hasText: 'Time is up', visible: true });
 const beeps = (page) => page.evaluate(() => window.beeps);

@@ -1,9 +1,7 @@
 import { recipeIn } from '../../backend/tests/support/recipes';
 import { expect, openTab } from './fixtures';
+import { button } from './locators';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const shown = (page, text) => page.getByText(text).locator('visible=true');
 export const searchField = (page) => page.getByLabel('Search by title or ingredient');
 export const listedTitles = (page) => page.getByTestId('recipe-title');
 export const rowsOf = (page, name) => page.getByRole('list', { name }).getByRole('listitem');

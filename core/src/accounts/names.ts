@@ -28,7 +28,7 @@ export function initialsOf(displayName: string) {
   return [first, ...others.slice(-1)].join(ARABIC.test(first) ? '\u200c' : '');
 }
 
-/** anna.berg+shop@example.com gives "Anna Berg". */
+/** head.cook+shop@example.com gives "Head Cook". */
 export function displayNameFrom(address: string) {
   const mailbox = address.slice(0, address.indexOf('@'));
   const words = mailbox

@@ -6,8 +6,8 @@ import { CodeForm } from '@/features/sign-in/CodeForm';
 import { SendCodeButtons, useFirstCode } from '@/features/sign-in/FirstCode';
 import { useSignedIn } from '@/sync/hooks';
 import { endSession } from '@/sync/session';
-import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Loading } from '@/ui/EmptyState';
+import { LoadFailed } from '@/ui/LoadFailed';
 import { Notice } from '@/ui/Notice';
 import { ScrollScreen } from '@/ui/Screen';
 import { ErrorText, Text } from '@/ui/Text';
@@ -38,15 +38,7 @@ export function DeleteAccountScreen() {
 
   if (unsent.data === undefined) {
     if (!unsent.error) return <Loading />;
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={unsent.error.message}
-        hint="Deleting your account needs a connection."
-      >
-        <Button label="Try again" busy={unsent.isFetching} onPress={unsent.refetch} />
-      </EmptyState>
-    );
+    return <LoadFailed query={unsent} hint="Deleting your account needs a connection." />;
   }
   return (
     <ScrollScreen>

@@ -7,7 +7,8 @@ import type { RequestFailure } from '@/sync/api-client';
 import { useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Loading } from '@/ui/EmptyState';
+import { LoadFailed } from '@/ui/LoadFailed';
 import { ScrollScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { layout } from '@/ui/theme';
@@ -45,15 +46,7 @@ export function DevicesScreen() {
 
   // An old list is not shown: it could hide a device that has signed in since.
   if (devices.error) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={devices.error.message}
-        hint="Your devices could not be loaded."
-      >
-        <Button label="Try again" busy={devices.isFetching} onPress={devices.refetch} />
-      </EmptyState>
-    );
+    return <LoadFailed query={devices} hint="Your devices could not be loaded." />;
   }
   if (!devices.data) return <Loading />;
   return (

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect } from 'expo-router';
 import { use } from 'react';
 import { HouseholdContext, useHouseholds, useSignedIn } from '@/sync/hooks';
-import { Button } from '@/ui/Button';
-import { EmptyState, Loading } from '@/ui/EmptyState';
+import { Loading } from '@/ui/EmptyState';
+import { LoadFailed } from '@/ui/LoadFailed';
 import { ScrollScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { AccountLink } from './AccountLink';
@@ -27,13 +27,7 @@ export function HouseholdPickerScreen() {
       {households && <HouseholdChoices households={households} />}
       {!households && !reading.error && <Loading />}
       {!households && reading.error && (
-        <EmptyState
-          icon="cloud-offline-outline"
-          title={reading.error.message}
-          hint="Your households could not be loaded."
-        >
-          <Button label="Try again" busy={reading.isFetching} onPress={reading.refetch} />
-        </EmptyState>
+        <LoadFailed query={reading} hint="Your households could not be loaded." />
       )}
       <AccountLink />
     </ScrollScreen>

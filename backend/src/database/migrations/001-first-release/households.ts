@@ -37,4 +37,5 @@ export async function createHouseholdTables({ schema }: Db) {
     .addColumn('madeAt', 'bigint', required)
     .addPrimaryKeyConstraint('writesKey', ['userId', 'writer', 'sequence'])
     .execute();
+  await schema.createIndex('writesByHousehold').on('writes').column('householdId').execute();
 }
