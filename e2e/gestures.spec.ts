@@ -63,7 +63,11 @@ for (const input of ['touch', 'mouse']) {
   }) => {
     await family.first.post(`${family.home.path}/items`, { items: ['A', 'B'].map((name) => newItem(name)) });
     const page = await phoneOf(family.first);
-    const press = (locator) => (input === 'touch' ? locator.tap() : locator.click({ delay: 80 }));
+    async function press(locator) {
+      // Any sooner, a tap near the last one would be half of a double tap.
+      await page.waitForTimeout(350);
+      await (input === 'touch' ? locator.tap() : locator.click({ delay: 80 }));
+    }
     await press(handle(page, 'B'));
     await press(page.getByRole('button', { name: 'Cancel' }));
     await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -84,4 +88,21 @@ test("another member's change does not cancel a drag", async ({ family, phoneOf 
     await page.waitForTimeout(300);
   });
   await expect.poll(stored).toEqual([...names.toSpliced(24, 2, 'Item 25', 'Item 24'), 'Milk']);
+});
+
+test('a row that is held at the edge scrolls the list on, past the rows drawn at first', async ({
+  family,
+  phoneOf,
+}) => {
+  await family.first.post(`${family.home.path}/items`, { items: names.map((name) => newItem(name)) });
+  const page = await phoneOf(family.first);
+  const dy = 775 - (await centreOf(handle(page, 'Item 2'))).y;
+  await slide(handle(page, 'Item 2'), 'touch', { dy }, () =>
+    expect(itemRow(page, 'Item 35')).toBeInViewport({ timeout: 60_000 }),
+  );
+  const placeOfMoved = async () =>
+    (await family.second.get(`${family.home.path}/items`)).body.items.findIndex(
+      ({ name }) => name === 'Item 2',
+    );
+  await expect.poll(placeOfMoved).toBeGreaterThan(30);
 });

@@ -75,7 +75,7 @@ test('the main job on the built server: two people, a scaled recipe, one live li
   await openTab(a, 'Shopping');
 
   await expect(toBuy(b).filter({ hasText: 'from Chocolate Cake' })).toHaveCount(3);
-  await itemRow(b, 'Flour').tap();
+  await itemRow(b, 'Flour').click();
   for (const page of [a, b]) await expect(bought(page)).toHaveText(/Flour300 g.*BS$/);
 
   await server.stop();

@@ -17,9 +17,9 @@ test('changes made offline survive closing the app and land once', async ({ fami
   await page.network.cut();
   await expect(offlineBanner(page)).toBeVisible();
   await addItem(page, 'Milk');
-  await itemRow(page, 'Eggs').tap();
-  await itemRow(page, 'Old').tap();
-  await page.getByRole('button', { name: 'Delete Old', exact: true }).tap();
+  await itemRow(page, 'Eggs').click();
+  await itemRow(page, 'Old').click();
+  await page.getByRole('button', { name: 'Delete Old', exact: true }).click();
   await page.reload();
   await expect(page.getByRole('checkbox')).toHaveText([/Milk/, /Eggs.*FC/]);
 
@@ -65,7 +65,7 @@ test('a refused change is reported until it is dismissed, and the next one lands
   await expect(toBuy(page)).toHaveCount(1);
   await page.network.cut();
   await family.second.delete(`${family.home.path}/items/${milk.id}`);
-  await itemRow(page, 'Milk').tap();
+  await itemRow(page, 'Milk').click();
   await addItem(page, 'Eggs');
   page.network.restore();
 
@@ -73,7 +73,7 @@ test('a refused change is reported until it is dismissed, and the next one lands
   await expect(report).toBeVisible();
   await expect.poll(() => storedItems(family)).toMatchObject([{ name: 'Eggs' }]);
   await expect(bought(page)).toHaveCount(0);
-  await page.getByRole('button', { name: 'Dismiss' }).tap();
+  await page.getByRole('button', { name: 'Dismiss' }).click();
   await expect(report).toBeHidden();
 });
 
@@ -86,4 +86,13 @@ test('events that the server holds back show when it releases them', async ({ fa
   await expect(toBuy(page)).toHaveText(['Eggs']);
   server.events.release();
   await expect(toBuy(page)).toHaveText(['Eggs', 'Milk']);
+});
+
+test('the banner moves no row', async ({ family, phoneOf }) => {
+  const page = await phoneOf(family.first);
+  await addItem(page, 'Milk');
+  const place = await itemRow(page, 'Milk').boundingBox();
+  await page.network.cut();
+  await expect(offlineBanner(page)).toBeVisible();
+  expect(await itemRow(page, 'Milk').boundingBox()).toEqual(place);
 });

@@ -20,9 +20,9 @@ test('acceptance check 8: a label chip lists only its recipes, and chips combine
   await recipeIn(home, first, 'Lentil soup', { labels: ['vegetarian'] });
   const steak = await recipeIn(home, first, 'Steak', { labels: ['quick'] });
   const page = await recipesTab(phoneOf, first);
-  await button(page, 'vegetarian').tap();
+  await button(page, 'vegetarian').click();
   await expect(listedTitles(page)).toHaveText(['Lentil soup']);
-  await button(page, 'quick').tap();
+  await button(page, 'quick').click();
   await expect(shown(page, 'No recipes match')).toBeVisible();
 
   await first.delete(steak.path);

@@ -8,11 +8,11 @@ const storedItems = async ({ first, home }) => (await first.get(`${home.path}/it
 
 test('acceptance check 4: 200 g of flour for 4 is 300 g for 6', async ({ family, phoneOf }) => {
   const { page } = await onRecipe({ family, phoneOf });
-  await button(page, 'More servings').tap();
-  await button(page, 'More servings').tap();
+  await button(page, 'More servings').click();
+  await button(page, 'More servings').click();
   await expect(rowsOf(page, 'Ingredients')).toHaveText(['Flour300 g', 'Cocoa½ cup', 'Salt']);
   await expect(shown(page, 'Times and step text are not scaled')).toBeVisible();
-  await button(page, 'Reset to 4 servings').tap();
+  await button(page, 'Reset to 4 servings').click();
   await expect(rowsOf(page, 'Ingredients')).toHaveText(['Flour200 g', 'Cocoa⅓ cup', 'Salt']);
 });
 

@@ -8,6 +8,8 @@ test('acceptance check 2: an added item reaches the other member within 3 s', as
   await expect(itemRow(b, 'Milk')).toBeVisible({ timeout: 3000 });
   await expect(addField(a)).toBeFocused();
   await expect(addField(a)).toBeEmpty();
+  await addField(a).press('Enter');
+  await expect(addField(a)).not.toBeFocused();
 });
 
 test("acceptance check 3: a tapped item moves to Bought with the tapper's initials", async ({
@@ -19,10 +21,10 @@ test("acceptance check 3: a tapped item moves to Bought with the tapper's initia
   await itemRow(page, 'Eggs').tap();
   await expect(page.getByTestId('bought').getByRole('checkbox', { checked: true })).toHaveText(/Eggs.*SS$/);
 
-  await page.getByRole('button', { name: 'Bought, 1 item' }).tap();
+  await page.getByRole('button', { name: 'Bought, 1 item' }).click();
   await expect(bought(page)).toHaveCount(0);
-  await page.getByRole('button', { name: 'Bought, 1 item' }).tap();
-  await itemRow(page, 'Eggs').tap();
+  await page.getByRole('button', { name: 'Bought, 1 item' }).click();
+  await itemRow(page, 'Eggs').click();
   await expect(toBuy(page)).toHaveText(['Eggs']);
 });
 
@@ -34,13 +36,13 @@ test('acceptance check 11: what is often added is the first suggestion, also off
   await page.network.cut();
   for (const name of ['Bananas', 'Bananas', 'Bananas', 'Fresh básil', 'Kebab', 'Bacon']) {
     await addItem(page, name);
-    if (name !== 'Bacon') await toBuy(page).first().tap();
+    if (name !== 'Bacon') await toBuy(page).first().click();
   }
   await addField(page).fill('ba');
   const suggestions = page.getByRole('group', { name: 'Suggestions' }).getByRole('button');
   await expect(suggestions).toHaveText(['Bananas', 'Fresh básil']);
 
-  await suggestions.first().tap();
+  await suggestions.first().click();
   await expect(toBuy(page)).toHaveText(['Bacon', 'Bananas']);
   await expect(addField(page)).toBeFocused();
 });
@@ -55,11 +57,11 @@ test('"Clear bought" asks first, and leaves what was bought or unticked meanwhil
   for (const item of items.slice(0, 2)) await setStatus(item, 'bought');
   const page = await phoneOf(family.first);
 
-  await page.getByRole('button', { name: 'Clear bought' }).tap();
+  await page.getByRole('button', { name: 'Clear bought' }).click();
   await expect(page.getByText('This deletes 2 bought items')).toBeVisible();
   await setStatus(items[1], 'toBuy');
   await setStatus(items[2], 'bought');
-  await page.getByRole('button', { name: 'Clear', exact: true }).tap();
+  await page.getByRole('button', { name: 'Clear', exact: true }).click();
   await expect(page.getByRole('checkbox')).toHaveText([/Unticked/, /Late/]);
 });
 

@@ -28,10 +28,10 @@ async function openTimers(page) {
 }
 
 async function startTimer(page, label, minutes) {
-  await button(page, 'New timer').tap();
+  await button(page, 'New timer').click();
   await page.getByRole('textbox', { name: 'Label' }).fill(label);
   await page.getByRole('textbox', { name: 'Minutes' }).fill(minutes);
-  await button(page, 'Start').tap();
+  await button(page, 'Start').click();
 }
 
 test('acceptance check 12: a one-minute timer counts down through a pause and a reload, and alerts at 0', async ({
@@ -45,12 +45,12 @@ test('acceptance check 12: a one-minute timer counts down through a pause and a 
 
   await pass(20);
   await expect(countdown(page)).toHaveText('0:40');
-  await button(page, 'Pause Eggs').tap();
+  await button(page, 'Pause Eggs').click();
   await pass(300);
   await page.reload();
   await expect(countdown(page)).toHaveText('0:40');
 
-  await button(page, 'Resume Eggs').tap();
+  await button(page, 'Resume Eggs').click();
   await pass(10);
   await page.reload();
   await expect(countdown(page)).toHaveText('0:30');
@@ -64,7 +64,7 @@ test('acceptance check 12: a one-minute timer counts down through a pause and a 
   expect(await beeps(page)).toBeGreaterThan(0);
 
   await page.reload();
-  await button(page, 'Dismiss Eggs').tap();
+  await button(page, 'Dismiss Eggs').click();
   await openTab(page, 'Timers');
   await expect(page.getByText('No timers')).toBeVisible();
 });
@@ -78,7 +78,7 @@ test("two browser tabs keep each other's timers", async ({ family, phoneOf }) =>
   await startTimer(second, 'Rice', '12');
   await startTimer(first, 'Eggs', '6');
   await expect(countdown(second)).toHaveText(['12:00', '6:00']);
-  await button(second, 'Cancel Rice').tap();
+  await button(second, 'Cancel Rice').click();
   await expect(countdown(first)).toHaveText(['6:00']);
 });
 

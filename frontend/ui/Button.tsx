@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { onFirstTap } from './double-tap';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { colors, radius, space, TOUCH_TARGET } from './theme';
@@ -43,7 +44,7 @@ export function Button({
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onFirstTap(onPress)}
       rippleColor={colors.press}
       borderless
       style={[

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ReactNode } from 'react';
+import { onFirstTap } from './double-tap';
 import { colors, radius, space } from './theme';
 
 interface Props {
@@ -13,7 +14,7 @@ export function Card({ children, onPress, style }: Props) {
   return (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={onFirstTap(onPress)}
       style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
     >
       {children}

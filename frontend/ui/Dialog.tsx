@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onFirstTap } from './double-tap';
 import { SectionHeading } from './SectionHeading';
 import { colors, radius, space } from './theme';
 
@@ -37,7 +38,12 @@ export function Dialog({ title, onDismiss, keepOnOutsideTap, children }: Props) 
             {children}
           </Surface>
           {!keepOnOutsideTap && (
-            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onFirstTap(onDismiss)}
+              style={StyleSheet.absoluteFill}
+            />
           )}
         </ScrollView>
       </KeyboardAvoidingView>

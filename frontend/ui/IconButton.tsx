@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, type PressableProps } from 'react-native';
+import { isSecondTap } from './double-tap';
 import { Icon, type IconName } from './Icon';
 import { colors, radius, TOUCH_TARGET } from './theme';
 
@@ -8,9 +9,19 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   color?: string;
   /** Drawn as the round, pale green button that adds things. */
   outlined?: boolean;
+  /** Quick taps all count, as on a stepper. */
+  repeatable?: boolean;
 }
 
-export function IconButton({ icon, label, color = colors.link, outlined, ...props }: Props) {
+export function IconButton({
+  icon,
+  label,
+  color = colors.link,
+  outlined,
+  repeatable,
+  onPress,
+  ...props
+}: Props) {
   return (
     <Pressable
       role="button"
@@ -21,6 +32,7 @@ export function IconButton({ icon, label, color = colors.link, outlined, ...prop
         pressed && styles.pressed,
         props.disabled && styles.disabled,
       ]}
+      onPress={(event) => (repeatable || !isSecondTap(event)) && onPress?.(event)}
       {...props}
     >
       <Icon name={icon} size={outlined ? 26 : 22} color={color} />

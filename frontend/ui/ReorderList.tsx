@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type FlatListProps } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
-import type { SharedValue } from 'react-native-reanimated';
+import { Platform, StyleSheet, type FlatListProps } from 'react-native';
+import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { DragHandle } from './DragHandle';
 import { layout, TOUCH_TARGET } from './theme';
 
@@ -9,6 +8,8 @@ import { layout, TOUCH_TARGET } from './theme';
 const SETTLE = { mass: 0.2, stiffness: 600, damping: 22, overshootClamping: true, energyThreshold: 1e-4 };
 
 const LONGEST_DRAG_MS = 15_000;
+
+type GestureValues = Parameters<NonNullable<DraggableFlatListProps<never>['onAnimValInit']>>[0];
 
 type ListProps<Row> = Pick<
   FlatListProps<Row>,
@@ -42,9 +43,7 @@ export function ReorderList<Row extends { id: string }>({
 }: Props<Row>) {
   // A change from another member would cancel the drag, so it waits until the drop.
   const [frozenRows, setFrozenRows] = useState<Row[]>();
-  const gesture = useRef<{ isTouchActiveNative: SharedValue<boolean>; activeIndexAnim: SharedValue<number> }>(
-    undefined,
-  );
+  const gesture = useRef<GestureValues>(undefined);
 
   // A drag that the system interrupts may never report its end.
   useEffect(() => {
@@ -68,6 +67,8 @@ export function ReorderList<Row extends { id: string }>({
       onDragBegin={() => {
         // The library notices only fingers by itself, and without this a mouse cannot scroll by dragging.
         gesture.current?.isTouchActiveNative.set(true);
+        // An earlier slide leaves its distance behind, and with that a tap on the handle would never let go.
+        gesture.current?.touchTranslate.set(0);
         setFrozenRows(rows);
       }}
       onDragEnd={({ data, from, to }) => {
@@ -80,6 +81,8 @@ export function ReorderList<Row extends { id: string }>({
       activationDistance={10}
       animationConfig={SETTLE}
       keyboardShouldPersistTaps="handled"
+      // The web build would close the keyboard on any scroll, also one that brings a field into view.
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       containerStyle={layout.grow}
       style={layout.grow}
       contentContainerStyle={[layout.column, styles.content]}

@@ -19,7 +19,7 @@ export const optionalText = (subject: string, maxLength: number) =>
 export const requiredText = (subject: string, maxLength: number) =>
   optionalText(subject, maxLength).min(1, `${subject} is required`).meta({ maxLength });
 
-export const idField = z.string('An id is required').regex(/^[\w-]{1,64}$/, 'An id must be a UUID');
+export const idField = z.string().regex(/^[\w-]{1,64}$/, 'An id must be a UUID');
 
 export const timeField = z.string().meta({ format: 'date-time' });
 

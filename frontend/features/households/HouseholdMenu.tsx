@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { useHousehold, useHouseholds, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
+import { onFirstTap } from '@/ui/double-tap';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space, TOUCH_TARGET } from '@/ui/theme';
@@ -22,11 +23,11 @@ export function HouseholdMenu() {
       <Pressable
         role="button"
         aria-label={`Household: ${name}. Switch household`}
-        onPress={() => {
+        onPress={onFirstTap(() => {
           setOpen(true);
           // Another device may have joined one. Offline, the stored list serves.
           sync.directory.refresh().catch(() => {});
-        }}
+        })}
         style={({ pressed }) => [
           layout.row,
           styles.menu,

@@ -25,7 +25,11 @@ export function MemberList({ members, onRemove }: Props) {
             <Text variant="name">{member.displayName + (member.userId === user.id ? ' (you)' : '')}</Text>
             {member.role === 'creator' && (
               <View style={styles.role}>
-                <Image source={require('@/assets/crown.svg')} alt="" style={styles.crown} />
+                <Image
+                  source={require('@/assets/crown.svg')}
+                  accessibilityLabel="Crown"
+                  style={styles.crown}
+                />
                 <Text variant="secondary">Creator</Text>
               </View>
             )}

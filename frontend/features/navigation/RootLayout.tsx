@@ -2,6 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect } from 'react';
 import { watchConnectivity } from '@/device/connectivity';
 import { startCrashReports } from '@/device/crash-reports';
+import { useDepartureNotice } from '@/features/households/use-departure-notice';
 import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
 import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
@@ -30,6 +31,7 @@ function SessionScreens() {
   const household = useActiveHousehold(signedIn?.sync);
   useReconnect(signedIn?.sync);
   useResumePhotoUploads(signedIn?.sync);
+  useDepartureNotice(signedIn?.sync);
   useEffect(() => {
     watchConnectivity();
     void restoreSession();

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { IconButton } from '@/ui/IconButton';
 import { typography } from '@/ui/theme';
-import { goBack } from './go-back';
+import { goBackOr } from './go-back';
 
 // Every route file needs a line here; one without it would be open to guests.
 const SIGNED_IN_SCREENS = {
@@ -23,6 +23,11 @@ const HOUSEHOLD_SCREENS = {
   'saved-lists/[listId]': 'Saved list',
 };
 
+function tabOf(screen: string) {
+  if (screen.startsWith('recipes/')) return '/recipes';
+  return screen.startsWith('saved-lists/') ? '/saved-lists' : '/settings';
+}
+
 const screensOf = (titles: Record<string, string>) =>
   Object.entries(titles).map(([name, title]) => <Stack.Screen key={name} name={name} options={{ title }} />);
 
@@ -34,7 +39,11 @@ export function RootStack({ isSignedIn, hasHousehold }: { isSignedIn: boolean; h
         headerTitleStyle: typography.heading,
         headerLeft: ({ canGoBack }) =>
           canGoBack || hasHousehold || !route.name.startsWith('households/') ? (
-            <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              onPress={() => goBackOr(hasHousehold ? tabOf(route.name) : '/')}
+            />
           ) : null,
       })}
     >

@@ -23,4 +23,4 @@ export function SyncNotices() {
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.s, paddingTop: space.s } });
+const styles = StyleSheet.create({ notices: { gap: space.s, paddingVertical: space.s } });

@@ -11,8 +11,9 @@ export function TabScreen({ children }: { children: ReactNode }) {
   const focused = useIsFocused();
   return (
     <View style={[layout.grow, !focused && COVERED]}>
-      <SyncNotices />
       {children}
+      {/* At the foot, so that a notice which comes and goes moves no row under a finger. */}
+      <SyncNotices />
     </View>
   );
 }

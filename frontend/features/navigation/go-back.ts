@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-/** A page that was opened by its address has nothing behind it. */
-export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+/** A page that was opened by its address, or reloaded, has nothing behind it. */
+export const goBackOr = (home: Href) => (router.canGoBack() ? router.back() : router.replace(home));

@@ -108,7 +108,7 @@ const Row = memo(function Row({ draft, number, autoFocus, showErrors, apply }: R
       <AmountFields
         draft={draft}
         onChange={(changed) =>
-          apply((rows) => ({ drafts: rows.map((row) => (row.id === id ? { ...changed, id } : row)) }))
+          apply((rows) => ({ drafts: rows.map((row) => (row.id === id ? { ...row, ...changed } : row)) }))
         }
         errors={checked?.ok === false ? checked.errors : undefined}
         allowRange

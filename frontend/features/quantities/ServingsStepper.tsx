@@ -74,7 +74,13 @@ export function ServingsStepper({ servings, baseServings, onChange }: Props) {
         <Text variant="name" aria-hidden style={layout.grow}>
           Servings
         </Text>
-        <IconButton icon="remove" label="Fewer servings" disabled={servings <= 1} {...stepping(-1)} />
+        <IconButton
+          icon="remove"
+          label="Fewer servings"
+          repeatable
+          disabled={servings <= 1}
+          {...stepping(-1)}
+        />
         <TextField
           label="Servings"
           hideLabel
@@ -91,6 +97,7 @@ export function ServingsStepper({ servings, baseServings, onChange }: Props) {
         <IconButton
           icon="add"
           label="More servings"
+          repeatable
           disabled={servings >= LIMITS.servings}
           {...stepping(1)}
         />

@@ -2,7 +2,7 @@ import { LIMITS, LINE_BREAK, parseIngredientLines } from '@shared-recipe-shoppin
 import { newId } from '@/device/ids';
 import { deviceLocale } from '@/device/locale';
 import { isBlankDraft, toAmountDraft } from './amount-draft';
-import { newIngredientDraft, type IngredientDraft } from './ingredient-drafts';
+import { newIngredientDraft, withLineRead, type IngredientDraft } from './ingredient-drafts';
 
 export interface NameEdit {
   drafts: IngredientDraft[];
@@ -18,14 +18,6 @@ function insertedInto(before: string, after: string) {
   while (start < before.length && before[start] === after[start]) start++;
   const end = after.length - (before.length - start);
   return end >= start && after.slice(end) === before.slice(start) ? after.slice(start, end) : undefined;
-}
-
-const hasAmount = ({ quantity, unit }: IngredientDraft) => (quantity + unit).trim() !== '';
-
-/** Moves an amount that was typed as part of the name into its own fields. */
-function withLineRead(row: IngredientDraft): IngredientDraft {
-  const [line, ...more] = hasAmount(row) ? [] : parseIngredientLines(row.name, deviceLocale());
-  return line && !more.length ? { ...toAmountDraft(line), id: row.id } : row;
 }
 
 function finishRow(drafts: IngredientDraft[], row: IngredientDraft): NameEdit {
@@ -80,7 +72,7 @@ export function editName(drafts: IngredientDraft[], row: IngredientDraft, text: 
       named,
     );
   }
-  const typed = { ...row, name: text };
+  const typed = { ...row, name: text, nameTyped: true };
   const read = isBlankDraft(row) && text.trim().includes(' ') ? withLineRead(typed) : typed;
   const edited = read.name === text.trim() ? typed : read;
   return { drafts: drafts.map((draft) => (draft === row ? edited : draft)) };

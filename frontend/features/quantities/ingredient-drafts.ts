@@ -1,5 +1,6 @@
-import type { Ingredient } from '@shared-recipe-shopping/core';
+import { parseIngredientLines, type Ingredient } from '@shared-recipe-shopping/core';
 import { newId } from '@/device/ids';
+import { deviceLocale } from '@/device/locale';
 import {
   checkAmountDraft,
   EMPTY_AMOUNT_DRAFT,
@@ -10,6 +11,8 @@ import {
 
 export interface IngredientDraft extends AmountDraft {
   id: string;
+  /** A stored name that looks like an amount is left alone; one that was just typed is read on saving. */
+  nameTyped?: boolean;
 }
 
 export const newIngredientDraft = (): IngredientDraft => ({ ...EMPTY_AMOUNT_DRAFT, id: newId() });
@@ -20,6 +23,14 @@ export const toIngredientDrafts = (ingredients: Ingredient[]): IngredientDraft[]
     ? ingredients.map((ingredient) => ({ ...toAmountDraft(ingredient), id: ingredient.id }))
     : [newIngredientDraft()];
 
+const hasAmount = ({ quantity, unit }: IngredientDraft) => (quantity + unit).trim() !== '';
+
+/** Moves an amount that was typed as part of the name into its own fields. */
+export function withLineRead(row: IngredientDraft): IngredientDraft {
+  const [line, ...more] = hasAmount(row) ? [] : parseIngredientLines(row.name, deviceLocale());
+  return line && !more.length ? { ...toAmountDraft(line), id: row.id } : row;
+}
+
 /** Leaves out empty rows. On a fault, the message names the first row that has one. */
 export function checkIngredientDrafts(
   drafts: IngredientDraft[],
@@ -27,7 +38,7 @@ export function checkIngredientDrafts(
   const ingredients: Ingredient[] = [];
   for (const [index, draft] of drafts.entries()) {
     if (isBlankDraft(draft)) continue;
-    const checked = checkAmountDraft(draft, { allowRange: true });
+    const checked = checkAmountDraft(draft.nameTyped ? withLineRead(draft) : draft, { allowRange: true });
     if (!checked.ok) {
       return {
         ok: false,

@@ -2,7 +2,7 @@ import { labelsInUse } from '@shared-recipe-shopping/core';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBack } from '@/features/navigation/go-back';
+import { goBackOr } from '@/features/navigation/go-back';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
 import { backToRecipes, openRecipe, recipeHref } from '@/features/recipes/navigation';
@@ -16,10 +16,11 @@ import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import { LabelsField } from './LabelsField';
 import { LeaveGuard } from './LeaveGuard';
-import { checkForm, formsDiffer, toForm, type RecipeForm } from './recipe-form';
+import { checkForm, contentAsTyped, formsDiffer, toForm, type RecipeForm } from './recipe-form';
 import { RemoveButton } from './RemoveButton';
 import { StepList } from './StepList';
-import { useRecipeSaving, type Opened } from './use-recipe-saving';
+import { useRecipeSaving, wasEdited, type Opened } from './use-recipe-saving';
+import { useRescue } from './use-rescue';
 
 export function RecipeEditor({ opened }: { opened: Opened }) {
   const { rows } = useCollection('recipes');
@@ -37,6 +38,8 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
 
   const checked = showErrors ? checkForm(form, knownLabels) : undefined;
   const change = (changes: Partial<RecipeForm>) => setForm((before) => ({ ...before, ...changes }));
+  const hasChanges = photo !== opened.photo || formsDiffer(initialForm, form);
+  useRescue(opened.recipeId, () => (hasChanges && !finished.current ? contentAsTyped(form) : undefined));
 
   function save() {
     if (finished.current) return;
@@ -46,7 +49,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     if (saved.refusal) return setRefusal(saved.refusal);
     finished.current = true;
     if (!opened.recipeId) router.replace(recipeHref(saved.recipeId));
-    else if (current && opened.drafts.length === 0) goBack();
+    else if (current && opened.drafts.length === 0) goBackOr(recipeHref(current.id));
     // The page behind is not this recipe's, and may be that of the deleted one.
     else finishWith(() => openRecipe(saved.recipeId));
   }
@@ -125,6 +128,9 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     <Screen
       footer={
         <>
+          {opened.original && current && wasEdited(opened.original, current) && (
+            <Notice message="Someone has changed this recipe meanwhile. Saving replaces only the parts that you changed." />
+          )}
           <ErrorText centred>{checked?.problem || refusal}</ErrorText>
           <Button label="Save" busy={preparingPhoto} onPress={save} />
         </>
@@ -137,7 +143,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         above={above}
         below={below}
       />
-      <LeaveGuard hasChanges={photo !== opened.photo || formsDiffer(initialForm, form)} finished={finished} />
+      <LeaveGuard hasChanges={hasChanges} finished={finished} />
     </Screen>
   );
 }

@@ -87,8 +87,32 @@ const withoutEmptyRows = (form: RecipeForm) => ({
   steps: form.steps.filter((draft) => !isBlankStep(draft)),
 });
 
+function shownText(form: RecipeForm) {
+  const shown = withoutEmptyRows(form);
+  return {
+    ...shown,
+    ingredients: shown.ingredients.map(({ name, quantity, unit }) => ({ name, quantity, unit })),
+  };
+}
+
 export const formsDiffer = (a: RecipeForm, b: RecipeForm) =>
-  Object.keys(changedFields(withoutEmptyRows(a), withoutEmptyRows(b))).length > 0;
+  Object.keys(changedFields(shownText(a), shownText(b))).length > 0;
+
+/** For a draft, which may break the rules: no text is lost, and `toForm` opens it again. */
+export function contentAsTyped(typed: RecipeForm): RecipeContent {
+  const { title, servings, ingredients, steps, labels } = withoutEmptyRows(typed);
+  return {
+    title,
+    servings: readWholeNumber(servings) || EMPTY_RECIPE.servings,
+    ingredients: ingredients.flatMap((draft) => {
+      const checked = checkIngredientDrafts([draft]);
+      const name = [draft.quantity, draft.unit, draft.name].join(' ').trim();
+      return checked.ok ? checked.ingredients : [{ id: draft.id, name, quantity: null, unit: null }];
+    }),
+    steps: steps.map((draft, order) => ({ ...draft, order, minutes: readStep(draft).minutes || null })),
+    labels,
+  };
+}
 
 /** Applies the server's rules. Gives `content` when all is well; otherwise `problem` names the first fault. */
 export function checkForm(form: RecipeForm, knownLabels: string[]) {

@@ -15,6 +15,9 @@ export interface Opened {
   photo: PhotoChoice;
 }
 
+export const wasEdited = (before: Recipe, now: Recipe) =>
+  Object.keys(changedFields(contentOf(before), contentOf(now))).length > 0;
+
 /** `current` is the recipe as it is now. Where there is none, saving makes a new one. */
 export function useRecipeSaving(opened: Opened, current: Recipe | undefined) {
   const { queue } = useSignedIn().sync;
@@ -32,6 +35,8 @@ export function useRecipeSaving(opened: Opened, current: Recipe | undefined) {
   function saveContent(recipeId: string, content: RecipeContent) {
     if (!current) return submit({ type: 'createRecipe', recipeId, content });
     const changes = changedFields(contentOf(opened.original ?? current), content);
+    // Amounts mean nothing without the servings that they were written for, which someone else may change.
+    if (changes.ingredients) changes.servings = content.servings;
     if (Object.keys(changes).length > 0) return submit({ type: 'changeRecipe', recipeId, content, changes });
   }
 

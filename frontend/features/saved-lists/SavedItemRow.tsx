@@ -1,5 +1,6 @@
 import { formatAmount, type SavedItem } from '@shared-recipe-shopping/core';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { onFirstTap } from '@/ui/double-tap';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { colors, layout, space } from '@/ui/theme';
@@ -16,7 +17,7 @@ export function SavedItemRow({ item, onEdit, onDelete }: Props) {
       <Pressable
         role="button"
         aria-label={`Edit ${item.name} ${formatAmount(item)}`}
-        onPress={onEdit}
+        onPress={onFirstTap(onEdit)}
         style={({ pressed }) => [layout.row, layout.grow, styles.item, pressed && styles.pressed]}
       >
         <Text variant="name" style={layout.grow}>

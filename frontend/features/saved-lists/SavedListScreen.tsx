@@ -8,7 +8,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { newId } from '@/device/ids';
-import { goBack } from '@/features/navigation/go-back';
+import { goBackOr } from '@/features/navigation/go-back';
 import { NotLoaded } from '@/features/navigation/NotLoaded';
 import { SyncNotices } from '@/features/navigation/SyncNotices';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
@@ -23,6 +23,8 @@ import { Text } from '@/ui/Text';
 import { colors, layout, space } from '@/ui/theme';
 import { SavedItemDialog } from './SavedItemDialog';
 import { SavedItemRow } from './SavedItemRow';
+
+const goBack = () => goBackOr('/saved-lists');
 
 function SavedListDetail({ list: { id: listId, name, items } }: { list: SavedList }) {
   const submit = useSubmit();

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { newId } from '@/device/ids';
 import { useCollection, useSubmit } from '@/sync/hooks';
+import { onFirstTap } from '@/ui/double-tap';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -70,7 +71,8 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
           // The web build does not know submitBehavior yet.
           blurOnSubmit={false}
           onChangeText={type}
-          onSubmitEditing={() => add(text)}
+          // With nothing typed, Done means done.
+          onSubmitEditing={() => (text.trim() ? add(text) : input.current?.blur())}
           containerStyle={layout.grow}
         />
         <View style={styles.plus}>
@@ -84,7 +86,7 @@ export function AddItemField({ toBuy }: { toBuy: ShoppingItem[] }) {
               key={nameKey}
               role="button"
               aria-label={`Add ${displayName}`}
-              onPress={() => add(displayName)}
+              onPress={onFirstTap(() => add(displayName))}
               style={({ pressed }) => [styles.suggestion, pressed && styles.pressed]}
             >
               <Text variant="name" numberOfLines={1}>

@@ -1,8 +1,8 @@
 import { itemsBought, itemsToBuy, type ShoppingItem } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NotLoaded } from '@/features/navigation/NotLoaded';
-import { useCollection } from '@/sync/hooks';
+import { useCollection, useHousehold } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { MoveDialog } from '@/ui/MoveDialog';
@@ -18,7 +18,7 @@ import { useItemActions } from './use-item-actions';
 
 const handleLabel = ({ name }: ShoppingItem) => `Move or delete ${name}`;
 
-export function ShoppingScreen() {
+function ShoppingList() {
   const { rows, loaded } = useCollection('items');
   const { toggle, remove, move } = useItemActions();
   const [chosenId, setChosenId] = useState<string>();
@@ -29,11 +29,16 @@ export function ShoppingScreen() {
   return (
     <Screen>
       <AddItemField toBuy={toBuy} />
-      {rows.length === 0 && !loaded && <NotLoaded what="list" />}
-      {rows.length === 0 && loaded && (
-        <EmptyState icon="cart-outline" title="Your list is empty — add an item or a recipe" />
-      )}
-      {rows.length > 0 && (
+      {rows.length === 0 ? (
+        // In a scroll view, so that a tap on it closes the keyboard.
+        <ScrollView contentContainerStyle={styles.empty}>
+          {loaded ? (
+            <EmptyState icon="cart-outline" title="Your list is empty — add an item or a recipe" />
+          ) : (
+            <NotLoaded what="list" />
+          )}
+        </ScrollView>
+      ) : (
         <ReorderList
           rows={toBuy}
           renderRow={(item, handle) => (
@@ -74,4 +79,11 @@ export function ShoppingScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingTop: space.xs, paddingBottom: space.m } });
+export function ShoppingScreen() {
+  return <ShoppingList key={useHousehold().id} />;
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  heading: { paddingTop: space.xs, paddingBottom: space.m },
+});

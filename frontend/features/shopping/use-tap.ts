@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import { isSecondTap } from '@/ui/double-tap';
 
 const LONGEST_TAP_PX = 20;
 
@@ -11,10 +12,11 @@ export function useTap(action: () => void) {
       start.current = { pageX, pageY };
     },
     // With a mouse, the end of a swipe is also a click.
-    onPress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    onPress(event: GestureResponderEvent) {
+      const { pageX, pageY } = event.nativeEvent;
       const slid = Math.hypot(pageX - start.current.pageX, pageY - start.current.pageY) > LONGEST_TAP_PX;
       start.current = { pageX: NaN, pageY: NaN };
-      if (!slid) action();
+      if (!slid && !isSecondTap(event)) action();
     },
     // On the web a Pressable takes the space bar only in the role of a button.
     onKeyDown(event: KeyboardEvent) {
