@@ -4,7 +4,7 @@ import { householdOf } from '../../backend/tests/support/client';
 import { startStandIn } from '../../backend/tests/support/stand-in';
 import { controlNetwork } from './network';
 
-export const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 /** Puts a session where the app keeps it, as signing in does, and opens the first household if there is one. */
 export async function enterAs(page, origin, { token, user }, householdName = 'Home') {

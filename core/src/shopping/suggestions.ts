@@ -17,7 +17,7 @@ export function countAdds(known: ItemFrequency[], added: NewItem[], at: string):
   return [...counted.values()];
 }
 
-export const suggestionScore = ({ count, lastAddedAt }: ItemFrequency, now: number) =>
+const suggestionScore = ({ count, lastAddedAt }: ItemFrequency, now: number) =>
   count * 0.5 ** (Math.max(0, now - Date.parse(lastAddedAt)) / DAY / HALF_LIFE_DAYS);
 
 // Each word gets a space in front, so that "starts a word" is a plain substring test.

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 // iOS keeps 64 pending alerts for an app, and some Android phones show 24 notifications.
 export const MAX_TIMERS = 20;
-export const MAX_DAYS = 30;
+const MAX_DAYS = 30;
 export const MAX_LABEL_LENGTH = 80;
 
 export const timerSchema = z.object({
