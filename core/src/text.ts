@@ -23,3 +23,6 @@ export const foldForSearch = (text: string) =>
 
 /** "1 item", "4 items". */
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** By code unit, so that every device and the server sort alike. */
+export const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);

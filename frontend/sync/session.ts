@@ -20,7 +20,7 @@ import {
   storeUser,
 } from './stored-session';
 import type { SyncClient } from './sync-client';
-import { oneAtATime } from './timing';
+import { createLane, oneAtATime } from './timing';
 import { queuePrefix } from './write-queue';
 
 export interface SignedIn extends NewSession {
@@ -48,10 +48,8 @@ const cleanUps: ((end: SessionEnd) => unknown)[] = [];
 /** For features that keep something of the account on the device. */
 export const onSignOut = (cleanUp: (end: SessionEnd) => unknown) => void cleanUps.push(cleanUp);
 
-let lastStep: Promise<void> = Promise.resolve();
-
-/** Keeps the clearing of one session from running into the start of the next. A failed step stops nothing. */
-const inTurn = (step: () => Promise<void>) => (lastStep = lastStep.then(step).catch(reportError));
+/** Keeps the clearing of one session from running into the start of the next. */
+const inTurn = createLane(reportError);
 
 const removeDataOf = (end: SessionEnd) =>
   Promise.allSettled([

@@ -19,3 +19,9 @@ export function oneAtATime(task: () => Promise<void>) {
   }
   return run;
 }
+
+/** Runs every job, one after another. A job that fails stops none of those behind it. */
+export function createLane(onFailure: (error: unknown) => void) {
+  let last = Promise.resolve();
+  return (job: () => Promise<void>) => (last = last.then(job).catch(onFailure));
+}

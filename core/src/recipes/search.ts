@@ -1,5 +1,5 @@
 import type { RecipeContent } from '../api/recipes';
-import { foldForSearch } from '../text';
+import { compareText, foldForSearch } from '../text';
 import { labelKey, uniqueLabels } from './labels';
 
 /** Works a recipe's value out once: a changed recipe is a new object. */
@@ -17,8 +17,6 @@ const fold = (text: string) => foldForSearch(text).replace(/[‘’]/g, "'");
 const titleOf = perRecipe(({ title }) => fold(title));
 const ingredientsOf = perRecipe(({ ingredients }) => fold(ingredients.map(({ name }) => name).join(' ')));
 const labelKeysOf = perRecipe(({ labels }) => labels.map(labelKey));
-
-const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
 
 export const sortByTitle = <Row extends RecipeContent>(recipes: Row[]) =>
   [...recipes].sort((a, b) => compareText(titleOf(a), titleOf(b)));

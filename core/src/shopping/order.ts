@@ -1,4 +1,5 @@
 import type { ShoppingItem } from '../api/shopping';
+import { compareText } from '../text';
 
 type Placed = Pick<ShoppingItem, 'id' | 'position'>;
 
@@ -6,8 +7,7 @@ type Placed = Pick<ShoppingItem, 'id' | 'position'>;
 const SMALLEST_GAP = 1e-3;
 export const POSITION_STEP = 1024;
 
-const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
-const byPosition = (a: Placed, b: Placed) => a.position - b.position || byText(a.id, b.id);
+const byPosition = (a: Placed, b: Placed) => a.position - b.position || compareText(a.id, b.id);
 
 export const itemsToBuy = (items: ShoppingItem[]) =>
   items.filter((item) => item.status === 'toBuy').sort(byPosition);
@@ -16,7 +16,7 @@ export const itemsToBuy = (items: ShoppingItem[]) =>
 export const itemsBought = (items: ShoppingItem[]) =>
   items
     .filter((item) => item.status === 'bought')
-    .sort((a, b) => byText(b.boughtAt ?? '', a.boughtAt ?? '') || byPosition(a, b));
+    .sort((a, b) => compareText(b.boughtAt ?? '', a.boughtAt ?? '') || byPosition(a, b));
 
 export function positionBetween(above: Placed | undefined, below: Placed | undefined) {
   if (!above) return below ? below.position - POSITION_STEP : 0;

@@ -1,6 +1,6 @@
 import type { ItemFrequency, NewItem } from '../api/shopping';
 import { DAY } from '../durations';
-import { foldForSearch, toNameKey } from '../text';
+import { compareText, foldForSearch, toNameKey } from '../text';
 
 const HALF_LIFE_DAYS = 30;
 const MAX_SUGGESTIONS = 5;
@@ -45,7 +45,7 @@ export function suggestItems(
   return frequencies
     .filter((frequency) => wordsOf(frequency).includes(wanted) && !nameKeysToBuy.has(frequency.nameKey))
     .map((frequency) => ({ frequency, score: suggestionScore(frequency, now) }))
-    .sort((a, b) => b.score - a.score || (a.frequency.nameKey < b.frequency.nameKey ? -1 : 1))
+    .sort((a, b) => b.score - a.score || compareText(a.frequency.nameKey, b.frequency.nameKey))
     .slice(0, MAX_SUGGESTIONS)
     .map(({ frequency }) => frequency);
 }

@@ -1,17 +1,13 @@
 import { reportError } from '@/device/crash-reports';
 import { liveTimer } from '@/device/live-timer';
 import { notifier } from '@/device/notifier';
+import { createLane } from '@/sync/timing';
 import { formatClock, isTicking, isUnfinished, type Timer } from './timer';
 
-/** Runs jobs one after another, so a quick pause and resume reach the system in that order. */
-function createLane() {
-  let last = Promise.resolve();
-  return (job: () => Promise<void>) => (last = last.then(job).catch(reportError));
-}
-
-// Two lanes, so that a live activity that fails or hangs never holds back an alert.
-const alertLane = createLane();
-const liveLane = createLane();
+// In lanes, so that a quick pause and resume reach the system in that order.
+// Two of them, so that a live activity that fails or hangs never holds back an alert.
+const alertLane = createLane(reportError);
+const liveLane = createLane(reportError);
 
 async function mirrorAlert(timer: Timer) {
   // A finished timer's alert is ringing or about to, and goes when the timer is dismissed.
