@@ -48,3 +48,12 @@ test('on the stepper both taps count', async ({ family, phoneOf }) => {
   await doubleTap(button(page, 'More servings'));
   await expect(rowsOf(page, 'Ingredients').first()).toHaveText('Flour300 g');
 });
+
+test('a double tap removes one label', async ({ family, phoneOf }) => {
+  const { page } = await onRecipe({ family, phoneOf }, { labels: ['aaa', 'bbb'] });
+  await button(page, 'Edit').click();
+  const removable = page.getByRole('button', { name: /^Remove.*(aaa|bbb)/ });
+  await removable.first().scrollIntoViewIfNeeded();
+  await doubleTap(removable.first());
+  await expect(removable).toHaveCount(1);
+});

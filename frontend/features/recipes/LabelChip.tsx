@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { onFirstTap } from '@/ui/double-tap';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
@@ -20,7 +21,7 @@ export function LabelChip({ label, onPress, selected, icon, spokenLabel }: Props
       // The first is for browsers and the second for phones.
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      onPress={onPress}
+      onPress={onFirstTap(onPress)}
       style={styles.target}
     >
       {({ pressed }) => (
