@@ -95,7 +95,11 @@ test('a database that hangs gets every request a 503, and all is well when it is
 });
 
 test('a database that hangs does not hold up a stop for ever', async () => {
-  const { server, link } = await phoneAndOtherProcess();
+  const deployment = await freshDeployment(cluster.url);
+  const link = await startRelay(deployment.env.DATABASE_URL);
+  const server = await deployment.start({ DATABASE_URL: link.url });
+  // Just after a probe, when all is idle: pg cuts a busy connection at once, and the stop would be clean.
+  await link.nextAnswerTo('listen ');
   link.hang();
   expect(await server.stop()).toBe(1);
 });

@@ -36,6 +36,8 @@ export async function startRelay(targetUrl) {
     silenceThoseThatSent(text) {
       for (const link of links) link.silent ||= link.sent.includes(text);
     },
+    /** Resolves when the far end next answers on the connection that began with this text. */
+    nextAnswerTo: (text) => once([...links].find((link) => link.sent.includes(text)).far, 'data'),
     /** Open connections go silent for good, and so do new ones until `recover`. */
     hang() {
       silent = true;
