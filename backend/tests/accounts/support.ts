@@ -1,9 +1,16 @@
 import { ONE_TIME_CODE } from '@shared-recipe-shopping/core';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { apiClient } from '../support/client';
 import { freshServer } from '../support/each-test';
 
 export const ADDRESS = 'anna.berg@example.com';
+
+// Kysely's introspection reads every schema, and fails when a parallel test drops its own meanwhile.
+const OWN_TABLES = {
+  sqlite: `select name from sqlite_schema where type = 'table'`,
+  postgres: 'select tablename as name from pg_tables where schemaname = current_schema()',
+};
 
 export const otherThan = (...codes) => ['000000', '111111', '222222'].find((code) => !codes.includes(code));
 
@@ -42,11 +49,11 @@ export async function accountServer(appOptions = {}) {
   }
 
   async function everythingStored() {
-    const { db } = server.context.database;
-    const names = (await db.introspection.getTables()).map(({ name }) => name);
+    const { db, engine } = server.context.database;
     const rows = [];
-    // On PostgreSQL the list also has the tables of other tests' schemas, under the same names.
-    for (const name of new Set(names)) rows.push(await db.selectFrom(name).selectAll().execute());
+    for (const { name } of (await sql.raw(OWN_TABLES[engine]).execute(db)).rows)
+      rows.push(await db.selectFrom(name).selectAll().execute());
+    expect(rows).not.toEqual([]);
     return JSON.stringify(rows);
   }
 
