@@ -28,6 +28,8 @@ export default defineConfig(({ mode }) => ({
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    // The default second is too short for a busy machine. A pass takes only as long as it needs.
+    expect: { poll: { timeout: 30_000 } },
     setupFiles: ['core/tests/seed.ts'],
     projects: PROJECTS_BY_MODE[mode],
   },

@@ -1,17 +1,18 @@
 import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/locators';
+import { addItem, itemRow } from './support/shopping';
 import { signInThroughScreen } from './support/sign-in';
+import { storedKeys } from './support/storage';
 
 const expectSignIn = (page) => expect(button(page, 'Send code')).toBeVisible();
 const statusOf = async (client) => (await client.get('/me')).status;
 const itemsOf = async ({ second, home }) =>
   (await second.get(`${home.path}/items`)).body.items.map(({ name }) => name);
 
-async function addItem(page, name) {
-  await page.getByRole('textbox', { name: 'Add an item' }).fill(name);
-  await page.keyboard.press('Enter');
-  await expect(page.getByText(name, { exact: true })).toBeVisible();
+async function addShownItem(page, name) {
+  await addItem(page, name);
+  await expect(itemRow(page, name)).toBeVisible();
 }
 
 async function signOut(page) {
@@ -19,20 +20,9 @@ async function signOut(page) {
   await button(page, 'Sign out').click();
 }
 
-/** The keys of everything that the browser holds for the app. */
-const storedKeys = (page) =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('keyval-store'));
-    return [
-      ...Object.keys(localStorage),
-      ...(await done(database.transaction('keyval').objectStore('keyval').getAllKeys())),
-    ];
-  });
-
 test('signing out ends the session and leaves nothing on the device', async ({ family, phoneOf }) => {
   const page = await phoneOf(family.first);
-  await addItem(page, 'Milk');
+  await addShownItem(page, 'Milk');
   await expect.poll(() => itemsOf(family)).toEqual(['Milk']);
   await expect.poll(async () => (await storedKeys(page)).join()).toMatch(/cache\/.*items/);
 
@@ -51,8 +41,8 @@ test('offline, signing out warns of unsent changes, works, and revokes the token
 }) => {
   const page = await phoneOf(family.first);
   await page.network.cut();
-  await addItem(page, 'Milk');
-  await addItem(page, 'Eggs');
+  await addShownItem(page, 'Milk');
+  await addShownItem(page, 'Eggs');
   await signOut(page);
   await expect(page.getByText('2 unsent changes will be lost')).toBeVisible();
   await button(page, 'Stay signed in').click();
@@ -86,7 +76,7 @@ test("no network error signs anyone out, not even a proxy's 401", async ({ famil
     await expect(page.getByText('Offline — changes will sync')).toBeVisible();
   }
   await page.unrouteAll();
-  await addItem(page, 'Milk');
+  await addShownItem(page, 'Milk');
   await expect.poll(() => itemsOf(family)).toEqual(['Milk']);
 });
 
@@ -97,7 +87,7 @@ test('a 401 returns to Sign-in and keeps unsent changes for that user alone', as
 }) => {
   const page = await phoneOf(family.first);
   await page.network.cut();
-  await addItem(page, 'Milk');
+  await addShownItem(page, 'Milk');
   await family.first.post('/auth/sign-out');
   page.network.restore();
   await expect(

@@ -1,18 +1,16 @@
 import { newItem } from '../backend/tests/support/client';
 import { expect, test } from './support/fixtures';
 import { addItem, bought, itemRow, offlineBanner, toBuy } from './support/shopping';
+import { savedCopyOf } from './support/storage';
 
 const storedItems = async ({ first, home }) => (await first.get(`${home.path}/items`)).body.items;
-
-// The copy on the device follows the screen after a moment.
-const cacheToBeSaved = (page) => page.waitForTimeout(1500);
 
 test('changes made offline survive closing the app and land once', async ({ family, phoneOf }) => {
   await family.second.post(`${family.home.path}/items`, { items: [newItem('Old'), newItem('Eggs')] });
   const page = await phoneOf(family.first);
   await expect(toBuy(page)).toHaveCount(2);
   await expect(offlineBanner(page)).toBeHidden();
-  await cacheToBeSaved(page);
+  await expect.poll(savedCopyOf(page, 'items')).toContain('Eggs');
 
   await page.network.cut();
   await expect(offlineBanner(page)).toBeVisible();
@@ -80,7 +78,7 @@ test('a refused change is reported until it is dismissed, and the next one lands
 test('events that the server holds back show when it releases them', async ({ family, phoneOf, server }) => {
   const page = await phoneOf(family.first);
   await addItem(page, 'Eggs');
-  await cacheToBeSaved(page);
+  await expect.poll(savedCopyOf(page, 'items')).toContain('Eggs');
   server.events.hold();
   await family.second.post(`${family.home.path}/items`, { items: [newItem('Milk')] });
   await expect(toBuy(page)).toHaveText(['Eggs']);

@@ -12,6 +12,7 @@ import {
   storedRecipes,
 } from './support/recipes';
 import { offlineBanner, toBuy } from './support/shopping';
+import { savedCopyOf } from './support/storage';
 
 test('acceptance check 8: a label chip lists only its recipes, and chips combine', async ({
   family: { first, home },
@@ -102,9 +103,7 @@ test('2,000 recipes can be searched, read, edited and added to after a cold star
   await server.context.database.db.insertInto('recipes').values(rows).execute();
   const page = await recipesTab(phoneOf, first);
   await expect(listedTitles(page).first()).toHaveText('Recipe 0');
-  const deviceHasCopy = () =>
-    page.evaluate(() => navigator.storage.estimate().then(({ usage }) => usage > 500_000));
-  await expect.poll(deviceHasCopy).toBe(true);
+  await expect.poll(savedCopyOf(page, 'recipes')).toContain('"Recipe 1999"');
 
   await page.network.cut();
   await page.reload();

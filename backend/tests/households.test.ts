@@ -1,5 +1,5 @@
 import { MINUTE } from '@shared-recipe-shopping/core';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { householdOf, newItem, withKey } from './support/client';
 import { freshHousehold, freshServer } from './support/each-test';
 
@@ -32,7 +32,7 @@ describe('creating and joining', () => {
       'Second Cook',
       'Third Cook',
     ]);
-    await vi.waitFor(() => expect(changes).toMatchObject([{ household: body }]));
+    await expect.poll(() => changes).toMatchObject([{ household: body }]);
   });
 
   test('a new invite code ends the old one', async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { apiClient, householdOf, newItem, withKey } from './support/client';
 import { freshHousehold } from './support/each-test';
 
@@ -93,7 +93,7 @@ describe('the socket', () => {
     await Promise.all(
       Array.from({ length: 10 }, () => creator.post(`${home.path}/items`, { items: many() }, withKey())),
     );
-    await vi.waitFor(() => expect(changes).toHaveLength(10));
+    await expect.poll(() => changes).toHaveLength(10);
     expect(changes.map((change) => change.since.items)).toEqual([
       0,
       ...changes.slice(0, -1).map((c) => c.revision),
@@ -109,9 +109,9 @@ describe('the socket', () => {
     await creator.patch(`${home.path}/items/missing`, { status: 'bought' });
     await creator.post(`${(await householdOf(creator)).path}/items`, { items: [newItem('Elsewhere')] });
     await creator.post(`${home.path}/items`, { items: [newItem('Here')] });
-    await vi.waitFor(() =>
-      expect(changes).toMatchObject([{ changes: { items: { upserted: [{ name: 'Here' }] } } }]),
-    );
+    await expect
+      .poll(() => changes)
+      .toMatchObject([{ changes: { items: { upserted: [{ name: 'Here' }] } } }]);
   });
 
   test('closes on guests and non-members', async () => {
