@@ -13,6 +13,17 @@ async function doubleTap(locator) {
   await page.waitForTimeout(500);
 }
 
+async function doubleTapWhileBusy(locator) {
+  await locator.page().evaluate(() => {
+    const once = { once: true, capture: true };
+    const freeze = () => {
+      for (const end = performance.now() + 1200; performance.now() < end;);
+    };
+    addEventListener('click', () => addEventListener('mousedown', freeze, once), once);
+  });
+  await doubleTap(locator);
+}
+
 test('a double tap ticks one row and deletes one row', async ({ family, phoneOf }) => {
   await family.first.post(`${family.home.path}/items`, {
     items: ['A', 'B', 'C'].map((name) => newItem(name)),
@@ -25,6 +36,20 @@ test('a double tap ticks one row and deletes one row', async ({ family, phoneOf 
   await expect(bought(page)).toHaveCount(3);
   await doubleTap(button(page, 'Delete C'));
   await expect(bought(page)).toHaveCount(2);
+});
+
+test('on a phone that is slow to answer the first half, a double tap still acts once', async ({
+  family,
+  phoneOf,
+}) => {
+  const { page } = await onRecipe({ family, phoneOf });
+  await doubleTapWhileBusy(button(page, 'Add ingredients to shopping'));
+  await button(page, 'Back').click();
+  await openTab(page, 'Shopping');
+  await expect(itemRow(page, 'Flour')).toContainText('200 g');
+
+  await doubleTapWhileBusy(toBuy(page).first());
+  await expect(bought(page)).toHaveCount(1);
 });
 
 test('a double tap on Save does not go on to add the ingredients, nor one on Share close its dialog', async ({
