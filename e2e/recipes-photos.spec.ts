@@ -1,9 +1,17 @@
 import { API_HEADER } from '@shared-recipe-shopping/core';
 import sharp from 'sharp';
-import { picture, readPhoto, uploadPhoto } from '../backend/tests/support/recipes';
-import { expect, test } from './support/fixtures';
+import { picture, readPhoto, recipeIn, uploadPhoto } from '../backend/tests/support/recipes';
+import { enterAs, expect, openTab, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
-import { choosePhoto, drawnPhotoWidth, onRecipe, recipesTab, storedRecipes } from './support/recipes';
+import {
+  choosePhoto,
+  drawnPhotoWidth,
+  listedTitles,
+  onRecipe,
+  openRecipe,
+  recipesTab,
+  storedRecipes,
+} from './support/recipes';
 
 const UPLOADS = '**/api/recipes/*/photo';
 const RETRY = 'Photo not saved, retry';
@@ -62,6 +70,30 @@ test('a photo chosen offline follows its recipe when the connection returns, and
   await expect.poll(drawnPhotoWidth(page)).toBe(640);
   page.network.restore();
   await expect.poll(photoUrlIn(family), { timeout: 40_000 }).toBeTruthy();
+});
+
+test('the transparent parts of a picture turn white', async ({ family, phoneOf }) => {
+  const page = await recipesTab(phoneOf, family.first);
+  const background = { r: 0, g: 0, b: 0, alpha: 0 };
+  await newRecipeWithPhoto(page, sharp({ create: { width: 60, height: 40, channels: 4, background } }).png());
+  await expect.poll(photoUrlIn(family)).toBeTruthy();
+  const { body } = await readPhoto(family.second, await photoUrlIn(family)());
+  expect((await sharp(body).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
+// The phones of the other tests have their requests routed, which turns the browser's cache off.
+test('a photo that was seen before a restart is there offline', async ({ family, server, page }) => {
+  await uploadPhoto(family.second, await recipeIn(family.home, family.second, 'Carrot soup'));
+  await enterAs(page, server.origin, family.first);
+  await openTab(page, 'Recipes');
+  await openRecipe(page, 'Carrot soup');
+  await expect.poll(drawnPhotoWidth(page)).toBe(40);
+
+  await page.goto(`${server.origin}/recipes`);
+  await expect(listedTitles(page)).toHaveCount(1);
+  await page.context().setOffline(true);
+  await openRecipe(page, 'Carrot soup');
+  await expect.poll(drawnPhotoWidth(page)).toBe(40);
 });
 
 test('a refused new recipe keeps its picture in the draft', async ({ family, phoneOf }) => {

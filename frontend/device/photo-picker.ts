@@ -14,10 +14,18 @@ export async function toJpeg(uri: string) {
   const context = ImageManipulator.manipulate(uri);
   // The picker may report a sideways photo's size as stored; the rendered one is upright.
   let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LIMITS.photoLongEdge) {
-    context.resize({ [image.width >= image.height ? 'width' : 'height']: LIMITS.photoLongEdge });
+  async function renderAgain() {
     image.release();
     image = await context.renderAsync();
+  }
+  if (Math.max(image.width, image.height) > LIMITS.photoLongEdge) {
+    context.resize({ [image.width >= image.height ? 'width' : 'height']: LIMITS.photoLongEdge });
+    await renderAgain();
+  }
+  // JPEG has no transparency, and a browser would fill it with black. Only the web has `extent`.
+  if (Platform.OS === 'web') {
+    context.extent({ width: image.width, height: image.height, backgroundColor: 'white' });
+    await renderAgain();
   }
   const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
   image.release();
