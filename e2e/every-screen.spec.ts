@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { householdOf, newItem } from '../backend/tests/support/client';
 import { ingredient, recipeIn } from '../backend/tests/support/recipes';
-import { expect, openTab, test } from './support/fixtures';
+import { enterAs, expect, openTab, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
 import { addField, offlineBanner } from './support/shopping';
 import { askForCode, codeField } from './support/sign-in';
@@ -22,8 +22,8 @@ function findOverflow() {
 }
 
 /** Set SCREENSHOTS to a folder to get a picture of each screen as well. */
-async function inspect(page, name) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+async function inspect(page, name, { spinners = 0 } = {}) {
+  await expect(page.getByRole('progressbar')).toHaveCount(spinners);
   await page.waitForTimeout(400);
   const { width } = page.viewportSize();
   if (process.env.SCREENSHOTS)
@@ -107,6 +107,16 @@ for (const viewport of [
       await button(page, 'New recipe').click();
       await button(page, 'Save').click();
       await inspect(page, 'failed-editor');
+    });
+
+    test('on screens that are loading', async ({ family, server, newPhone }) => {
+      const page = await newPhone({ viewport });
+      await page.route(/\/api\/.*\/(items|saved-lists|recipes|sessions)(\?|$)/, () => {});
+      await enterAs(page, server.origin, family.first);
+      for (const path of ['shopping', 'saved-lists', 'recipes', 'account/devices']) {
+        await page.goto(`${server.origin}/${path}`);
+        await inspect(page, `loading-${path.replace('/', '-')}`, { spinners: 1 });
+      }
     });
 
     test('on lists full of long names', async ({ server, phoneOf }) => {
