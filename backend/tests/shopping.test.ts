@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { newItem, withKey } from './support/client';
+import { householdOf, newItem, withKey } from './support/client';
 import { freshHousehold } from './support/each-test';
 
 const flour = (quantity, fields = {}) =>
@@ -40,6 +40,33 @@ describe('adding', () => {
       },
       { name: 'Eggs', quantity: 6, boughtBy: null, sourceRecipeTitle: null },
     ]);
+  });
+
+  test('stores, merges and counts every item, however many come at once', async () => {
+    const { creator } = await shop();
+    const sizes = fc.array(fc.integer({ min: 1, max: 500 }), { minLength: 1, maxLength: 3 });
+    await fc.assert(
+      fc.asyncProperty(sizes, async (sizes) => {
+        const { path } = await householdOf(creator);
+        const numbersUpTo = (size) => Array.from({ length: size }, (_, index) => index + 1);
+        for (const size of sizes) {
+          const items = numbersUpTo(size).map((number) => flour(number, { name: `Food ${number}` }));
+          await creator.post(`${path}/items`, { items });
+        }
+        const expected = numbersUpTo(Math.max(...sizes)).map((number) => {
+          const count = sizes.filter((size) => size >= number).length;
+          return { name: `Food ${number}`, quantity: number * count, count };
+        });
+        const { items } = (await creator.get(`${path}/items`)).body;
+        const { frequencies } = (await creator.get(`${path}/frequencies`)).body;
+        const counts = new Map(frequencies.map(({ displayName, count }) => [displayName, count]));
+        expect(items.map(({ name, quantity }) => ({ name, quantity, count: counts.get(name) }))).toEqual(
+          expected,
+        );
+        await creator.delete(path);
+      }),
+      { numRuns: 8, examples: [[[1, 2, 3]], [[127, 64, 128]]] },
+    );
   });
 
   test('sums what comes from one recipe under one name and unit, and says so', async () => {

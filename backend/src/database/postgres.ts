@@ -20,7 +20,7 @@ function transactionsOn(pool: PostgresPool) {
     db.transaction().execute(async (db) => {
       const events: LiveEvent[] = [];
       const result = await work({ db, announce: (event) => events.push(event) });
-      for (const event of events) await notify(db, event);
+      await notify(db, events);
       return result;
     });
   return { engine: 'postgres' as const, db, transact };

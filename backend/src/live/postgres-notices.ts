@@ -11,16 +11,23 @@ const RECONNECT_DELAY = SECOND / 2;
 const PROBE_INTERVAL = 2 * SECOND;
 const PROBE_TIME = 5 * SECOND;
 
-/** Sends an event in numbered pieces. PostgreSQL delivers a transaction's notices together, in order, on commit. */
-export async function notify(db: Db, event: LiveEvent) {
+function piecesOf(event: LiveEvent) {
   const encoded = Buffer.from(JSON.stringify(event)).toString('base64');
   const count = Math.ceil(encoded.length / PIECE_LENGTH);
   // Equal payloads in one transaction are dropped, hence the mark.
   const mark = Math.random().toString(36).slice(2);
-  for (let index = 0; index < count; index++) {
-    const piece = encoded.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH);
-    await sql`select pg_notify(${CHANNEL}, ${`${mark} ${count - index - 1} ${piece}`})`.execute(db);
-  }
+  return Array.from(
+    { length: count },
+    (_, index) =>
+      `${mark} ${count - index - 1} ${encoded.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH)}`,
+  );
+}
+
+/** Sends events in numbered pieces. PostgreSQL delivers a transaction's notices together, in order, on commit. */
+export async function notify(db: Db, events: LiveEvent[]) {
+  if (events.length === 0) return;
+  const pieces = events.flatMap(piecesOf);
+  await sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) as piece`.execute(db);
 }
 
 function assembleEvents(feed: LiveFeed) {

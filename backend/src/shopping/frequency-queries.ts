@@ -1,5 +1,5 @@
-import { countAdds, type ItemFrequency, type NewItem, type WriteStamp } from '@shared-recipe-shopping/core';
-import { compiledOnce } from '../database/compiled-once';
+import { countAdds, type NewItem, type WriteStamp } from '@shared-recipe-shopping/core';
+import { compiledInBatches } from '../database/compiled-once';
 import type { Db } from '../database/database';
 import type { ShoppingTables } from './tables';
 
@@ -8,23 +8,30 @@ const COLUMNS = ['nameKey', 'displayName', 'count', 'lastAddedAt'] as const;
 export const listFrequencies = (db: Db, householdId: string) =>
   db.selectFrom('itemFrequencies').select(COLUMNS).where('householdId', '=', householdId).execute();
 
-const addToFrequency = compiledOnce(
-  (db, { householdId, nameKey, displayName, count, lastAddedAt }: ShoppingTables['itemFrequencies']) =>
-    db
-      .insertInto('itemFrequencies')
-      .values({ householdId, nameKey, displayName, count, lastAddedAt })
-      .onConflict((conflict) =>
-        conflict
-          .columns(['householdId', 'nameKey'])
-          .doUpdateSet((row) => ({ count: row('itemFrequencies.count', '+', count), lastAddedAt })),
-      )
-      .returning(COLUMNS),
+const addToFrequencies = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
+  db
+    .insertInto('itemFrequencies')
+    .values(
+      rows.map(({ householdId, nameKey, displayName, count, lastAddedAt }) => ({
+        householdId,
+        nameKey,
+        displayName,
+        count,
+        lastAddedAt,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['householdId', 'nameKey']).doUpdateSet((row) => ({
+        count: row('itemFrequencies.count', '+', row.ref('excluded.count')),
+        lastAddedAt: row.ref('excluded.lastAddedAt'),
+      })),
+    )
+    .returning(COLUMNS),
 );
 
 /** Returns the frequencies as they stand afterwards. */
-export async function recordAdds(db: Db, added: NewItem[], { householdId, at }: WriteStamp) {
-  const frequencies: ItemFrequency[] = [];
-  for (const increase of countAdds([], added, at))
-    frequencies.push(...(await addToFrequency(db, { ...increase, householdId })));
-  return frequencies;
-}
+export const recordAdds = (db: Db, added: NewItem[], { householdId, at }: WriteStamp) =>
+  addToFrequencies(
+    db,
+    countAdds([], added, at).map((increase) => ({ ...increase, householdId })),
+  );

@@ -5,7 +5,7 @@ import {
   type RowChanges,
   type ShoppingItem,
 } from '@shared-recipe-shopping/core';
-import { compiledOnce } from '../database/compiled-once';
+import { compiledInBatches, compiledOnce } from '../database/compiled-once';
 import type { Db } from '../database/database';
 import type { ShoppingTables } from './tables';
 
@@ -13,6 +13,11 @@ type ItemRow = ShoppingTables['items'];
 type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
 
 const toItem = (row: ItemRow): ShoppingItem => ({ ...row, parts: row.parts ? JSON.parse(row.parts) : [] });
+
+const toRow = (item: ShoppingItem): ItemRow => ({
+  ...item,
+  parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null,
+});
 
 const itemsOf = (db: Db, householdId: string) =>
   db.selectFrom('items').selectAll().where('householdId', '=', householdId);
@@ -77,34 +82,46 @@ export async function listTotals(db: Db, householdId: string): Promise<ListTotal
   return { count: totals?.count ?? 0, lastPosition: totals?.lastPosition ?? null };
 }
 
-const upsertItem = compiledOnce((db, row: ItemRow) => {
-  const { householdId, id, sourceRecipeId, sourceRecipeTitle, addedBy } = row;
-  const { name, nameKey, quantity, unit, status, position, boughtBy, boughtAt, updatedAt, parts } = row;
-  const changeable = {
-    name,
-    nameKey,
-    quantity,
-    unit,
-    status,
-    position,
-    boughtBy,
-    boughtAt,
-    updatedAt,
-    parts,
-  };
-  return db
+const CHANGEABLE = [
+  'name',
+  'nameKey',
+  'quantity',
+  'unit',
+  'status',
+  'position',
+  'boughtBy',
+  'boughtAt',
+  'updatedAt',
+  'parts',
+] as const;
+const COLUMNS = [
+  'householdId',
+  'id',
+  'sourceRecipeId',
+  'sourceRecipeTitle',
+  'addedBy',
+  ...CHANGEABLE,
+] as const;
+
+const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
+  db
     .insertInto('items')
-    .values({ householdId, id, sourceRecipeId, sourceRecipeTitle, addedBy, ...changeable })
-    .onConflict((conflict) => conflict.columns(['householdId', 'id']).doUpdateSet(changeable));
-});
+    .values(rows.map((row) => Object.fromEntries(COLUMNS.map((column) => [column, row[column]])) as ItemRow))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['householdId', 'id'])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(CHANGEABLE.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
+    ),
+);
 
 export async function saveItems(
   db: Db,
   householdId: string,
   { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
 ) {
-  for (const item of upserted)
-    await upsertItem(db, { ...item, parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null });
+  await upsertItems(db, upserted.map(toRow));
   if (removed.length > 0)
     await db.deleteFrom('items').where('householdId', '=', householdId).where('id', 'in', removed).execute();
 }
