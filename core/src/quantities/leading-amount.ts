@@ -15,8 +15,8 @@ const QUALIFIER = new RegExp(
   'i',
 );
 const UNIT_ADJECTIVES = new RegExp(
-  `^(?: (?:${FULLNESS}|large|medium|small|big|little|tiny|extra|very|thin|thick|fat|plump|long|wide|whole|fresh|firmly|loosely|lightly|tightly|sized?|to|or)[,]?(?:-\\w+)*){1,3}`,
-  'i',
+  `^(?: (?:${FULLNESS}|large|medium|small|big|little|tiny|extra|very|thin|thick|fat|plump|long|wide|whole|fresh|firmly|loosely|lightly|tightly|sized?|to|or)(?!\\p{L})[,]?(?:-\\w+)*){1,3}`,
+  'iu',
 );
 
 /** After these a number is no amount: "2% milk", "5 spice", "9 x 13", "30 minutes". */
@@ -31,6 +31,9 @@ const splitCountFromSize = (written: string, count: string, size: string) =>
 
 /** Two numbers in a row that may be one, mistyped: "2 150 g", "1 .5 kg", "1, 5 kg", "1 4 cup". */
 const SIZE_IN_DOUBT = /^(?:,| [.,]| \d{3} | \d+ (?:c|cups?|tsp|tbsp|teaspoons?|tablespoons?)\b)/i;
+
+/** A short word between two numbers may join them in another language: "2 bis 3", "3 à 4", "1 e 1/2". */
+const LINKED_NUMBER = /^ ?\p{L}{1,5} ?[\d¼-¾⅐-⅞]/u;
 
 const isCountWord = (unit?: Unit) => unit?.kind === 'count';
 const between = (text: string, rest: string) => text.slice(0, text.length - rest.length).trim();
@@ -141,7 +144,8 @@ export function readLeadingAmount(line: string, locale: string): Reading | undef
   const runsOn = !size && STARTS_WITH_NUMERAL.test(rest.trimStart()) && !/^ \d+[%-]/.test(rest);
   const isBareSize = size && !times && !takeBracket(count.rest);
   const mayBeOneNumber = isBareSize && (!Number.isInteger(count.quantity) || SIZE_IN_DOUBT.test(count.rest));
-  if (article || isGlued || runsOn || mayBeOneNumber || /^0\d/.test(text)) return undefined;
+  const isLinked = !size && !adjectives && LINKED_NUMBER.test(rest);
+  if (article || isGlued || runsOn || isLinked || mayBeOneNumber || /^0\d/.test(text)) return undefined;
   if (times && HAS_NUMERAL.test(rest.charAt(1)) && !size) return undefined;
   return { quantity: count.quantity, quantityMax: count.quantityMax, unit: null, food: rest, notes };
 }
