@@ -1,4 +1,4 @@
-import { COMMON_FRACTIONS, KITCHEN_FRACTIONS, mixedNumber } from './fractions';
+import { COMMON_FRACTIONS, KITCHEN_FRACTIONS, mixedNumber, TINY_SPOONS } from './fractions';
 import type { Amount } from './scale';
 import { findUnit, inflectUnit } from './units';
 
@@ -41,12 +41,14 @@ export function formatAmount(amount: LooseAmount): string {
   return figures.length ? `${figures.join('–')} ${inflectUnit(unit, plural)}`.trim() : unit;
 }
 
-const WORDS_BY_GLYPH = new Map(KITCHEN_FRACTIONS.map(({ glyph, words }) => [glyph, words]));
+const WORDS_BY_GLYPH = new Map(
+  [...KITCHEN_FRACTIONS, ...TINY_SPOONS].map(({ glyph, words }) => [glyph, words]),
+);
 
 /** Figures and hints in words, since screen readers skip or garble ⅔, < and ≈. */
 export const speakFigures = (text: string) =>
   text
-    .replace(/(\d?)([¼-¾⅓-⅞])/g, (_, digit: string, glyph: string) =>
+    .replace(/(\d?)([¼-¾⅓-⅞]|1\/\d\d)/g, (_, digit: string, glyph: string) =>
       [digit, WORDS_BY_GLYPH.get(glyph) ?? glyph].filter(Boolean).join(' and '),
     )
     .replace('–', ' to ')

@@ -32,4 +32,10 @@ export const KITCHEN_FRACTIONS = [
   fraction('⅞', 7, 8, 'seven eighths'),
 ];
 
+/** The two smallest measuring spoons, in teaspoons. No single character stands for them. */
+export const TINY_SPOONS = [
+  fraction('1/16', 1, 16, 'one sixteenth'),
+  fraction('1/32', 1, 32, 'one thirty-second'),
+];
+
 export const mixedNumber = (whole: number, { glyph }: Fraction) => `${whole || ''}${glyph}`;

@@ -49,8 +49,11 @@ export function amountHint({ quantity, quantityMax, unit }: Amount): string | nu
 
 export const speakHint = (hint: string) =>
   speakFigures(
-    hint.replace(/([\d.]*)([¼-¾⅓-⅞]?) ([a-z]+)/g, (_, digits: string, glyph: string, unit: string) => {
-      const plural = Number(digits) + (glyph ? 0.5 : 0) > 1;
-      return `${digits}${glyph} ${speakUnit(unit, plural)}`;
-    }),
+    hint.replace(
+      /([\d.]*)([¼-¾⅓-⅞]|1\/\d\d|) ([a-z]+)/g,
+      (_, digits: string, glyph: string, unit: string) => {
+        const plural = Number(digits) + (glyph ? 0.5 : 0) > 1;
+        return `${digits}${glyph} ${speakUnit(unit, plural)}`;
+      },
+    ),
   );

@@ -1,6 +1,6 @@
 import { errorOf, isExact, isWhole, TOLERANCE } from './closeness';
 import { toFigure } from './format';
-import { KITCHEN_FRACTIONS, mixedNumber } from './fractions';
+import { KITCHEN_FRACTIONS, mixedNumber, TINY_SPOONS } from './fractions';
 import { inflectUnit, sizeOf } from './units';
 
 /** One way to measure an amount; `total` is in the family's base unit. */
@@ -86,6 +86,12 @@ function describe({ parts }: Measuring) {
   return texts.join(' + ');
 }
 
+function tinySpoonHint(amount: number) {
+  const teaspoons = amount / sizeOf('tsp');
+  const spoon = TINY_SPOONS.find(({ value }) => errorOf(value, teaspoons) <= TOLERANCE);
+  return spoon ? `${isExact(spoon.value, teaspoons) ? '' : '≈ '}${spoon.glyph} tsp` : null;
+}
+
 export function usHint(quantity: number, key: string, family: keyof typeof TOOLS) {
   const tools: Tool[] = TOOLS[family];
   const amount = quantity * sizeOf(key);
@@ -109,7 +115,7 @@ export function usHint(quantity: number, key: string, family: keyof typeof TOOLS
     const cost = effortOf(measuring) + (exact ? 0 : 6 + error * 100);
     if (cost < bestCost) [best, bestCost] = [measuring, cost];
   }
-  if (!best) return null;
+  if (!best) return family === 'usVolume' ? tinySpoonHint(amount) : null;
   const [first, second] = best.parts;
   if (!second && first?.key === key && isExact(first.count, figure)) return null;
   return (isExact(best.total, amount) ? '' : '≈ ') + describe(best);

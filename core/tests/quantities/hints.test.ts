@@ -21,6 +21,10 @@ it.each([
   [4, 'T', '¼ cup'],
   [0.375, 'cup', '6 tbsp'],
   [0.01, 'tsp', null],
+  [0.0625, 'tsp', '1/16 tsp'],
+  [1 / 96, 'tbsp', '1/32 tsp'],
+  [0.0635, 'tsp', '≈ 1/16 tsp'],
+  [0.0625, 'oz', null],
   [0.125, 'lb', '2 oz'],
   [24, 'oz', '1½ lb'],
   [18, 'oz', '1 lb + 2 oz'],
@@ -62,8 +66,8 @@ it.each(FAMILIES)('stays in its family and within the tolerance, and marks what 
           .replace('≈ ', '')
           .split(' + ')
           .map((part) => {
-            const [, digits, glyph, name] = /^([\d.]*)(\D?) (.+)$/.exec(part);
-            const [numerator, denominator] = glyph ? glyph.normalize('NFKC').split('⁄') : [0, 1];
+            const [, digits, glyph, name] = /^([\d.]*)(\D|1\/\d+|) (.+)$/.exec(part);
+            const [numerator, denominator] = glyph ? glyph.normalize('NFKC').split(/[⁄/]/) : [0, 1];
             return (Number(digits) + numerator / denominator) * sizes[name];
           });
         const error = Math.abs(parts.reduce((a, b) => a + b) / (quantity * sizes[unit]) - 1);
@@ -84,5 +88,6 @@ it('covers both ends of a range', () => {
 
 it('is spoken in words', () => {
   expect(speakHint('≈ 1½ cups + ⅛ tsp')).toBe('about 1 and one half cups plus one eighth teaspoon');
+  expect(speakHint('1/32 tsp to 1/16 tsp')).toBe('one thirty-second teaspoon to one sixteenth teaspoon');
   expect(speakHint('750 g to 1.5 kg')).toBe('750 grams to 1.5 kilograms');
 });
