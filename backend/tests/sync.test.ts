@@ -114,6 +114,19 @@ describe('the socket', () => {
       .toMatchObject([{ changes: { items: { upserted: [{ name: 'Here' }] } } }]);
   });
 
+  test('leaves out a change from before it opened, however late that is announced', async () => {
+    const { server, creator, member, home } = await freshHousehold();
+    const add = (name) => creator.post(`${home.path}/items`, { items: [newItem(name)] });
+    server.events.hold();
+    await add('Before');
+    const { changes } = await member.listen(home.id);
+    await add('After');
+    server.events.release();
+    await expect
+      .poll(() => changes)
+      .toMatchObject([{ changes: { items: { upserted: [{ name: 'After' }] } } }]);
+  });
+
   test('closes on guests and non-members', async () => {
     const { server, home } = await freshHousehold();
     const closeCode = async (client) => (await client.listen(home.id)).closed;

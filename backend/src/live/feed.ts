@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 export type LiveEvent =
   /** `message` is JSON, ready for the household's sockets. */
-  | { type: 'change'; householdId: string; message: string }
+  | { type: 'change'; householdId: string; revision: number; message: string }
   /** Without `userId`, the household itself is gone. */
   | { type: 'membershipEnded'; householdId: string; userId?: string }
   | { type: 'sessionsEnded'; sessionIds: string[] };

@@ -11,7 +11,8 @@ const READY = JSON.stringify({ type: 'ready' } satisfies LiveMessage);
 interface Listener {
   socket: WebSocket;
   session: Session;
-  admitted: boolean;
+  /** The household's revision when the socket was admitted, and infinite until then. */
+  admittedAt: number;
   answeredPing: boolean;
 }
 
@@ -25,9 +26,9 @@ export class SocketHub {
     feed.on('lost', () => this.everyone().forEach(({ socket }) => socket.close(SOCKET_CLOSE.tryAgain)));
   }
 
-  /** From here on the socket closes when its access ends. It hears changes once the returned function is called. */
+  /** From here on the socket closes when its access ends. Call the result to let it hear changes after a revision. */
   watch(householdId: string, session: Session, socket: WebSocket) {
-    const listener: Listener = { socket, session, admitted: false, answeredPing: true };
+    const listener: Listener = { socket, session, admittedAt: Infinity, answeredPing: true };
     const listeners = this.households.get(householdId) ?? new Set();
     this.households.set(householdId, listeners.add(listener));
     socket.on('pong', () => (listener.answeredPing = true));
@@ -35,8 +36,8 @@ export class SocketHub {
       listeners.delete(listener);
       if (listeners.size === 0) this.households.delete(householdId);
     });
-    return () => {
-      listener.admitted = true;
+    return (revision: number) => {
+      listener.admittedAt = revision;
       send(listener, READY);
     };
   }
@@ -61,7 +62,8 @@ export class SocketHub {
     if (event.type === 'change') {
       // Encoded once, so that slow readers share one copy.
       const message = Buffer.from(event.message);
-      for (const listener of listeners) send(listener, message);
+      // PostgreSQL's notices can arrive late.
+      for (const listener of listeners) if (event.revision > listener.admittedAt) send(listener, message);
       return;
     }
     for (const { socket, session } of listeners)
@@ -79,8 +81,8 @@ export class SocketHub {
   }
 }
 
-function send({ socket, admitted }: Listener, message: string | Buffer) {
-  if (!admitted || socket.readyState !== socket.OPEN) return;
+function send({ socket, admittedAt }: Listener, message: string | Buffer) {
+  if (admittedAt === Infinity || socket.readyState !== socket.OPEN) return;
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
   else socket.send(message, { binary: false });
 }

@@ -34,8 +34,8 @@ export function liveRoutes(api: Api, context: Context) {
     // Watching first, then checking, leaves no moment in which a sign-out or a removal goes unnoticed.
     const startSending = hub.watch(householdId, session, socket);
     await requireSession(context, token);
-    await requireMember(context.database.db, householdId, session.userId);
-    startSending();
+    const { revision } = await requireMember(context.database.db, householdId, session.userId);
+    startSending(revision);
   }
 
   api.get(

@@ -46,5 +46,10 @@ export async function publishChange(
     since,
     household,
   };
-  transaction.announce({ type: 'change', householdId: locked.id, message: JSON.stringify(message) });
+  transaction.announce({
+    type: 'change',
+    householdId: locked.id,
+    revision,
+    message: JSON.stringify(message),
+  });
 }
