@@ -1,4 +1,4 @@
-import { errorOf, isExact, isWhole, TOLERANCE } from './closeness';
+import { errorOf, isExact, isWhole, markIfInexact, TOLERANCE } from './closeness';
 import { formatAmount, roundHalfUp, speakFigures, speakUnit, toFigure } from './format';
 import type { Amount } from './scale';
 import { findUnit, sizeOf } from './units';
@@ -18,7 +18,7 @@ function metricHint(quantity: number, key: string, small: string, large: string)
     .map((places) => roundHalfUp(exact, places))
     .find((rounded) => errorOf(rounded, exact) <= TOLERANCE);
   if (value === undefined || (target === key && isExact(value, figure))) return null;
-  return `${isExact(value, exact) ? '' : '≈ '}${value} ${target}`;
+  return markIfInexact(`${value} ${target}`, value, exact);
 }
 
 /** How a cook would measure or say an amount, where that differs from its figure. */

@@ -1,4 +1,4 @@
-import { errorOf, isExact, isWhole, TOLERANCE } from './closeness';
+import { errorOf, isExact, isWhole, markIfInexact, TOLERANCE } from './closeness';
 import { toFigure } from './format';
 import { KITCHEN_FRACTIONS, mixedNumber, TINY_SPOONS } from './fractions';
 import { inflectUnit, sizeOf } from './units';
@@ -89,7 +89,7 @@ function describe({ parts }: Measuring) {
 function tinySpoonHint(amount: number) {
   const teaspoons = amount / sizeOf('tsp');
   const spoon = TINY_SPOONS.find(({ value }) => errorOf(value, teaspoons) <= TOLERANCE);
-  return spoon ? `${isExact(spoon.value, teaspoons) ? '' : '≈ '}${spoon.glyph} tsp` : null;
+  return spoon ? markIfInexact(`${spoon.glyph} tsp`, spoon.value, teaspoons) : null;
 }
 
 export function usHint(quantity: number, key: string, family: keyof typeof TOOLS) {
@@ -118,5 +118,5 @@ export function usHint(quantity: number, key: string, family: keyof typeof TOOLS
   if (!best) return family === 'usVolume' ? tinySpoonHint(amount) : null;
   const [first, second] = best.parts;
   if (!second && first?.key === key && isExact(first.count, figure)) return null;
-  return (isExact(best.total, amount) ? '' : '≈ ') + describe(best);
+  return markIfInexact(describe(best), best.total, amount);
 }
