@@ -1,14 +1,13 @@
 import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/locators';
-import { addItem, itemRow } from './support/shopping';
+import { addItem, itemRow, storedItems } from './support/shopping';
 import { signInThroughScreen } from './support/sign-in';
 import { storedKeys } from './support/storage';
 
 const expectSignIn = (page) => expect(button(page, 'Send code')).toBeVisible();
 const statusOf = async (client) => (await client.get('/me')).status;
-const itemsOf = async ({ second, home }) =>
-  (await second.get(`${home.path}/items`)).body.items.map(({ name }) => name);
+const itemsOf = async (family) => (await storedItems(family)).map(({ name }) => name);
 
 async function addShownItem(page, name) {
   await addItem(page, name);

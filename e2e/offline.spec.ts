@@ -1,9 +1,7 @@
 import { newItem } from '../backend/tests/support/client';
 import { expect, test } from './support/fixtures';
-import { addItem, bought, itemRow, offlineBanner, toBuy } from './support/shopping';
+import { addItem, bought, itemRow, offlineBanner, storedItems, toBuy } from './support/shopping';
 import { savedCopyOf } from './support/storage';
-
-const storedItems = async ({ first, home }) => (await first.get(`${home.path}/items`)).body.items;
 
 test('changes made offline survive closing the app and land once', async ({ family, phoneOf }) => {
   await family.second.post(`${family.home.path}/items`, { items: [newItem('Old'), newItem('Eggs')] });

@@ -2,9 +2,7 @@ import { ingredient } from '../backend/tests/support/recipes';
 import { expect, openTab, test } from './support/fixtures';
 import { button, field, shown } from './support/locators';
 import { onRecipe, recipesTab, rowsOf } from './support/recipes';
-import { toBuy } from './support/shopping';
-
-const storedItems = async ({ first, home }) => (await first.get(`${home.path}/items`)).body.items;
+import { storedItems, toBuy } from './support/shopping';
 
 test('acceptance check 4: 200 g of flour for 4 is 300 g for 6', async ({ family, phoneOf }) => {
   const { page } = await onRecipe({ family, phoneOf });
