@@ -1,5 +1,5 @@
 import { DAY } from '@shared-recipe-shopping/core';
-import { createSession } from '../backend/src/accounts/sessions';
+import { createSession } from '../backend/src/platform/access/sessions';
 import { apiClient, householdOf, newItem } from '../backend/tests/support/client';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/locators';

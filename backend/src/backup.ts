@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { SQLITE_FILE_NAME } from './database/sqlite';
-import { reasonOf, StartupError, type Settings } from './settings';
+import { SQLITE_FILE_NAME } from './platform/database/sqlite';
+import { reasonOf, StartupError, type Settings } from './platform/settings';
 
 function copyDatabase(source: string, target: string) {
   // A copy that was cut short must never look like a backup.

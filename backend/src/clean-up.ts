@@ -1,6 +1,6 @@
-import { cleanUpAccounts } from './accounts/clean-up';
-import type { Context } from './context';
-import { deleteExpiredShares } from './sharing/queries';
+import { cleanUpAccounts } from './areas/accounts/clean-up';
+import type { Context } from './platform/context';
+import { deleteExpiredShares } from './areas/sharing/queries';
 import { WRITE_RETENTION } from './sync/stored-writes';
 
 /** Deletes what has expired. Nothing depends on it for correctness, and any process may run it. */

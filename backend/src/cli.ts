@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { HELP } from './help';
-import { readSettings, reasonOf, StartupError } from './settings';
+import { readSettings, reasonOf, StartupError } from './platform/settings';
 
 // Two levels below the root, both as source and as the built file.
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));

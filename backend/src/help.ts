@@ -1,4 +1,4 @@
-import { DEFAULT_DATA_DIR } from './settings';
+import { DEFAULT_DATA_DIR } from './platform/settings';
 
 export const HELP = `A household's recipes and one live shopping list: the server and its web app.
 

@@ -1,15 +1,15 @@
-import { accountRoutes } from './accounts/routes';
-import type { Context } from './context';
-import { householdRoutes } from './households/routes';
-import type { Api } from './http/api';
-import { healthRoutes } from './http/health';
-import { liveRoutes } from './live/routes';
-import { photoRoutes } from './photos/routes';
-import { recipeRoutes } from './recipes/routes';
-import { retailerRoutes } from './retailer/routes';
-import { savedListRoutes } from './saved-lists/routes';
-import { sharingRoutes } from './sharing/routes';
-import { shoppingRoutes } from './shopping/routes';
+import { accountRoutes } from './areas/accounts/routes';
+import type { Context } from './platform/context';
+import { householdRoutes } from './areas/households/routes';
+import type { Api } from './platform/http/api';
+import { healthRoutes } from './platform/http/health';
+import { liveRoutes } from './sync/live-route';
+import { photoRoutes } from './areas/photos/routes';
+import { recipeRoutes } from './areas/recipes/routes';
+import { retailerRoutes } from './areas/retailer/routes';
+import { savedListRoutes } from './areas/saved-lists/routes';
+import { sharingRoutes } from './areas/sharing/routes';
+import { shoppingRoutes } from './areas/shopping/routes';
 
 export const ROUTE_GROUPS: ((api: Api, context: Context) => void | Promise<void>)[] = [
   accountRoutes,

@@ -1,11 +1,11 @@
 import { HOUR } from '@shared-recipe-shopping/core';
 import { cleanUp } from './clean-up';
-import type { Context } from './context';
-import { openDatabase } from './database/open';
-import { buildApp } from './http/app';
-import { createMailer } from './mail/create-mailer';
-import { keptSecretKey } from './secret-key';
-import { StartupError, type Settings } from './settings';
+import type { Context } from './platform/context';
+import { openDatabase } from './platform/database/open';
+import { buildApp } from './app';
+import { createMailer } from './platform/mail/create-mailer';
+import { keptSecretKey } from './platform/secret-key';
+import { StartupError, type Settings } from './platform/settings';
 
 function explainListenFailure({ code, message }: NodeJS.ErrnoException, { HOST, PORT }: Settings) {
   if (code === 'EADDRINUSE')

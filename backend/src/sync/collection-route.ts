@@ -11,12 +11,12 @@ import { LRUCache } from 'lru-cache';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { z } from 'zod';
-import type { Context } from '../context';
-import type { Db } from '../database/database';
-import { householdParams } from '../households/params';
-import type { HouseholdRow } from '../households/tables';
-import { JSON_TYPE, type Api } from '../http/api';
-import { requireMember } from '../http/guard';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database/database';
+import { householdParams } from '../platform/access/household-params';
+import type { HouseholdRow } from '../platform/database/tables/households';
+import { JSON_TYPE, type Api } from '../platform/http/api';
+import { requireMember } from '../platform/access/guard';
 import { latestWriteKeys } from './stored-writes';
 
 const CACHED_BYTES = 24 * 1024 * 1024;

@@ -1,8 +1,8 @@
 import type { ChangeMessage, CollectionChanges, CollectionName } from '@shared-recipe-shopping/core';
-import type { Context } from '../context';
-import { compiledOnce } from '../database/compiled-once';
-import type { Transaction } from '../database/database';
-import type { HouseholdRow } from '../households/tables';
+import type { Context } from '../platform/context';
+import { compiledOnce } from '../platform/database/compiled-once';
+import type { Transaction } from '../platform/database/database';
+import type { HouseholdRow } from '../platform/database/tables/households';
 
 const saveRevisions = compiledOnce(
   (

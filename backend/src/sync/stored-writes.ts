@@ -1,9 +1,9 @@
 import { DAY, parseWriteKey, toWriteKey } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
-import { compiledOnce } from '../database/compiled-once';
-import type { Db } from '../database/database';
-import { ApiError } from '../http/errors';
-import type { SyncTables } from './tables';
+import { compiledOnce } from '../platform/database/compiled-once';
+import type { Db } from '../platform/database/database';
+import { ApiError } from '../platform/http/errors';
+import type { SyncTables } from '../platform/database/tables/sync';
 
 export const WRITE_RETENTION = 180 * DAY;
 

@@ -1,11 +1,11 @@
 import { parseWriteKey, type WriteStamp } from '@shared-recipe-shopping/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Context } from '../context';
-import type { Transaction } from '../database/database';
-import { lockHouseholdOfMember } from '../households/queries';
-import type { HouseholdRow } from '../households/tables';
-import { JSON_TYPE } from '../http/api';
-import { ApiError, notAMember } from '../http/errors';
+import type { Context } from '../platform/context';
+import type { Transaction } from '../platform/database/database';
+import { lockHouseholdOfMember } from '../platform/access/membership';
+import type { HouseholdRow } from '../platform/database/tables/households';
+import { JSON_TYPE } from '../platform/http/api';
+import { ApiError, notAMember } from '../platform/http/errors';
 import { publishChange, type HouseholdChange } from './revisions';
 import { findEarlierWrite, idempotencyKeyOf, storeWrite } from './stored-writes';
 

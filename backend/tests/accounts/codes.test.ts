@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@shared-recipe-shopping/core';
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { randomDigits } from '../../src/accounts/send-code';
+import { randomDigits } from '../../src/areas/accounts/send-code';
 import { cleanUp } from '../../src/clean-up';
 import { apiClient } from '../support/client';
 import { accountServer, ADDRESS, otherThan, outcomeOf, waitOf } from './support';

@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
-import { codeMail } from '../../src/accounts/code-mail';
-import { createMailer } from '../../src/mail/create-mailer';
-import { readSettings } from '../../src/settings';
+import { codeMail } from '../../src/areas/accounts/code-mail';
+import { createMailer } from '../../src/platform/mail/create-mailer';
+import { readSettings } from '../../src/platform/settings';
 import { apiClient } from '../support/client';
 import { freshProcess, freshSmtp, freshStorage } from './processes';
 import { accountServer, ADDRESS, outcomeOf } from './support';

@@ -10,7 +10,7 @@ import {
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import manifest from '../../../package.json';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/settings';
 import { apiClient, newItem } from '../support/client';
 import { SECRET_KEY } from '../support/databases';
 import { eventually, freshDeployment, namesOn } from '../support/deployment';

@@ -4,7 +4,7 @@ import { chmodSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { readSettings } from '../../src/settings';
+import { readSettings } from '../../src/platform/settings';
 import { apiClient } from '../support/client';
 import { SECRET_KEY } from '../support/databases';
 import { freshDeployment } from '../support/deployment';

@@ -1,6 +1,6 @@
 import { SOCKET_CLOSE } from '@shared-recipe-shopping/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/database/open';
+import { openDatabase } from '../../src/platform/database/open';
 import { apiClient, householdOf, newItem, withKey } from '../support/client';
 import { eventually, freshDeployment, namesOn } from '../support/deployment';
 import { startPhone } from '../support/phone';

@@ -1,6 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
-import { openDatabase } from '../../src/database/open';
-import { readSettings } from '../../src/settings';
+import { openDatabase } from '../../src/platform/database/open';
+import { readSettings } from '../../src/platform/settings';
 import { apiClient, householdOf } from './client';
 import { scratchStorage } from './databases';
 import { BUILT, runServerCommand, startServerProcess } from './server-process';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createSession } from '../../src/accounts/sessions';
-import { migrate } from '../../src/database/migrate';
-import { openDatabase } from '../../src/database/open';
-import { openSqlite } from '../../src/database/sqlite';
-import { buildApp } from '../../src/http/app';
-import { readSettings } from '../../src/settings';
+import { createSession } from '../../src/platform/access/sessions';
+import { migrate } from '../../src/platform/database/migrate';
+import { openDatabase } from '../../src/platform/database/open';
+import { openSqlite } from '../../src/platform/database/sqlite';
+import { buildApp } from '../../src/app';
+import { readSettings } from '../../src/platform/settings';
 import { apiClient } from './client';
 import { POSTGRES_URL, scratchStorage, SECRET_KEY } from './databases';
 

@@ -1,0 +1,55 @@
+import { deviceListSchema, idField } from '@shared-recipe-shopping/core';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import { noContent, type Api } from '../../platform/http/api';
+import { notFound } from '../../platform/http/errors';
+import { endOtherSessions, endSessions, listDevices, type Session } from '../../platform/access/sessions';
+
+const config = { access: 'user' } as const;
+
+export function sessionRoutes(api: Api, context: Context) {
+  const { database } = context;
+  const endOne = ({ id, userId }: Session) =>
+    database.transact((transaction) => endSessions(transaction, (session) => session.and({ id, userId })));
+
+  api.post(
+    '/auth/sign-out',
+    { config, schema: { summary: 'End this session', response: noContent } },
+    async (request, reply) => {
+      await endOne(request.session);
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.get(
+    '/me/sessions',
+    { config, schema: { summary: 'List the signed-in devices', response: { 200: deviceListSchema } } },
+    async (request) => ({ sessions: await listDevices(context, request.session) }),
+  );
+
+  api.delete(
+    '/me/sessions/:sessionId',
+    {
+      config,
+      schema: {
+        summary: 'Sign out one device',
+        params: z.object({ sessionId: idField }),
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const ended = await endOne({ id: request.params.sessionId, userId: request.session.userId });
+      if (ended === 0) throw notFound('That device is not signed in');
+      return reply.code(204).send(null);
+    },
+  );
+
+  api.post(
+    '/me/sessions/end-others',
+    { config, schema: { summary: 'Sign out every other device', response: noContent } },
+    async (request, reply) => {
+      await database.transact((transaction) => endOtherSessions(transaction, request.session));
+      return reply.code(204).send(null);
+    },
+  );
+}

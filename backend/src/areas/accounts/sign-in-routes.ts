@@ -1,0 +1,45 @@
+import { addressSchema, codeSentSchema, newSessionSchema, signInSchema } from '@shared-recipe-shopping/core';
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/api';
+import { canonicalAddress } from './addresses';
+import { redeemCode } from './redeem-code';
+import { sendCode } from './send-code';
+import { createSession } from '../../platform/access/sessions';
+import { createUser, lockUserAt } from './users';
+
+const config = { access: 'guest' } as const;
+
+const signInTo = (email: string) => ({ purpose: 'signIn', address: canonicalAddress(email) }) as const;
+
+export function signInRoutes(api: Api, context: Context) {
+  api.post(
+    '/auth/code',
+    {
+      config,
+      schema: { summary: 'Send a sign-in code', body: addressSchema, response: { 200: codeSentSchema } },
+    },
+    (request) => sendCode(context, request, signInTo(request.body.email)),
+  );
+
+  api.post(
+    '/auth/verify',
+    {
+      config,
+      schema: {
+        summary: 'Sign in with a code; the first time makes the account',
+        body: signInSchema,
+        response: { 200: newSessionSchema },
+      },
+    },
+    (request) => {
+      const { email, code, deviceName } = request.body;
+      const challenge = signInTo(email);
+      return redeemCode(context, request, challenge, code, async ({ db }) => {
+        const user =
+          (await lockUserAt(db, challenge.address)) ??
+          (await createUser(db, challenge.address, context.now()));
+        return { token: await createSession(db, user.id, context.now(), deviceName), user };
+      });
+    },
+  );
+}

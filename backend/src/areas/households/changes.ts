@@ -1,0 +1,73 @@
+import { INVITE_CODE_LENGTH, successorOf, type Household } from '@shared-recipe-shopping/core';
+import type { Context } from '../../platform/context';
+import type { Db, Transaction } from '../../platform/database/database';
+import { randomCode } from '../../platform/http/typed-codes';
+import { nextRevision, publishChange } from '../../sync/revisions';
+import { lockHouseholdsOf, withMembers } from './queries';
+import type { HouseholdRow } from '../../platform/database/tables/households';
+
+type Details = Partial<Pick<Household, 'name' | 'creatorId' | 'inviteCode'>>;
+
+export async function unusedInviteCode(db: Db): Promise<string> {
+  const code = randomCode(INVITE_CODE_LENGTH);
+  const taken = await db
+    .selectFrom('households')
+    .select('id')
+    .where('inviteCode', '=', code)
+    .executeTakeFirst();
+  return taken ? unusedInviteCode(db) : code;
+}
+
+/** Saves the details and returns the household as it will stand once the write is published. */
+export async function changeHousehold(db: Db, locked: HouseholdRow, details: Details = {}) {
+  if (Object.keys(details).length > 0)
+    await db.updateTable('households').set(details).where('id', '=', locked.id).execute();
+  return withMembers(db, { ...locked, ...details, revision: nextRevision(locked) });
+}
+
+export async function deleteHousehold({ db, announce }: Transaction, householdId: string) {
+  await db.deleteFrom('households').where('id', '=', householdId).execute();
+  // Stored replies hold the household's content. Their keys stay, since a writer's order spans households.
+  await db.updateTable('writes').set({ reply: null }).where('householdId', '=', householdId).execute();
+  announce({ type: 'membershipEnded', householdId });
+}
+
+/** Passes the creator's role on if need be. Returns nothing when the household went with its last member. */
+export async function endMembership(
+  transaction: Transaction,
+  locked: HouseholdRow,
+  userId: string,
+  details: Details = {},
+) {
+  const { db, announce } = transaction;
+  const successor = successorOf((await withMembers(db, locked)).members, userId);
+  if (!successor) return void (await deleteHousehold(transaction, locked.id));
+
+  await db
+    .deleteFrom('memberships')
+    .where('householdId', '=', locked.id)
+    .where('userId', '=', userId)
+    .execute();
+  announce({ type: 'membershipEnded', householdId: locked.id, userId });
+  return changeHousehold(db, locked, {
+    ...details,
+    ...(userId === locked.creatorId && { creatorId: successor.userId }),
+  });
+}
+
+/** For deleting an account. Lock the user first. */
+export async function leaveAllHouseholds(context: Context, transaction: Transaction, userId: string) {
+  for (const locked of await lockHouseholdsOf(transaction.db, userId)) {
+    const household = await endMembership(transaction, locked, userId);
+    if (household) await publishChange(context, transaction, locked, { household });
+  }
+}
+
+/** Shows a member's new display name in each of their households. */
+export async function publishMemberChange(context: Context, transaction: Transaction, userId: string) {
+  for (const locked of await lockHouseholdsOf(transaction.db, userId)) {
+    await publishChange(context, transaction, locked, {
+      household: await changeHousehold(transaction.db, locked),
+    });
+  }
+}

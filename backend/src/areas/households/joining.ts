@@ -1,0 +1,82 @@
+import { LIMITS, RuleViolation } from '@shared-recipe-shopping/core';
+import type { FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../platform/context';
+import type { Db } from '../../platform/database/database';
+import { notFound } from '../../platform/http/errors';
+import { requireMember } from '../../platform/access/guard';
+import { tryCode } from '../../platform/http/typed-codes';
+import { nextRevision, publishChange } from '../../sync/revisions';
+import { findEarlierWrite } from '../../sync/stored-writes';
+import { keyReused, rememberReply, targetOf } from '../../sync/write';
+import { changeHousehold, unusedInviteCode } from './changes';
+import { listHouseholdRows, lockUser, withMembers } from './queries';
+import type { HouseholdRow } from '../../platform/database/tables/households';
+
+const codeNotFound = () => notFound('Code not found');
+
+/** The user must be locked, so that parallel joins cannot pass the limit together. */
+async function addMember(db: Db, household: HouseholdRow, userId: string, now: number) {
+  if ((await listHouseholdRows(db, userId)).length >= LIMITS.householdsPerUser) {
+    throw new RuleViolation(`You can belong to at most ${LIMITS.householdsPerUser} households`);
+  }
+  const joinedAt = new Date(now).toISOString();
+  await db
+    .insertInto('memberships')
+    .values({ householdId: household.id, userId, joinedAt, joinedAtRevision: nextRevision(household) })
+    .execute();
+}
+
+export function createHousehold(context: Context, request: FastifyRequest, name: string) {
+  const { userId } = request.session;
+  return context.database.transact(async (transaction) => {
+    const { db } = transaction;
+    await lockUser(db, userId);
+    const earlier = await findEarlierWrite(db, request);
+    if (earlier) {
+      if (earlier.target !== targetOf(request)) throw keyReused();
+      return withMembers(db, await requireMember(db, earlier.householdId, userId));
+    }
+
+    const row: HouseholdRow = {
+      id: randomUUID(),
+      name,
+      creatorId: userId,
+      inviteCode: await unusedInviteCode(db),
+      createdAt: new Date(context.now()).toISOString(),
+      revision: 0,
+      itemsRevision: 0,
+      frequenciesRevision: 0,
+      savedListsRevision: 0,
+      recipesRevision: 0,
+    };
+    await db.insertInto('households').values(row).execute();
+    await addMember(db, row, userId, context.now());
+    const household = await changeHousehold(db, row);
+    await publishChange(context, transaction, row, { household });
+    await rememberReply(context, transaction, request, { householdId: row.id, reply: null });
+    return household;
+  });
+}
+
+/** Joining twice is joining once, so this needs no Idempotency-Key. */
+export async function joinHousehold(context: Context, request: FastifyRequest, code: string) {
+  const { userId } = request.session;
+  const invited = (db: Db) => db.selectFrom('households').selectAll().where('inviteCode', '=', code);
+  if (!(await tryCode(context, request, (db) => invited(db).executeTakeFirst()))) throw codeNotFound();
+
+  return context.database.transact(async (transaction) => {
+    const { db } = transaction;
+    await lockUser(db, userId);
+    const locked = await invited(db).forNoKeyUpdate().executeTakeFirstOrThrow(codeNotFound);
+    const before = await withMembers(db, locked);
+    if (before.members.some((member) => member.userId === userId)) return before;
+    if (before.members.length >= LIMITS.membersPerHousehold) {
+      throw new RuleViolation(`A household can have at most ${LIMITS.membersPerHousehold} members`);
+    }
+    await addMember(db, locked, userId, context.now());
+    const household = await changeHousehold(db, locked);
+    await publishChange(context, transaction, locked, { household });
+    return household;
+  });
+}

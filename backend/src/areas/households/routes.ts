@@ -1,0 +1,125 @@
+import {
+  householdListSchema,
+  householdNameSchema,
+  householdSchema,
+  idField,
+  joinHouseholdSchema,
+  type Household,
+} from '@shared-recipe-shopping/core';
+import type { Context } from '../../platform/context';
+import { noContent, type Api } from '../../platform/http/api';
+import { ApiError } from '../../platform/http/errors';
+import { requireMember } from '../../platform/access/guard';
+import { writeToHousehold, type Write } from '../../sync/write';
+import { changeHousehold, deleteHousehold, endMembership, unusedInviteCode } from './changes';
+import { createHousehold, joinHousehold } from './joining';
+import { findHouseholdOfMember } from '../../platform/access/membership';
+import { householdParams as params } from '../../platform/access/household-params';
+import { listHouseholdRows, withMembers } from './queries';
+
+const response = { 200: householdSchema };
+const config = { access: 'user' } as const;
+
+function requireCreator({ household, stamp }: Write, action: string) {
+  if (household.creatorId !== stamp.userId) {
+    throw new ApiError(403, 'not_the_creator', `Only the household's creator can ${action}`);
+  }
+}
+
+const pushAndReply = (household: Household) => ({ household, reply: household });
+
+export function householdRoutes(api: Api, context: Context) {
+  const { database } = context;
+
+  api.get(
+    '/households',
+    { config, schema: { summary: "List the user's households", response: { 200: householdListSchema } } },
+    (request) =>
+      database.snapshot(async (db) => {
+        const households: Household[] = [];
+        for (const row of await listHouseholdRows(db, request.session.userId))
+          households.push(await withMembers(db, row));
+        return { epoch: database.epoch(), households };
+      }),
+  );
+
+  api.post(
+    '/households',
+    { config, schema: { summary: 'Create a household', body: householdNameSchema, response } },
+    (request) => createHousehold(context, request, request.body.name),
+  );
+
+  api.post(
+    '/households/join',
+    { config, schema: { summary: 'Join a household by invite code', body: joinHouseholdSchema, response } },
+    (request) => joinHousehold(context, request, request.body.code),
+  );
+
+  api.get(
+    '/households/:householdId',
+    { schema: { summary: 'Read a household', params, response } },
+    (request) =>
+      database.snapshot(async (db) =>
+        withMembers(db, await requireMember(db, request.household.id, request.session.userId)),
+      ),
+  );
+
+  api.patch(
+    '/households/:householdId',
+    { schema: { summary: 'Rename a household', params, body: householdNameSchema, response } },
+    (request, reply) =>
+      writeToHousehold(context, request, reply, async (write) => {
+        requireCreator(write, 'rename it');
+        return pushAndReply(await changeHousehold(write.db, write.household, request.body));
+      }),
+  );
+
+  api.delete(
+    '/households/:householdId',
+    { schema: { summary: 'Delete a household and all that is in it', params, response: noContent } },
+    (request, reply) =>
+      writeToHousehold(context, request, reply, async (write) => {
+        requireCreator(write, 'delete it');
+        await deleteHousehold(write, write.household.id);
+        return {};
+      }),
+  );
+
+  api.post(
+    '/households/:householdId/invite-code',
+    { schema: { summary: 'Replace the invite code', params, response } },
+    (request, reply) =>
+      writeToHousehold(context, request, reply, async ({ db, household }) =>
+        pushAndReply(await changeHousehold(db, household, { inviteCode: await unusedInviteCode(db) })),
+      ),
+  );
+
+  api.delete(
+    '/households/:householdId/members/:userId',
+    {
+      schema: {
+        summary: "Remove a member, or leave with one's own id",
+        params: params.extend({ userId: idField }),
+        response: noContent,
+      },
+    },
+    (request, reply) =>
+      writeToHousehold(context, request, reply, async (write) => {
+        const { db, household } = write;
+        const { userId } = request.params;
+        if (userId === write.stamp.userId)
+          return { household: await endMembership(write, household, userId) };
+
+        requireCreator(write, 'remove members');
+        if (!(await findHouseholdOfMember(db, household.id, userId))) {
+          throw new ApiError(404, 'not_found', 'That person is no longer a member');
+        }
+        // The removed member knows the old code.
+        return {
+          household: await endMembership(write, household, userId, {
+            inviteCode: await unusedInviteCode(db),
+          }),
+        };
+      }),
+  );
+}

@@ -1,0 +1,44 @@
+import { LIMITS } from '@shared-recipe-shopping/core';
+import { createHash } from 'node:crypto';
+import { ApiError } from '../../platform/http/errors';
+import type { Photo } from '../../platform/database/tables/photos';
+
+// Lists draw it at 100 points, on screens with up to three pixels to the point.
+const THUMBNAIL_EDGE = 300;
+
+/** Loaded on first use, since it would add to every server's start time and idle memory. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  // Other formats, SVG above all, never reach a decoder.
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
+  return sharp;
+}
+let loading: ReturnType<typeof loadSharp> | undefined;
+
+function refuseAsUnreadable(): never {
+  throw new ApiError(400, 'invalid', 'The photo must be a complete JPEG, PNG or WebP image');
+}
+
+/** Encodes the picture anew, upright and within the size limit, which leaves all metadata behind. */
+export async function preparePhoto(upload: Buffer): Promise<Photo> {
+  const sharp = await (loading ??= loadSharp());
+  if (upload.length === 0) refuseAsUnreadable();
+  const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(refuseAsUnreadable);
+  if (width * height > LIMITS.photoPixels) {
+    throw new ApiError(413, 'too_large', `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`);
+  }
+  const full = await image
+    .resize(LIMITS.photoLongEdge, LIMITS.photoLongEdge, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(refuseAsUnreadable);
+  const thumbnail = await sharp(full)
+    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
+  return { digest: createHash('sha256').update(full).digest('hex').slice(0, 32), thumbnail, full };
+}

@@ -1,0 +1,86 @@
+import { labelKey, withKnownSpellings, type Recipe } from '@shared-recipe-shopping/core';
+import type { Db } from '../../platform/database/database';
+import { ApiError } from '../../platform/http/errors';
+
+const recipesOf = (db: Db, householdId: string) =>
+  db.selectFrom('recipes').where('householdId', '=', householdId);
+
+export async function listRecipesAsJson(db: Db, householdId: string) {
+  const rows = await recipesOf(db, householdId).select('json').execute();
+  return `[${rows.map(({ json }) => json).join()}]`;
+}
+
+export async function findRecipe(db: Db, householdId: string, column: 'id' | 'externalId', value: string) {
+  const row = await recipesOf(db, householdId).select('json').where(column, '=', value).executeTakeFirst();
+  return row && (JSON.parse(row.json) as Recipe);
+}
+
+export async function countRecipes(db: Db, householdId: string) {
+  const { count } = await recipesOf(db, householdId)
+    .select(db.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function findHouseholdIdForMember(db: Db, recipeId: string, userId: string) {
+  const row = await db
+    .selectFrom('recipes')
+    .innerJoin('memberships', 'memberships.householdId', 'recipes.householdId')
+    .select('recipes.householdId')
+    .where('recipes.id', '=', recipeId)
+    .where('memberships.userId', '=', userId)
+    .executeTakeFirst();
+  return row?.householdId;
+}
+
+async function withHouseholdSpellings(db: Db, recipe: Recipe): Promise<Recipe> {
+  const known: string[] = [];
+  for (const label of recipe.labels) {
+    const row = await db
+      .selectFrom('recipeLabels')
+      .select('label')
+      .where('householdId', '=', recipe.householdId)
+      .where('labelKey', '=', labelKey(label))
+      .where('recipeId', '!=', recipe.id)
+      .limit(1)
+      .executeTakeFirst();
+    if (row) known.push(row.label);
+  }
+  return { ...recipe, labels: withKnownSpellings(recipe.labels, known) };
+}
+
+async function indexLabels(db: Db, { id: recipeId, householdId, labels }: Recipe) {
+  await db.deleteFrom('recipeLabels').where('recipeId', '=', recipeId).execute();
+  const rows = labels.map((label) => ({ recipeId, householdId, labelKey: labelKey(label), label }));
+  if (rows.length > 0) await db.insertInto('recipeLabels').values(rows).execute();
+}
+
+/** Returns the recipe as stored. */
+export async function insertRecipe(db: Db, written: Recipe) {
+  const recipe = await withHouseholdSpellings(db, written);
+  const { id, householdId, externalId } = recipe;
+  await db
+    .insertInto('recipes')
+    .values({ id, householdId, externalId, json: JSON.stringify(recipe) })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new ApiError(409, 'id_taken', 'A recipe with this id exists already'));
+  await indexLabels(db, recipe);
+  return recipe;
+}
+
+/** Returns the recipe as stored. */
+export async function updateRecipe(db: Db, written: Recipe) {
+  const recipe = await withHouseholdSpellings(db, written);
+  await db
+    .updateTable('recipes')
+    .set({ json: JSON.stringify(recipe) })
+    .where('id', '=', recipe.id)
+    .execute();
+  await indexLabels(db, recipe);
+  return recipe;
+}
+
+export async function deleteRecipe(db: Db, { id }: Recipe) {
+  await db.deleteFrom('recipes').where('id', '=', id).execute();
+}

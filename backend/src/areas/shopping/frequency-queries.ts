@@ -1,0 +1,37 @@
+import { countAdds, type NewItem, type WriteStamp } from '@shared-recipe-shopping/core';
+import { compiledInBatches } from '../../platform/database/compiled-once';
+import type { Db } from '../../platform/database/database';
+import type { ShoppingTables } from '../../platform/database/tables/shopping';
+
+const COLUMNS = ['nameKey', 'displayName', 'count', 'lastAddedAt'] as const;
+
+export const listFrequencies = (db: Db, householdId: string) =>
+  db.selectFrom('itemFrequencies').select(COLUMNS).where('householdId', '=', householdId).execute();
+
+const addToFrequencies = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
+  db
+    .insertInto('itemFrequencies')
+    .values(
+      rows.map(({ householdId, nameKey, displayName, count, lastAddedAt }) => ({
+        householdId,
+        nameKey,
+        displayName,
+        count,
+        lastAddedAt,
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['householdId', 'nameKey']).doUpdateSet((row) => ({
+        count: row('itemFrequencies.count', '+', row.ref('excluded.count')),
+        lastAddedAt: row.ref('excluded.lastAddedAt'),
+      })),
+    )
+    .returning(COLUMNS),
+);
+
+/** Returns the frequencies as they stand afterwards. */
+export const recordAdds = (db: Db, added: NewItem[], { householdId, at }: WriteStamp) =>
+  addToFrequencies(
+    db,
+    countAdds([], added, at).map((increase) => ({ ...increase, householdId })),
+  );

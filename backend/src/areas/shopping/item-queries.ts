@@ -1,0 +1,127 @@
+import {
+  findItem,
+  type ListTotals,
+  type NewItem,
+  type RowChanges,
+  type ShoppingItem,
+} from '@shared-recipe-shopping/core';
+import { compiledInBatches, compiledOnce } from '../../platform/database/compiled-once';
+import type { Db } from '../../platform/database/database';
+import type { ShoppingTables } from '../../platform/database/tables/shopping';
+
+type ItemRow = ShoppingTables['items'];
+type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
+
+const toItem = (row: ItemRow): ShoppingItem => ({ ...row, parts: row.parts ? JSON.parse(row.parts) : [] });
+
+const toRow = (item: ShoppingItem): ItemRow => ({
+  ...item,
+  parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null,
+});
+
+const itemsOf = (db: Db, householdId: string) =>
+  db.selectFrom('items').selectAll().where('householdId', '=', householdId);
+
+export const listItems = async (db: Db, householdId: string) =>
+  (await itemsOf(db, householdId).orderBy('position').execute()).map(toItem);
+
+export const listBoughtItems = async (db: Db, householdId: string) =>
+  (await itemsOf(db, householdId).where('status', '=', 'bought').execute()).map(toItem);
+
+const selectItem = compiledOnce((db, { householdId, id }: ItemKey) =>
+  itemsOf(db, householdId).where('id', '=', id),
+);
+
+/** The rows with these ids, and the merged rows, which may hold an id as a part. */
+export async function itemsAnswering(db: Db, householdId: string, ids: string[]) {
+  const own = ids.length === 1 ? await selectItem(db, { householdId, id: ids[0]! }) : [];
+  if (own.length > 0) return own.map(toItem);
+  const rows = await itemsOf(db, householdId)
+    .where((where) => where.or([where('id', 'in', ids), where('parts', 'is not', null)]))
+    .execute();
+  return rows.map(toItem);
+}
+
+/** The two rows on either side of the place behind `afterId`, which is all that most moves need. */
+export async function itemsAround(db: Db, { householdId, id }: ShoppingItem, afterId: string | null) {
+  const above = afterId ? findItem(await itemsAnswering(db, householdId, [afterId]), afterId) : undefined;
+  const below = await itemsOf(db, householdId)
+    .where('id', 'not in', [id, above?.id ?? id])
+    .where('position', '>=', above?.position ?? Number.MIN_SAFE_INTEGER)
+    .orderBy('position')
+    .limit(1)
+    .execute();
+  return [...(above ? [above] : []), ...below.map(toItem)];
+}
+
+/** The rows that these new items repeat or could merge into. */
+export async function itemsRelatedTo(db: Db, householdId: string, items: NewItem[]) {
+  const ids = items.map((item) => item.id);
+  const recipeIds = [...new Set(items.flatMap((item) => item.sourceRecipeId ?? []))];
+  const repeated =
+    ids.length === 1
+      ? await selectItem(db, { householdId, id: ids[0]! })
+      : await itemsOf(db, householdId).where('id', 'in', ids).execute();
+  const sameSource =
+    recipeIds.length > 0
+      ? await itemsOf(db, householdId).where('sourceRecipeId', 'in', recipeIds).execute()
+      : [];
+  return [...repeated, ...sameSource].map(toItem);
+}
+
+const selectTotals = compiledOnce((db, { householdId }: { householdId: string }) => {
+  const items = db.selectFrom('items').where('householdId', '=', householdId);
+  return db.selectNoFrom([
+    items.select((item) => item.fn.countAll<number>().as('count')).as('count'),
+    items.select((item) => item.fn.max('position').as('last')).as('lastPosition'),
+  ]);
+});
+
+export async function listTotals(db: Db, householdId: string): Promise<ListTotals> {
+  const [totals] = await selectTotals(db, { householdId });
+  return { count: totals?.count ?? 0, lastPosition: totals?.lastPosition ?? null };
+}
+
+const CHANGEABLE = [
+  'name',
+  'nameKey',
+  'quantity',
+  'unit',
+  'status',
+  'position',
+  'boughtBy',
+  'boughtAt',
+  'updatedAt',
+  'parts',
+] as const;
+const COLUMNS = [
+  'householdId',
+  'id',
+  'sourceRecipeId',
+  'sourceRecipeTitle',
+  'addedBy',
+  ...CHANGEABLE,
+] as const;
+
+const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
+  db
+    .insertInto('items')
+    .values(rows.map((row) => Object.fromEntries(COLUMNS.map((column) => [column, row[column]])) as ItemRow))
+    .onConflict((conflict) =>
+      conflict
+        .columns(['householdId', 'id'])
+        .doUpdateSet(({ ref }) =>
+          Object.fromEntries(CHANGEABLE.map((column) => [column, ref(`excluded.${column}`)])),
+        ),
+    ),
+);
+
+export async function saveItems(
+  db: Db,
+  householdId: string,
+  { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
+) {
+  await upsertItems(db, upserted.map(toRow));
+  if (removed.length > 0)
+    await db.deleteFrom('items').where('householdId', '=', householdId).where('id', 'in', removed).execute();
+}

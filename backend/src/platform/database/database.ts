@@ -1,0 +1,33 @@
+import type { Kysely } from 'kysely';
+import type { LiveEvent, LiveFeed } from './feed';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+
+export interface Transaction {
+  db: Db;
+  /** Tells every server process, once this transaction has committed. */
+  announce(event: LiveEvent): void;
+}
+
+export interface Database {
+  engine: 'sqlite' | 'postgres';
+  /** Not for use inside `transact` or `snapshot`: SQLite's one connection would wait for itself. */
+  db: Db;
+  feed: LiveFeed;
+  /** Changes whenever the data could have been put back to an earlier state. */
+  epoch(): string;
+  /** A writing transaction. Lock rows with `forNoKeyUpdate()`: users before households. */
+  transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Several reads of one moment. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** The database could not be reached, or did not answer in time. A write may or may not have been made. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: NodeJS.ErrnoException) {
+    // A refusal by every address of a host name has a code but no message.
+    super(cause.message || cause.code, { cause });
+  }
+}

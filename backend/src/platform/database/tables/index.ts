@@ -1,0 +1,19 @@
+import type { AccountTables } from './accounts';
+import type { HouseholdTables } from './households';
+import type { RateLimitTables } from './rate-limits';
+import type { PhotoTables } from './photos';
+import type { RecipeTables } from './recipes';
+import type { SavedListTables } from './saved-lists';
+import type { SharingTables } from './sharing';
+import type { ShoppingTables } from './shopping';
+import type { SyncTables } from './sync';
+
+export type Tables = AccountTables &
+  HouseholdTables &
+  PhotoTables &
+  RateLimitTables &
+  RecipeTables &
+  SavedListTables &
+  SharingTables &
+  ShoppingTables &
+  SyncTables & { schemaVersions: { version: number } };

@@ -1,0 +1,60 @@
+import { SECOND, SOCKET_CLOSE } from '@shared-recipe-shopping/core';
+import type { RawData, WebSocket } from 'ws';
+import { z } from 'zod';
+import type { Context } from '../platform/context';
+import { householdParams } from '../platform/access/household-params';
+import type { Api } from '../platform/http/api';
+import { ApiError, logFailure, notSignedIn } from '../platform/http/errors';
+import { requireMember, requireSession } from '../platform/access/guard';
+import { SocketHub } from './socket-hub';
+
+const SIGN_IN_TIME = 5 * SECOND;
+const CLOSE_CODE_BY_STATUS: Record<number, number> = {
+  401: SOCKET_CLOSE.signedOut,
+  403: SOCKET_CLOSE.notAMember,
+};
+
+function readToken(data: RawData) {
+  try {
+    return z.object({ token: z.string() }).parse(JSON.parse(String(data))).token;
+  } catch {
+    throw notSignedIn();
+  }
+}
+
+export function liveRoutes(api: Api, context: Context) {
+  const { feed } = context.database;
+  const hub = new SocketHub(feed);
+  api.addHook('onClose', async () => hub.stop());
+
+  async function admit(socket: WebSocket, householdId: string, token: string) {
+    const session = await requireSession(context, token);
+    if (!feed.connected) socket.close(SOCKET_CLOSE.tryAgain);
+    if (socket.readyState !== socket.OPEN) return;
+    // Watching first, then checking, leaves no moment in which a sign-out or a removal goes unnoticed.
+    const startSending = hub.watch(householdId, session, socket);
+    await requireSession(context, token);
+    const { revision } = await requireMember(context.database.db, householdId, session.userId);
+    startSending(revision);
+  }
+
+  api.get(
+    '/households/:householdId/live',
+    { websocket: true, config: { access: 'guest' }, schema: { params: householdParams } },
+    (socket, request) => {
+      const deadline = setTimeout(() => socket.close(SOCKET_CLOSE.silent), SIGN_IN_TIME);
+      socket.once('close', () => clearTimeout(deadline));
+      socket.once('message', async (data) => {
+        clearTimeout(deadline);
+        try {
+          await admit(socket, request.params.householdId, readToken(data));
+        } catch (error) {
+          if (!(error instanceof ApiError)) logFailure(error as Error, request);
+          socket.close(
+            (error instanceof ApiError && CLOSE_CODE_BY_STATUS[error.status]) || SOCKET_CLOSE.tryAgain,
+          );
+        }
+      });
+    },
+  );
+}
