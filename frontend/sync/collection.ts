@@ -12,7 +12,7 @@ import type { ApiClient } from './api-client';
 import { CachedValue, type CacheHome } from './cached-value';
 import { Overlay } from './overlay';
 import { applyRowChanges, withIncluded, type Snapshot } from './snapshot';
-import { oneAtATime } from './timing';
+import { oneAtATime } from '@/device/timing';
 import { keyOf, type WriteQueue } from './write-queue';
 
 const SAVE_DELAY_MS = 300;

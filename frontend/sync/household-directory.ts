@@ -2,7 +2,7 @@ import type { Household, HouseholdList } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ApiClient } from './api-client';
 import { CachedValue, type CacheHome } from './cached-value';
-import { oneAtATime } from './timing';
+import { oneAtATime } from '@/device/timing';
 
 const newerOf = (held: Household | undefined, arrived: Household) =>
   held && held.revision > arrived.revision ? held : arrived;

@@ -4,7 +4,7 @@ import {
   type ChangeMessage,
   type LiveMessage,
 } from '@shared-recipe-shopping/core';
-import { backoffDelay } from './timing';
+import { backoffDelay } from '@/device/timing';
 
 const CONNECT_TIME = 6 * SECOND;
 // A dead socket can look open for many minutes, so silence counts as a drop.

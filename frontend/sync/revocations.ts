@@ -3,7 +3,7 @@ import { serverOrigin } from '@/device/server-address';
 import { tokenStore } from '@/device/token-store';
 import { createApiClient, type RequestFailure } from './api-client';
 import { fromStored, toStored } from './stored-format';
-import { backoffDelay, oneAtATime } from './timing';
+import { backoffDelay, oneAtATime } from '@/device/timing';
 
 const KEY = 'tokens-to-revoke';
 

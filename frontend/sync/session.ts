@@ -20,7 +20,7 @@ import {
   storeUser,
 } from './stored-session';
 import type { SyncClient } from './sync-client';
-import { createLane, oneAtATime } from './timing';
+import { createLane, oneAtATime } from '@/device/timing';
 import { queuePrefix } from './write-queue';
 
 export interface SignedIn extends NewSession {

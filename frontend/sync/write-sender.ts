@@ -1,6 +1,6 @@
 import { SECOND } from '@shared-recipe-shopping/core';
 import type { ApiClient, RequestFailure } from './api-client';
-import { backoffDelay } from './timing';
+import { backoffDelay } from '@/device/timing';
 import { keyOf, type QueuedWrite, type WriteQueue } from './write-queue';
 import { kindOf } from './writes';
 

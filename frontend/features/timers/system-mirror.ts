@@ -1,7 +1,7 @@
 import { reportError } from '@/device/crash-reports';
 import { liveTimer } from '@/device/live-timer';
 import { notifier } from '@/device/notifier';
-import { createLane } from '@/sync/timing';
+import { createLane } from '@/device/timing';
 import { formatClock, isTicking, isUnfinished, type Timer } from './timer';
 
 // In lanes, so that a quick pause and resume reach the system in that order.
