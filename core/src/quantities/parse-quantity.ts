@@ -75,3 +75,9 @@ export function parseQuantity(text: string, locale: string): ParsedQuantity {
   const range = readRange(plain, locale);
   return range ? accept(...range) : refuse(single);
 }
+
+/** A whole number in any script's digits, as for servings and minutes. Null for anything else. */
+export function parseWholeNumber(text: string): number | null {
+  const plain = text.length > MAX_LENGTH ? '' : toPlainNumerals(text);
+  return /^\d+$/.test(plain) ? Number(plain) : null;
+}

@@ -1,11 +1,17 @@
 import type { Recipe } from '../api/recipes';
 import type { NewItem } from '../api/shopping';
+import { isHeading } from './headings';
 
 export interface Amount {
   quantity: number | null;
   /** The upper end, when the amount is a range. */
   quantityMax?: number;
   unit: string | null;
+}
+
+/** An ingredient, a list item or a saved item. */
+export interface Row extends Amount {
+  name: string;
 }
 
 /** Unrounded. Always pass the stored quantity, never one that was scaled before. */
@@ -32,11 +38,13 @@ export const scaledShoppingItems = (
   servings: number,
   newId: () => string,
 ): NewItem[] =>
-  recipe.ingredients.map(({ name, quantity, quantityMax, unit }) => ({
-    id: newId(),
-    name,
-    quantity: scaleQuantity(quantityMax ?? quantity, recipe.servings, servings),
-    unit,
-    sourceRecipeId: recipe.id,
-    sourceRecipeTitle: recipe.title,
-  }));
+  recipe.ingredients
+    .filter((row) => !isHeading(row))
+    .map(({ name, quantity, quantityMax, unit }) => ({
+      id: newId(),
+      name,
+      quantity: scaleQuantity(quantityMax ?? quantity, recipe.servings, servings),
+      unit,
+      sourceRecipeId: recipe.id,
+      sourceRecipeTitle: recipe.title,
+    }));
