@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isOneAddress, normalizeAddress } from '../accounts/addresses';
 import { DEVICE_NAME_LENGTH, DISPLAY_NAME_LENGTH, ONE_TIME_CODE } from '../accounts/rules';
 import { normalizeCode } from '../codes';
-import { requiredText, timeField } from './fields';
+import { boundedText, requiredText, timeField } from './fields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -16,13 +16,11 @@ export const NOT_AN_ADDRESS = 'Enter one e-mail address, such as name@example.co
 const NOT_A_CODE = `The code has ${ONE_TIME_CODE.length} digits`;
 const LONGEST_TYPED = 1000;
 
-export const emailField = z
-  .string(NOT_AN_ADDRESS)
-  .overwrite((typed) => (typed.length > LONGEST_TYPED ? typed : normalizeAddress(typed)))
+export const emailField = boundedText(LONGEST_TYPED, NOT_AN_ADDRESS)
+  .overwrite(normalizeAddress)
   .refine(isOneAddress, NOT_AN_ADDRESS);
 
-const codeField = z
-  .string(NOT_A_CODE)
+const codeField = boundedText(LONGEST_TYPED, NOT_A_CODE)
   .overwrite(normalizeCode)
   .regex(new RegExp(`^\\d{${ONE_TIME_CODE.length}}$`), NOT_A_CODE);
 

@@ -4,16 +4,27 @@ import { formatLimit, LIMITS } from '../limits';
 // With the u flag the range matches only surrogates that lack their other half.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-/** Trimmed text that both databases store unchanged. Its length counts characters, not UTF-16 units. */
-export const optionalText = (subject: string, maxLength: number) =>
+const fitsIn = (text: string, maxLength: number) =>
+  text.length <= maxLength || (text.length <= 2 * maxLength && [...text].length <= maxLength);
+
+/**
+ * Where every field of free text starts. Longer text meets no later rule, since some work, such as
+ * `normalize()`, grows with the square of the length. The length counts characters, not UTF-16 units.
+ */
+export const boundedText = (maxLength: number, tooLong: string, notText = tooLong) =>
   z
-    .string(`${subject} must be text`)
+    .string(notText)
     .trim()
+    .refine((text) => fitsIn(text, maxLength), { error: tooLong, abort: true });
+
+/** Trimmed text that both databases store unchanged. */
+export const optionalText = (subject: string, maxLength: number) =>
+  boundedText(
+    maxLength,
+    `${subject} can have at most ${formatLimit(maxLength)} characters`,
+    `${subject} must be text`,
+  )
     .refine((text) => !UNSTORABLE.test(text), `${subject} contains a character that cannot be saved`)
-    .refine(
-      (text) => text.length <= maxLength || [...text].length <= maxLength,
-      `${subject} can have at most ${formatLimit(maxLength)} characters`,
-    )
     .meta({ maxLength });
 
 export const requiredText = (subject: string, maxLength: number) =>

@@ -14,6 +14,9 @@ import {
 const SERVINGS_RULE = `Servings must be a whole number from 1 to ${LIMITS.servings}`;
 const MINUTES_RULE = `Minutes must be a whole number from 1 to ${formatLimit(LIMITS.stepMinutes)}`;
 const ORDER_RULE = "A step's order must be a whole number from 0";
+const TOO_MANY_LABELS = `A recipe can have at most ${LIMITS.labelsPerRecipe} labels`;
+// Repeats do not count towards the limit, but each must be read.
+const MOST_LABELS_WITH_REPEATS = 1_000;
 
 export const TOO_MANY_INGREDIENTS = `A recipe can have at most ${LIMITS.ingredientsPerRecipe} ingredients`;
 export const TOO_MANY_STEPS = `A recipe can have at most ${LIMITS.stepsPerRecipe} steps`;
@@ -67,8 +70,9 @@ export const recipeContentSchema = z.object({
     .overwrite(numberedInOrder),
   labels: z
     .array(labelField, 'The labels must be a list')
+    .max(MOST_LABELS_WITH_REPEATS, TOO_MANY_LABELS)
     .overwrite(uniqueLabels)
-    .max(LIMITS.labelsPerRecipe, `A recipe can have at most ${LIMITS.labelsPerRecipe} labels`),
+    .max(LIMITS.labelsPerRecipe, TOO_MANY_LABELS),
 });
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
 
