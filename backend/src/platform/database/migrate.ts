@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { StartupError } from '../settings';
 import type { Database, Db } from './database';
 import { firstRelease } from './migrations/001-first-release';
+import { secondRelease } from './migrations/002-second-release';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstRelease];
+const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstRelease, secondRelease];
 const MIGRATION_LOCK = 7_274_601;
 
 // Kysely's own migrator takes no lock and opens no transaction on SQLite.
