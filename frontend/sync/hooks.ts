@@ -2,13 +2,13 @@ import { RuleViolation, type CollectionName, type Household } from '@shared-reci
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { SignedIn } from './session';
 import type { Snapshot } from './snapshot';
+import type { SyncedSession } from './start-sync';
 import type { SyncClient, SyncState } from './sync-client';
 import type { Write } from './writes';
 
 // Contexts rather than stores, so that a screen on its way out never sees its user or household vanish.
-export const SignedInContext = createContext<SignedIn | undefined>(undefined);
+export const SignedInContext = createContext<SyncedSession | undefined>(undefined);
 export const HouseholdContext = createContext<Household | undefined>(undefined);
 
 export function useSignedIn() {

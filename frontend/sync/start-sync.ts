@@ -1,25 +1,65 @@
+import { useMemo } from 'react';
 import { newId } from '@/device/ids';
+import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
 import { serverOrigin } from '@/device/server-address';
 import { smallStore } from '@/device/small-store';
-import { createApiClient } from './api-client';
+import { onSignIn, onSignOut } from '@/session/lifecycle';
+import { refreshUser, useSession, type SignedIn } from '@/session/session';
+import type { ApiClient } from './api-client';
+import { cachePrefix } from './cached-value';
 import { queryClient } from './query-client';
 import { SyncClient } from './sync-client';
+import { queuePrefix } from './write-queue';
 
-/** A sync client on this device's storage and network. */
-export async function startSync(userId: string, token: string, onSessionEnded: () => void) {
-  const origin = serverOrigin();
+export interface SyncedSession extends SignedIn {
+  sync: SyncClient;
+}
+
+/** By the API client, which is one object for as long as a session lasts. */
+const clients = new WeakMap<ApiClient, SyncClient>();
+
+/** A new name that was chosen on another device arrives as a push about a household. */
+function followOwnName(sync: SyncClient) {
+  sync.state.subscribe(({ households }, before) => {
+    const user = useSession.getState().signedIn?.user;
+    if (households === before.households || !user) return;
+    const members = households?.flatMap((household) => household.members);
+    if (members?.some(({ userId, displayName }) => userId === user.id && displayName !== user.displayName))
+      void refreshUser();
+  });
+}
+
+onSignIn(async ({ user, token, api }) => {
   const sync = new SyncClient({
-    userId,
+    userId: user.id,
     token,
     writer: newId(),
-    api: createApiClient({ origin, token, onSessionEnded }),
+    api,
     openSocket: (householdId) =>
-      new WebSocket(`${origin.replace(/^http/, 'ws')}/api/households/${householdId}/live`),
+      new WebSocket(`${serverOrigin().replace(/^http/, 'ws')}/api/households/${householdId}/live`),
     queryClient,
     queueStore: smallStore,
     cacheStore: largeStore,
   });
   await sync.start();
-  return sync;
+  followOwnName(sync);
+  clients.set(api, sync);
+  return { stop: () => sync.stop(), countUnsent: () => sync.queue.unsent.length };
+});
+
+onSignOut(({ userId, keepUnsent }) =>
+  Promise.allSettled([
+    removeUnder(largeStore, cachePrefix(userId)),
+    keepUnsent || removeUnder(smallStore, queuePrefix(userId)),
+  ]),
+);
+
+/** Who is signed in, with their sync client. */
+export function useSyncedSession() {
+  const signedIn = useSession((session) => session.signedIn);
+  return useMemo(() => {
+    const sync = signedIn && clients.get(signedIn.api);
+    return sync && { ...signedIn, sync };
+  }, [signedIn]);
 }

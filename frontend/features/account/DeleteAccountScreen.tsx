@@ -5,7 +5,7 @@ import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
 import { CodeForm } from '@/features/sign-in/CodeForm';
 import { SendCodeButtons, useFirstCode } from '@/features/sign-in/FirstCode';
 import { useSignedIn } from '@/sync/hooks';
-import { endSession } from '@/sync/session';
+import { endSession } from '@/session/session';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
 import { Notice } from '@/ui/Notice';

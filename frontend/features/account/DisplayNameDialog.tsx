@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { describeFailure } from '@/features/sign-in/code-request';
 import { useSignedIn } from '@/sync/hooks';
-import { updateUser } from '@/sync/session';
+import { updateUser } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { TextField } from '@/ui/TextField';

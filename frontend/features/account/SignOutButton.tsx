@@ -1,7 +1,7 @@
 import { countOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { useSignedIn } from '@/sync/hooks';
-import { signOut } from '@/sync/session';
+import { signOut } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { space } from '@/ui/theme';

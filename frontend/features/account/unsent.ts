@@ -2,11 +2,11 @@ import { keysUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
 import { smallStore } from '@/device/small-store';
 import { uploadsPrefix } from '@/features/photos/photo-uploads';
-import type { SignedIn } from '@/sync/session';
+import type { SyncedSession } from '@/sync/start-sync';
 import { keyOf, queuePrefix } from '@/sync/write-queue';
 
 /** The changes and photos that leaving the account now would lose, those of other browser tabs included. */
-export async function countUnsent({ user, sync: { queue } }: SignedIn) {
+export async function countUnsent({ user, sync: { queue } }: SyncedSession) {
   const prefix = queuePrefix(user.id);
   const stored = await keysUnder(smallStore, prefix).catch(() => []);
   const changes = new Set([...stored.map((key) => key.slice(prefix.length)), ...queue.unsent.map(keyOf)]);

@@ -1,9 +1,10 @@
 import { MINUTE, type Recipe } from '@shared-recipe-shopping/core';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
+import type { KeyValueStore } from '@/device/key-value-store';
 import { withPhotoForm } from '@/device/photo-form';
+import { recordFormat } from '@/device/stored-record';
 import { RequestFailure } from '@/sync/api-client';
-import { fromStored, toStored } from '@/sync/stored-format';
 import type { SyncClient } from '@/sync/sync-client';
 import { catchUp, hasWriteFor } from '@/features/recipes/recipe-sync';
 
@@ -12,13 +13,14 @@ const RETRY_INTERVAL = MINUTE;
 
 export const uploadsPrefix = (userId: string) => `photos/${userId}/`;
 
-interface Upload {
-  householdId: string;
-  recipeId: string;
+const uploadSchema = z.object({
+  householdId: z.string(),
+  recipeId: z.string(),
   /** In base64. */
-  jpeg: string;
-  failure?: RequestFailure;
-}
+  jpeg: z.string(),
+});
+const storedUpload = recordFormat(uploadSchema);
+type Upload = z.infer<typeof uploadSchema> & { failure?: RequestFailure };
 
 /** Pictures that the server does not have yet, by recipe. They stay on the device until it has. */
 export class PhotoUploads {
@@ -41,7 +43,7 @@ export class PhotoUploads {
 
   add(upload: Upload) {
     // On a full device the picture lasts only until the app closes, which is mostly time enough.
-    this.store.set(this.keyOf(upload.recipeId), toStored(upload)).catch(() => {});
+    this.store.set(this.keyOf(upload.recipeId), storedUpload.encode(upload)).catch(() => {});
     this.state.setState({ [upload.recipeId]: upload });
     void this.drain();
   }
@@ -72,10 +74,8 @@ export class PhotoUploads {
   }
 
   private async load() {
-    for (const key of await keysUnder(this.store, this.keyOf(''))) {
-      const upload = fromStored<Upload>(await this.store.get(key));
-      if (upload) this.state.setState((held) => ({ [upload.recipeId]: upload, ...held }));
-    }
+    for (const upload of await storedUpload.readAll(this.store, this.keyOf('')))
+      this.state.setState((held) => ({ [upload.recipeId]: upload, ...held }));
     await this.drain();
   }
 

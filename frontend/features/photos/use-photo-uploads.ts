@@ -4,7 +4,7 @@ import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
 import { forgetServerImages } from '@/device/server-image';
 import { useSignedIn } from '@/sync/hooks';
-import { onSignOut } from '@/sync/session';
+import { onSignOut } from '@/session/lifecycle';
 import type { SyncClient } from '@/sync/sync-client';
 import { PhotoUploads, uploadsPrefix } from './photo-uploads';
 

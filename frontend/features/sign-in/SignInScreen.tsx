@@ -1,7 +1,7 @@
 import { countOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSession } from '@/sync/session';
+import { useSession } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { Loading } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';

@@ -1,16 +1,26 @@
-import { countOf, HOUR, MINUTE, ONE_TIME_CODE, SECOND, type CodeSent } from '@shared-recipe-shopping/core';
+import {
+  codeSentSchema,
+  countOf,
+  HOUR,
+  MINUTE,
+  ONE_TIME_CODE,
+  SECOND,
+  type CodeSent,
+} from '@shared-recipe-shopping/core';
+import { z } from 'zod';
 import { RequestFailure } from '@/sync/api-client';
 
 /** How the latest request for a code went. */
-export interface CodeRequest {
-  email: string;
+export const codeRequestSchema = z.object({
+  email: z.string(),
   /** Unknown until a request has succeeded. */
-  delivery?: CodeSent['delivery'];
-  resendAt: number;
-  failure?: string;
+  delivery: codeSentSchema.shape.delivery.optional(),
+  resendAt: z.number(),
+  failure: z.string().optional(),
   /** Refused by a limit, so an earlier code may be waiting in the mailbox. */
-  limited?: boolean;
-}
+  limited: z.boolean().optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 /** Rounded up, so that whoever waits this long is let in. */
 export function describeWait(ms: number) {

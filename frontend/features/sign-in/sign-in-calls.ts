@@ -7,7 +7,7 @@ import {
 import { deviceName } from '@/device/device-name';
 import { serverOrigin } from '@/device/server-address';
 import { createApiClient } from '@/sync/api-client';
-import { beginSession } from '@/sync/session';
+import { beginSession } from '@/session/session';
 import { requestCode } from './code-request';
 import { forgetKeptRequest } from './use-kept-request';
 

@@ -1,16 +1,16 @@
 import { HOUR } from '@shared-recipe-shopping/core';
 import { useEffect, useState } from 'react';
 import { smallStore } from '@/device/small-store';
-import { fromStored, toStored } from '@/sync/stored-format';
-import type { CodeRequest } from './code-request';
+import { recordFormat, storedRecord } from '@/device/stored-record';
+import { codeRequestSchema, type CodeRequest } from './code-request';
 
-const KEY = 'sign-in-request';
+const stored = storedRecord(smallStore, 'sign-in-request', recordFormat(codeRequestSchema));
 const KEPT_FOR = HOUR;
 
-export const forgetKeptRequest = () => smallStore.remove(KEY).catch(() => {});
+export const forgetKeptRequest = () => stored.remove().catch(() => {});
 
-async function readKeptRequest() {
-  const kept = fromStored<CodeRequest>(await smallStore.get(KEY).catch(() => undefined));
+export async function readKeptRequest() {
+  const kept = await stored.read().catch(() => undefined);
   if (kept && Date.now() < kept.resendAt + KEPT_FOR) return kept;
   await forgetKeptRequest();
 }
@@ -24,7 +24,7 @@ export function useKeptRequest() {
 
   function setRequest(request: CodeRequest | undefined) {
     setState({ request });
-    if (request) smallStore.set(KEY, toStored({ ...request, failure: undefined })).catch(() => {});
+    if (request) stored.write({ ...request, failure: undefined }).catch(() => {});
     else void forgetKeptRequest();
   }
   return { loaded: state !== undefined, request: state?.request, setRequest };

@@ -1,6 +1,7 @@
 import './mocks';
 import { expect, test } from '@jest/globals';
 import { ANNA, device, secureStore } from './device';
+import format1 from './stored-session-1.json';
 
 const TOKEN = 'the-token';
 const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
@@ -12,7 +13,8 @@ const keysOutsideSecureStore = () => [...device.small.keys(), ...device.large.ke
 async function launch(startTime = 0) {
   jest.clearAllTimers();
   jest.resetModules();
-  const session = jest.requireActual('@/sync/session');
+  jest.requireActual('@/sync/start-sync');
+  const session = jest.requireActual('@/session/session');
   const { focusManager } = jest.requireActual('@tanstack/react-query');
   void session.restoreSession();
   await settle(startTime);
@@ -46,6 +48,29 @@ test('the token is kept in the secure store only, for this phone, and the next s
 
   device.online = false;
   expect((await launch()).signedIn()).toMatchObject({ token: TOKEN, user: ANNA });
+});
+
+test('a user, tokens to revoke and a sign-in request of format 1 open whole', async () => {
+  for (const store of ['small', 'secure'])
+    for (const [key, text] of Object.entries(format1[store])) device[store].set(key, text);
+  device.replies['/auth/sign-out'] = () => ({ status: 204 });
+  expect((await launch()).signedIn()).toMatchObject({ token: TOKEN, user: ANNA });
+  expect(revoked()).toEqual(['Bearer old-token']);
+  jest.setSystemTime(1799236000000);
+  expect(await jest.requireActual('@/features/sign-in/use-kept-request').readKeptRequest()).toEqual({
+    email: ANNA.email,
+    delivery: 'mail',
+    resendAt: 1799236000000,
+  });
+});
+
+test('a user that a later release stored stays on the device with the token', async () => {
+  await signedInWithData();
+  device.small.set('session-user', '{"format":99,"value":{}}');
+  const before = [...device.secure, ...device.small, ...device.large];
+  expect((await launch()).signedIn()).toBeUndefined();
+  expect([...device.secure, ...device.small, ...device.large]).toEqual(before);
+  expect(revoked()).toEqual([]);
 });
 
 test('a token that outlives a reinstall is revoked, not used', async () => {

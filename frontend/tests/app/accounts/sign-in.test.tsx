@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { describeWait } from '@/features/sign-in/code-request';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { queryClient } from '@/sync/query-client';
-import { endSession, useSession } from '@/sync/session';
+import { endSession, useSession } from '@/session/session';
 import { UiProviders } from '@/ui/Providers';
 import { ANNA, device } from './device';
 

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { Image } from 'expo-image';
 import { largeStore } from '@/device/large-store';
 import '@/features/photos/use-photo-uploads';
-import { endSession, useSession } from '@/sync/session';
+import { endSession, useSession } from '@/session/session';
 
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('@/device/large-store', () => ({
@@ -14,7 +14,7 @@ test.each([
   ['a session that the server ended keeps', true, []],
 ])("%s the user's waiting pictures, and the shown ones are forgotten", async (_what, keepUnsent, removed) => {
   jest.clearAllMocks();
-  useSession.setState({ signedIn: { user: { id: 'cook' }, sync: { stop() {} } } });
+  useSession.setState({ signedIn: { user: { id: 'cook' }, work: { stop() {} } } });
   await endSession({ keepUnsent });
   expect(largeStore.remove.mock.calls).toEqual(removed);
   expect(Image.clearDiskCache).toHaveBeenCalled();

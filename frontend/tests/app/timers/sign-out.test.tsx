@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { useTimerStore } from '@/features/timers/timer-store';
-import { endSession, useSession } from '@/sync/session';
+import { endSession, useSession } from '@/session/session';
 import { notifications, phone } from '../support/fake-phone';
 import { launch, newTimer, press, wait } from './kitchen';
 
 async function signOut() {
-  useSession.setState({ signedIn: { user: { id: 'cook' }, sync: { stop() {} } } });
+  useSession.setState({ signedIn: { user: { id: 'cook' }, work: { stop() {} } } });
   await act(() => endSession({ keepUnsent: false }));
   await wait();
 }

@@ -1,22 +1,23 @@
 import { MINUTE } from '@shared-recipe-shopping/core';
+import { z } from 'zod';
 import { serverOrigin } from '@/device/server-address';
+import { recordFormat, storedRecord } from '@/device/stored-record';
 import { tokenStore } from '@/device/token-store';
-import { createApiClient, type RequestFailure } from './api-client';
-import { fromStored, toStored } from './stored-format';
+import { createApiClient, type RequestFailure } from '@/sync/api-client';
 import { backoffDelay, oneAtATime } from '@/device/timing';
 
-const KEY = 'tokens-to-revoke';
+const stored = storedRecord(tokenStore, 'tokens-to-revoke', recordFormat(z.array(z.string())));
 
 // Beside the stored list, so that a token is revoked even when the store fails.
 const waiting = new Set<string>();
 let failures = 0;
 let retry: ReturnType<typeof setTimeout> | undefined;
 
-const readStored = async () => fromStored<string[]>(await tokenStore.get(KEY)) ?? [];
+const readStored = async () => (await stored.read()) ?? [];
 
 async function changeStored(change: (tokens: string[]) => string[]) {
   const tokens = change(await readStored());
-  await (tokens.length > 0 ? tokenStore.set(KEY, toStored(tokens)) : tokenStore.remove(KEY));
+  await (tokens.length > 0 ? stored.write(tokens) : stored.remove());
 }
 
 /** Ends the sessions that were signed out while the server was out of reach. Keeps trying until it has. */

@@ -1,0 +1,36 @@
+import type { NewSession } from '@shared-recipe-shopping/core';
+import type { ApiClient } from '@/sync/api-client';
+
+/** What a layer above runs for as long as a session lasts. */
+export interface SessionWork {
+  stop(): void;
+  countUnsent(): number;
+}
+
+type Starter = (session: NewSession & { api: ApiClient }) => Promise<SessionWork>;
+
+export interface SessionEnd {
+  userId: string;
+  /** True when the server ended the session: what the user has not sent waits for their return. */
+  keepUnsent: boolean;
+}
+
+const starters: Starter[] = [];
+const cleanUps: ((end: SessionEnd) => unknown)[] = [];
+
+/** The user counts as signed in only once every starter has finished. */
+export const onSignIn = (starter: Starter) => void starters.push(starter);
+
+/** For whatever keeps something of the account on the device. */
+export const onSignOut = (cleanUp: (end: SessionEnd) => unknown) => void cleanUps.push(cleanUp);
+
+export async function startWork(session: Parameters<Starter>[0]): Promise<SessionWork> {
+  const started = await Promise.all(starters.map((start) => start(session)));
+  return {
+    stop: () => started.forEach((work) => work.stop()),
+    countUnsent: () => started.reduce((count, work) => count + work.countUnsent(), 0),
+  };
+}
+
+export const removeDataOf = (end: SessionEnd) =>
+  Promise.allSettled(cleanUps.map(async (cleanUp) => cleanUp(end)));
