@@ -1,5 +1,5 @@
 import type { NewSession } from '@shared-recipe-shopping/core';
-import type { ApiClient } from '@/sync/api-client';
+import type { ApiClient } from '@/api/client';
 
 /** What a layer above runs for as long as a session lasts. */
 export interface SessionWork {

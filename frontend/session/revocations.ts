@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { serverOrigin } from '@/device/server-address';
 import { recordFormat, storedRecord } from '@/device/stored-record';
 import { tokenStore } from '@/device/token-store';
-import { createApiClient, type RequestFailure } from '@/sync/api-client';
+import { createApiClient, type RequestFailure } from '@/api/client';
 import { backoffDelay, oneAtATime } from '@/device/timing';
 
 const stored = storedRecord(tokenStore, 'tokens-to-revoke', recordFormat(z.array(z.string())));

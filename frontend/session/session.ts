@@ -5,8 +5,8 @@ import { shallow } from 'zustand/shallow';
 import { reportError } from '@/device/crash-reports';
 import { serverOrigin } from '@/device/server-address';
 import { createLane, oneAtATime } from '@/device/timing';
-import { createApiClient, type ApiClient } from '@/sync/api-client';
-import { queryClient } from '@/sync/query-client';
+import { createApiClient, type ApiClient } from '@/api/client';
+import { queryClient } from '@/api/query-client';
 import { removeDataOf, startWork, type SessionWork } from './lifecycle';
 import { revokeAtNextContact, sendRevocations } from './revocations';
 import {

@@ -8,7 +8,7 @@ import {
   type CollectionName,
   type CollectionReply,
 } from '@shared-recipe-shopping/core';
-import type { ApiClient } from './api-client';
+import type { ApiClient } from '@/api/client';
 import { CachedValue, type CacheHome } from './cached-value';
 import { Overlay } from './overlay';
 import { applyRowChanges, withIncluded, type Snapshot } from './snapshot';

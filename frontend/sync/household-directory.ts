@@ -1,6 +1,6 @@
 import type { Household, HouseholdList } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { ApiClient } from './api-client';
+import type { ApiClient } from '@/api/client';
 import { CachedValue, type CacheHome } from './cached-value';
 import { oneAtATime } from '@/device/timing';
 

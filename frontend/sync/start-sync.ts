@@ -6,9 +6,9 @@ import { serverOrigin } from '@/device/server-address';
 import { smallStore } from '@/device/small-store';
 import { onSignIn, onSignOut } from '@/session/lifecycle';
 import { refreshUser, useSession, type SignedIn } from '@/session/session';
-import type { ApiClient } from './api-client';
+import type { ApiClient } from '@/api/client';
 import { cachePrefix } from './cached-value';
-import { queryClient } from './query-client';
+import { queryClient } from '@/api/query-client';
 import { SyncClient } from './sync-client';
 import { queuePrefix } from './write-queue';
 

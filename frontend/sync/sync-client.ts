@@ -3,7 +3,7 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
-import { offlineFailure, type ApiClient } from './api-client';
+import { offlineFailure, type ApiClient } from '@/api/client';
 import { cachePrefix, type CacheHome } from './cached-value';
 import { Collection } from './collection';
 import { HouseholdDirectory } from './household-directory';

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
-import { createApiClient } from '@/sync/api-client';
+import { createApiClient } from '../../../frontend/api/client';
 import { SyncClient } from '@/sync/sync-client';
 import { memoryStore } from '../../../frontend/tests/sync/support/device';
 import { newItem } from './client';

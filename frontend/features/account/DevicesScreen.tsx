@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { describeFailure } from '@/features/sign-in/code-request';
-import type { RequestFailure } from '@/sync/api-client';
+import type { RequestFailure } from '@/api/client';
 import { useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';

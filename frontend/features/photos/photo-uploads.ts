@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { KeyValueStore } from '@/device/key-value-store';
 import { withPhotoForm } from '@/device/photo-form';
 import { recordFormat } from '@/device/stored-record';
-import { RequestFailure } from '@/sync/api-client';
+import { RequestFailure } from '@/api/client';
 import type { SyncClient } from '@/sync/sync-client';
 import { catchUp, hasWriteFor } from '@/features/recipes/recipe-sync';
 

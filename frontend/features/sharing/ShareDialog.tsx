@@ -4,7 +4,7 @@ import { useId } from 'react';
 import { useStore } from 'zustand';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { hasWriteFor } from '@/features/recipes/recipe-sync';
-import { OFFLINE_MESSAGE } from '@/sync/api-client';
+import { OFFLINE_MESSAGE } from '@/api/client';
 import { useIsOffline, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { CopyableCode } from '@/ui/CopyableCode';

@@ -2,7 +2,7 @@ import { codeDigitsIn, codeSchema, ONE_TIME_CODE } from '@shared-recipe-shopping
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { RequestFailure } from '@/sync/api-client';
+import { RequestFailure } from '@/api/client';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ErrorText, Text } from '@/ui/Text';

@@ -8,7 +8,7 @@ import {
   type CodeSent,
 } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
-import { RequestFailure } from '@/sync/api-client';
+import { RequestFailure } from '@/api/client';
 
 /** How the latest request for a code went. */
 export const codeRequestSchema = z.object({

@@ -6,7 +6,7 @@ import {
 } from '@shared-recipe-shopping/core';
 import { deviceName } from '@/device/device-name';
 import { serverOrigin } from '@/device/server-address';
-import { createApiClient } from '@/sync/api-client';
+import { createApiClient } from '@/api/client';
 import { beginSession } from '@/session/session';
 import { requestCode } from './code-request';
 import { forgetKeptRequest } from './use-kept-request';

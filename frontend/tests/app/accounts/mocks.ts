@@ -4,8 +4,8 @@ import * as mockPhone from './device';
 jest.mock('expo-secure-store', () => mockPhone.secureStore);
 jest.mock('@/device/small-store', () => ({ smallStore: mockPhone.storeOn(mockPhone.device.small) }));
 jest.mock('@/device/large-store', () => ({ largeStore: mockPhone.storeOn(mockPhone.device.large) }));
-jest.mock('@/sync/api-client', () => {
-  const actual = jest.requireActual('@/sync/api-client');
+jest.mock('@/api/client', () => {
+  const actual = jest.requireActual('@/api/client');
   return {
     ...actual,
     createApiClient: (options) => actual.createApiClient({ ...options, adapter: mockPhone.adapter }),

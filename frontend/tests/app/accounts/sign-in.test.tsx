@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { describeWait } from '@/features/sign-in/code-request';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
-import { queryClient } from '@/sync/query-client';
+import { queryClient } from '@/api/query-client';
 import { endSession, useSession } from '@/session/session';
 import { UiProviders } from '@/ui/Providers';
 import { ANNA, device } from './device';

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { createStore } from 'zustand/vanilla';
 import { PhotoUploads } from '@/features/photos/photo-uploads';
-import { offlineFailure, RequestFailure } from '@/sync/api-client';
+import { offlineFailure, RequestFailure } from '@/api/client';
 import { WriteQueue } from '@/sync/write-queue';
 
 const mockFiles = new Map();

@@ -1,7 +1,7 @@
 import { partsOf } from '@shared-recipe-shopping/core';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@/sync/api-client';
+import { createApiClient } from '@/api/client';
 import { SyncClient } from '@/sync/sync-client';
 
 export function memoryStore(records = {}) {
