@@ -21,6 +21,11 @@ export const LIMITS = {
   recipesPerHousehold: 10_000,
   itemsPerSavedList: 500,
   itemsPerAdd: 500,
+  savedListsPerHousehold: 200,
+  recipeBytesPerHousehold: 50 * 1024 * 1024,
+  photoBytesPerHousehold: 2 * 1024 * 1024 * 1024,
+  shareCodesPerUser: 500,
+  socketsPerUser: 50,
 
   jsonBodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,
