@@ -13,14 +13,7 @@ const forbidImports = (files, ...forbidden) => ({
 });
 
 export default defineConfig(
-  globalIgnores([
-    '**/dist',
-    '**/.expo',
-    '**/expo-env.d.ts',
-    'frontend/ios',
-    'frontend/android',
-    'test-results',
-  ]),
+  globalIgnores(['**/dist', '**/.expo', 'frontend/ios', 'frontend/android', 'test-results']),
   {
     files: ['frontend/**'],
     extends: [expo],

@@ -42,7 +42,6 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins change the native projects in reverse order, so this one has the last word.
     './plugins/without-push',
-    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: WHITE },
@@ -67,7 +66,7 @@ const config: ExpoConfig = {
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
   extra: { sentryDsn: process.env.SENTRY_DSN, serverPort: Number(process.env.PORT || 8080) },
-  experiments: { typedRoutes: true, reactCompiler: true },
+  experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -9,8 +9,3 @@ export function useClosingWarning(active: boolean) {
     return () => listening.abort();
   }, [active]);
 }
-
-/** The browser's Back arrives as a reset, after the history has moved. Left so, each further try would skip a page. */
-export function undoRefusedBack(action: { type: string }) {
-  if (action.type === 'RESET') history.forward();
-}

@@ -1,23 +1,10 @@
-import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
-import { colors, paperTheme } from './theme';
+import { paperTheme } from './theme';
 import { ToastHost } from './Toast';
-
-const navigationTheme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.link,
-    background: colors.background,
-    card: colors.background,
-    text: colors.title,
-    border: colors.hairline,
-  },
-};
 
 const paperSettings = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -29,11 +16,9 @@ export function UiProviders({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <PaperProvider theme={paperTheme} settings={paperSettings}>
-        <ThemeProvider value={navigationTheme}>
-          <StatusBar style="dark" />
-          {children}
-          <ToastHost />
-        </ThemeProvider>
+        <StatusBar style="dark" />
+        {children}
+        <ToastHost />
       </PaperProvider>
     </GestureHandlerRootView>
   );

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, wri
 import { dirname, join } from 'node:path';
 import { ROOT } from './run.js';
 
-const NOT_SOURCE = /^(\..*|node_modules|tests|dist|ios|android|expo-env\.d\.ts)$/;
+const NOT_SOURCE = /^(\..*|node_modules|tests|dist|ios|android)$/;
 
 function* filesUnder(path) {
   if (!statSync(join(ROOT, path)).isDirectory()) return yield path;

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { refreshUser } from '@/sync/session';
 import { Button } from '@/ui/Button';
 import { MenuButton } from '@/ui/MenuButton';
+import { navigate } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { layout } from '@/ui/theme';
 import { DisplayNameDialog } from './DisplayNameDialog';
@@ -19,16 +19,8 @@ export function AccountScreen() {
       <Profile />
       <View style={layout.stack}>
         <MenuButton icon="pencil" label="Change name" onPress={() => setRenaming(true)} />
-        <MenuButton
-          icon="mail"
-          label="Change e-mail address"
-          onPress={() => router.navigate('/account/address')}
-        />
-        <MenuButton
-          icon="phone-portrait"
-          label="Signed-in devices"
-          onPress={() => router.navigate('/account/devices')}
-        />
+        <MenuButton icon="mail" label="Change e-mail address" onPress={() => navigate('ChangeAddress')} />
+        <MenuButton icon="phone-portrait" label="Signed-in devices" onPress={() => navigate('Devices')} />
       </View>
       <SignOutButton />
       <Button
@@ -36,7 +28,7 @@ export function AccountScreen() {
         pill
         icon="trash-outline"
         label="Delete account"
-        onPress={() => router.navigate('/account/delete')}
+        onPress={() => navigate('DeleteAccount')}
       />
       {renaming && <DisplayNameDialog onDismiss={() => setRenaming(false)} />}
     </ScrollScreen>

@@ -1,5 +1,4 @@
 import type { CodeSent, User } from '@shared-recipe-shopping/core';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { AddressForm } from '@/features/sign-in/AddressForm';
 import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
@@ -7,6 +6,7 @@ import { CodeForm } from '@/features/sign-in/CodeForm';
 import { useSignedIn } from '@/sync/hooks';
 import { updateUser } from '@/sync/session';
 import { Button } from '@/ui/Button';
+import { backTo } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
@@ -35,7 +35,7 @@ export function ChangeAddressScreen() {
     });
     updateUser(changed);
     showToast(`Your address is now ${changed.email}`);
-    router.dismissTo('/account');
+    backTo('Account');
   }
 
   if (!awaited) {

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { navigate } from '@/ui/navigation';
 
 /** Without a household there is no Settings tab, yet one must be able to sign out or delete the account. */
 export function AccountLink() {
@@ -10,7 +10,7 @@ export function AccountLink() {
       variant="link"
       icon="person-circle-outline"
       label={`Account (${user.email})`}
-      onPress={() => router.push('/account')}
+      onPress={() => navigate('Account')}
     />
   );
 }

@@ -1,12 +1,12 @@
 import { householdNameSchema, joinHouseholdSchema, type Household } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { ZodType } from 'zod';
 import { newId } from '@/device/ids';
 import { HouseholdContext, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { backToTab } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { TextField } from '@/ui/TextField';
@@ -56,7 +56,7 @@ export function CreateOrJoinScreen() {
   const entered = hasHousehold && (create.entered || join.entered);
 
   useEffect(() => {
-    if (entered) router.dismissTo('/shopping');
+    if (entered) backToTab('Shopping');
   }, [entered]);
 
   return (

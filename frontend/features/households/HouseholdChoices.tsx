@@ -1,9 +1,9 @@
 import { countOf, type Household } from '@shared-recipe-shopping/core';
-import { router } from 'expo-router';
 import { use } from 'react';
 import { HouseholdContext, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { MenuButton } from '@/ui/MenuButton';
+import { navigate } from '@/ui/navigation';
 
 interface Props {
   households: Household[];
@@ -34,7 +34,7 @@ export function HouseholdChoices({ households, onChosen }: Props) {
         label="Create or join a household"
         onPress={() => {
           onChosen?.();
-          router.push('/households/new');
+          navigate('CreateOrJoin');
         }}
       />
     </>

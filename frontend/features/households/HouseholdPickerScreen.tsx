@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { Redirect } from 'expo-router';
-import { use } from 'react';
-import { HouseholdContext, useHouseholds, useSignedIn } from '@/sync/hooks';
+import { useEffect } from 'react';
+import { useHouseholds, useSignedIn } from '@/sync/hooks';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
+import { replaceScreen } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { AccountLink } from './AccountLink';
@@ -12,15 +12,18 @@ import { HouseholdChoices } from './HouseholdChoices';
 /** Shown while no household is active: after signing in, and after leaving one. */
 export function HouseholdPickerScreen() {
   const { sync } = useSignedIn();
-  const active = use(HouseholdContext);
   const households = useHouseholds();
   const reading = useQuery({
     queryKey: ['reading households'],
     queryFn: () => sync.directory.refresh().then(() => true),
   });
 
-  if (active) return <Redirect href="/shopping" />;
-  if (households?.length === 0) return <Redirect href="/households/new" />;
+  const hasNone = households?.length === 0;
+  useEffect(() => {
+    if (hasNone) replaceScreen('CreateOrJoin');
+  }, [hasNone]);
+
+  if (hasNone) return null;
   return (
     <ScrollScreen>
       {households && <Text centred>Choose the household to open.</Text>}

@@ -1,6 +1,6 @@
-import { openEditor } from '@/features/recipes/navigation';
 import { kindOf } from '@/sync/writes';
 import { Button } from '@/ui/Button';
+import { navigate } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import type { DraftWrite } from './drafts';
 
@@ -12,7 +12,11 @@ export function DraftNotice({ draft: { write, refusal } }: { draft: DraftWrite }
       icon="alert-circle-outline"
       message={`${kindOf(write).describe(write)} was not saved. ${refusal}.`}
     >
-      <Button variant="link" label="Open draft" onPress={() => openEditor(write.recipeId)} />
+      <Button
+        variant="link"
+        label="Open draft"
+        onPress={() => navigate('EditRecipe', { recipeId: write.recipeId })}
+      />
     </Notice>
   );
 }

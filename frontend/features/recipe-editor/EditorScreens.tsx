@@ -1,9 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { MissingRecipe } from '@/features/recipes/MissingRecipe';
 import { useCollection, useSignedIn } from '@/sync/hooks';
+import { useParams } from '@/ui/navigation';
 import { draftContent, isDraft } from './drafts';
 import { EMPTY_RECIPE } from './recipe-form';
 import { RecipeEditor } from './RecipeEditor';
@@ -17,7 +17,7 @@ export function NewRecipeScreen() {
 
 /** Opens a recipe, or the draft that is left of one that the server refused. */
 export function EditRecipeScreen() {
-  const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
+  const { recipeId } = useParams<'EditRecipe'>();
   const { rows, loaded } = useCollection('recipes');
   const refused = useStore(useSignedIn().sync.queue.state, (queue) => queue.refused);
   const jpeg = useWaitingPhoto(recipeId)?.jpeg;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type RefObject } from 'react';
-import { undoRefusedBack, useClosingWarning } from '@/device/leaving';
+import { useClosingWarning } from '@/device/leaving';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 
 interface Props {
@@ -15,7 +15,6 @@ export function LeaveGuard({ hasChanges, finished }: Props) {
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (finished.current) return navigation.dispatch(action);
-    undoRefusedBack(action);
     setHeldBack(action);
   });
   useClosingWarning(hasChanges);

@@ -1,13 +1,11 @@
 import { labelsInUse } from '@shared-recipe-shopping/core';
-import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { goBackOr } from '@/features/navigation/go-back';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
-import { backToRecipes, openRecipe, recipeHref } from '@/features/recipes/navigation';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { backToTab, goBackOr, navigate, replaceScreen } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
@@ -48,15 +46,15 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     const saved = saving.save(content, photo);
     if (saved.refusal) return setRefusal(saved.refusal);
     finished.current = true;
-    if (!opened.recipeId) router.replace(recipeHref(saved.recipeId));
-    else if (current && opened.drafts.length === 0) goBackOr(recipeHref(current.id));
+    if (!opened.recipeId) replaceScreen('Recipe', { recipeId: saved.recipeId });
+    else if (current && opened.drafts.length === 0) goBackOr('Recipe', { recipeId: current.id });
     // The page behind is not this recipe's, and may be that of the deleted one.
-    else finishWith(() => openRecipe(saved.recipeId));
+    else finishWith(() => navigate('Recipe', { recipeId: saved.recipeId }));
   }
 
   function finishWith(action: () => void) {
     finished.current = true;
-    backToRecipes();
+    backToTab('Recipes');
     action();
   }
 

@@ -1,9 +1,9 @@
-import { NotLoaded } from '@/features/navigation/NotLoaded';
-import { SyncNotices } from '@/features/navigation/SyncNotices';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { backToTab } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { backToRecipes } from './navigation';
 
 export function MissingRecipe({ loaded }: { loaded: boolean }) {
   return (
@@ -15,7 +15,7 @@ export function MissingRecipe({ loaded }: { loaded: boolean }) {
           title="This recipe is not in the household"
           hint="It may have been deleted."
         >
-          <Button variant="soft" label="Back to recipes" onPress={backToRecipes} />
+          <Button variant="soft" label="Back to recipes" onPress={() => backToTab('Recipes')} />
         </EmptyState>
       ) : (
         <NotLoaded what="recipes" />

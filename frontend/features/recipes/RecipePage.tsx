@@ -1,7 +1,7 @@
 import { scaledShoppingItems, type RecipeContent } from '@shared-recipe-shopping/core';
 import { useState, type ReactNode } from 'react';
 import { newId } from '@/device/ids';
-import { SyncNotices } from '@/features/navigation/SyncNotices';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';

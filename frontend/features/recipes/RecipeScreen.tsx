@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { UploadNotice } from '@/features/photos/UploadNotice';
@@ -6,13 +5,13 @@ import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { ShareDialog } from '@/features/sharing/ShareDialog';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { navigate, useParams } from '@/ui/navigation';
 import { layout } from '@/ui/theme';
 import { MissingRecipe } from './MissingRecipe';
-import { openEditor } from './navigation';
 import { RecipePage } from './RecipePage';
 
 export function RecipeScreen() {
-  const { recipeId } = useLocalSearchParams<{ recipeId: string }>();
+  const { recipeId } = useParams<'Recipe'>();
   const { rows, loaded } = useCollection('recipes');
   const waiting = useWaitingPhoto(recipeId);
   const [sharing, setSharing] = useState(false);
@@ -27,7 +26,7 @@ export function RecipeScreen() {
           variant="soft"
           icon="pencil"
           label="Edit"
-          onPress={() => openEditor(recipeId)}
+          onPress={() => navigate('EditRecipe', { recipeId })}
           style={layout.grow}
         />
         <Button

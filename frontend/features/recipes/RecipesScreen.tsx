@@ -1,24 +1,23 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NotLoaded } from '@/features/navigation/NotLoaded';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { RetailerRecipes } from '@/features/retailer/RetailerRecipes';
 import { useCollection, useHousehold } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
+import { navigate } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { layout, space } from '@/ui/theme';
-import { openRecipe } from './navigation';
 import { RecipeList, type SearchProps } from './RecipeList';
 import { Segments } from './Segments';
 
 const SEGMENTS = ['Household', 'Retailer'] as const;
-const NEW = { icon: 'add', label: 'New recipe', onPress: () => router.navigate('/recipes/new') } as const;
+const NEW = { icon: 'add', label: 'New recipe', onPress: () => navigate('NewRecipe') } as const;
 const IMPORT = {
   icon: 'download-outline',
   label: 'Import with code',
-  onPress: () => router.navigate('/recipes/import'),
+  onPress: () => navigate('ImportRecipe'),
 } as const;
 
 function HouseholdRecipes(search: SearchProps) {
@@ -27,7 +26,7 @@ function HouseholdRecipes(search: SearchProps) {
     <RecipeList
       {...search}
       recipes={rows}
-      onOpen={openRecipe}
+      onOpen={(recipeId) => navigate('Recipe', { recipeId })}
       actions={
         <>
           <IconButton outlined {...IMPORT} />

@@ -1,9 +1,9 @@
 import { contentOf, type RetailerRecipe } from '@shared-recipe-shopping/core';
-import { useLocalSearchParams } from 'expo-router';
 import { newId } from '@/device/ids';
 import { RecipePage } from '@/features/recipes/RecipePage';
 import { useCollection, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { useParams } from '@/ui/navigation';
 import { showToast } from '@/ui/Toast';
 import { RetailerUnavailable } from './RetailerUnavailable';
 import { useRetailerRecipes } from './use-retailer-recipes';
@@ -35,7 +35,7 @@ function SaveButton({ recipe }: { recipe: RetailerRecipe }) {
 }
 
 export function RetailerRecipeScreen() {
-  const { externalId } = useLocalSearchParams<{ externalId: string }>();
+  const { externalId } = useParams<'RetailerRecipe'>();
   const { data, isFetching, refetch } = useRetailerRecipes();
   const recipe = data?.find((listed) => listed.externalId === externalId);
   if (!recipe) return <RetailerUnavailable loading={isFetching} onRetry={refetch} />;

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { RecipeList, type SearchProps } from '@/features/recipes/RecipeList';
+import { navigate } from '@/ui/navigation';
 import { RetailerUnavailable } from './RetailerUnavailable';
 import { useRetailerRecipes } from './use-retailer-recipes';
 
-const open = (externalId: string) =>
-  router.navigate({ pathname: '/recipes/retailer/[externalId]', params: { externalId } });
+const open = (externalId: string) => navigate('RetailerRecipe', { externalId });
 
 export function RetailerRecipes(search: SearchProps) {
   const { data, isFetching, refetch } = useRetailerRecipes();

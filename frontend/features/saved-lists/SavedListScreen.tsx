@@ -4,13 +4,11 @@ import {
   type SavedList,
   type SavedListEdit,
 } from '@shared-recipe-shopping/core';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { newId } from '@/device/ids';
-import { goBackOr } from '@/features/navigation/go-back';
-import { NotLoaded } from '@/features/navigation/NotLoaded';
-import { SyncNotices } from '@/features/navigation/SyncNotices';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
 import { useCollection, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
@@ -18,13 +16,14 @@ import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconButton } from '@/ui/IconButton';
 import { NameDialog } from '@/ui/NameDialog';
+import { goBackOr, useParams } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { colors, layout, space } from '@/ui/theme';
 import { SavedItemDialog } from './SavedItemDialog';
 import { SavedItemRow } from './SavedItemRow';
 
-const goBack = () => goBackOr('/saved-lists');
+const goBack = () => goBackOr('Tabs', { screen: 'SavedLists' });
 
 function SavedListDetail({ list: { id: listId, name, items } }: { list: SavedList }) {
   const submit = useSubmit();
@@ -107,7 +106,7 @@ function SavedListDetail({ list: { id: listId, name, items } }: { list: SavedLis
 }
 
 export function SavedListScreen() {
-  const { listId } = useLocalSearchParams<{ listId: string }>();
+  const { listId } = useParams<'SavedList'>();
   const { rows, loaded } = useCollection('savedLists');
   const list = rows.find(({ id }) => id === listId);
   if (list) return <SavedListDetail list={list} />;

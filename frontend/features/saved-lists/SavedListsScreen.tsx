@@ -1,20 +1,20 @@
 import { countOf, savedListNameSchema } from '@shared-recipe-shopping/core';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { newId } from '@/device/ids';
-import { NotLoaded } from '@/features/navigation/NotLoaded';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { useCollection, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { MenuButton } from '@/ui/MenuButton';
 import { NameDialog } from '@/ui/NameDialog';
+import { navigate } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { layout, space } from '@/ui/theme';
 
 const { compare } = new Intl.Collator();
-const open = (listId: string) => router.navigate({ pathname: '/saved-lists/[listId]', params: { listId } });
+const open = (listId: string) => navigate('SavedList', { listId });
 
 export function SavedListsScreen() {
   const { rows, loaded } = useCollection('savedLists');

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Profile } from '@/features/account/Profile';
 import { SignOutButton } from '@/features/account/SignOutButton';
 import { useHousehold } from '@/sync/hooks';
 import { MenuButton } from '@/ui/MenuButton';
+import { navigate } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { layout } from '@/ui/theme';
 
@@ -17,13 +17,13 @@ export function SettingsScreen() {
           icon="home"
           label="Household settings"
           detail={`Members and invite code of ${household.name}`}
-          onPress={() => router.navigate('/households/settings')}
+          onPress={() => navigate('HouseholdSettings')}
         />
         <MenuButton
           icon="person"
           label="Account"
           detail="Name, address and devices"
-          onPress={() => router.navigate('/account')}
+          onPress={() => navigate('Account')}
         />
       </View>
       <SignOutButton />

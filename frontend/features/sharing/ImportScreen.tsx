@@ -5,14 +5,13 @@ import {
   type SharePreview,
 } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { newId } from '@/device/ids';
-import { recipeHref } from '@/features/recipes/navigation';
 import { catchUp } from '@/features/recipes/recipe-sync';
 import { useHousehold, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { replaceScreen } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -66,7 +65,9 @@ export function ImportScreen() {
               icon="download-outline"
               label="Import"
               busy={importing.isPending}
-              onPress={() => importing.mutate(found, { onSuccess: (id) => router.replace(recipeHref(id)) })}
+              onPress={() =>
+                importing.mutate(found, { onSuccess: (id) => replaceScreen('Recipe', { recipeId: id }) })
+              }
             />
           </>
         )

@@ -1,7 +1,7 @@
 import { itemsBought, itemsToBuy, type ShoppingItem } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { NotLoaded } from '@/features/navigation/NotLoaded';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { useCollection, useHousehold } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,8 +1,8 @@
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onSignOut } from '@/sync/session';
+import { useOpenScreen } from '@/ui/navigation';
 import { layout, space } from '@/ui/theme';
 import { forgetTimers, useTimerStore } from './timer-store';
 import { FinishedTimerCard } from './TimerCard';
@@ -17,7 +17,7 @@ onSignOut(forgetTimers);
 export function TimerAlerts() {
   useTimerClock();
   const finished = useTimerStore(({ timers }) => timers.findLast(({ state }) => state === 'done'));
-  const isListed = usePathname() === '/timers';
+  const isListed = useOpenScreen() === 'Timers';
   const insets = useSafeAreaInsets();
 
   const label = finished?.label;

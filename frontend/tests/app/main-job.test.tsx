@@ -1,10 +1,9 @@
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
-import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { App } from '@/app/App';
 import { createApiClient } from '@/sync/api-client';
 import { endSession } from '@/sync/session';
 
@@ -45,7 +44,7 @@ const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 
 test('the whole app signs in, makes a household, scales a recipe and shares a live list', async () => {
-  render(<ExpoRoot context={getMockContext('./app')} location="/" />);
+  render(<App />);
   await type('E-mail address', 'head.cook@example.com');
   await press('Send code');
   await screen.findByLabelText('Code', {}, PATIENCE);

@@ -1,13 +1,12 @@
 import { beforeEach, expect, test } from '@jest/globals';
 import * as Sentry from '@sentry/react-native';
 import { CODE_ALPHABET } from '@shared-recipe-shopping/core';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Slot } from 'expo-router';
 import * as fc from 'fast-check';
 import { Text } from 'react-native';
 import { startCrashReports } from '@/device/crash-reports';
-import { CrashScreen } from '@/features/crash/CrashScreen';
+import { CrashBoundary } from '@/features/crash/CrashBoundary';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { scheme: 'app' } } }));
 
@@ -90,7 +89,11 @@ test('a crashed screen is reported, and Try again brings it back', async () => {
     if (isBroken) throw crash;
     return <Text>Home</Text>;
   }
-  renderRouter({ _layout: { default: () => <Slot />, ErrorBoundary: CrashScreen }, index: Home });
+  render(
+    <CrashBoundary>
+      <Home />
+    </CrashBoundary>,
+  );
   expect(await screen.findByText('Something went wrong')).toBeVisible();
   expect(Sentry.captureException).toHaveBeenCalledWith(crash);
 

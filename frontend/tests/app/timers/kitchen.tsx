@@ -10,8 +10,8 @@ import { TimersScreen } from '@/features/timers/TimersScreen';
 import { UiProviders } from '@/ui/Providers';
 import { resetPhone } from '../support/fake-phone';
 
-let mockPath = '/timers';
-jest.mock('expo-router', () => ({ usePathname: () => mockPath }));
+let mockScreen = 'Timers';
+jest.mock('@/ui/navigation', () => ({ useOpenScreen: () => mockScreen }));
 
 export const NOON = Date.UTC(2027, 0, 6, 12);
 const METRICS = {
@@ -30,7 +30,7 @@ export const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(sec
 
 /** Starts the app with nothing in memory, on the Timers tab or on another screen. */
 export async function launch(otherScreen?) {
-  mockPath = otherScreen ? '/elsewhere' : '/timers';
+  mockScreen = otherScreen ? 'Recipe' : 'Timers';
   useTimerStore.setState(useTimerStore.getInitialState());
   useAlertAccess.setState(useAlertAccess.getInitialState());
   render(

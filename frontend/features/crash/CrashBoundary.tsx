@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
-import type { ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { reportError } from '@/device/crash-reports';
 import { Button } from '@/ui/Button';
@@ -12,9 +12,7 @@ import { ScrollScreen } from '@/ui/Screen';
 const restart = () => (Platform.OS === 'web' ? window.location.assign('/') : reloadAppAsync());
 
 /** Stands in for the whole app when a screen throws, so it brings its own providers. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
-  useEffect(() => reportError(error), [error]);
-
+function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
     <UiProviders>
       <ScrollScreen>
@@ -23,10 +21,18 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
           title="Something went wrong"
           hint="Your lists, saved recipes and timers are kept."
         >
-          <Button label="Try again" onPress={retry} />
+          <Button label="Try again" onPress={resetErrorBoundary} />
           <Button variant="soft" label="Back to the start" onPress={restart} />
         </EmptyState>
       </ScrollScreen>
     </UiProviders>
+  );
+}
+
+export function CrashBoundary({ children }: { children: ReactNode }) {
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => reportError(error)}>
+      {children}
+    </ErrorBoundary>
   );
 }

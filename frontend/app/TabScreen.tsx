@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import { layout } from '@/ui/theme';
-import { SyncNotices } from './SyncNotices';
 
 // A browser keeps the other tabs under the open one, where the keyboard would still reach their controls.
 const COVERED = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });

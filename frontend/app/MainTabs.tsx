@@ -1,25 +1,20 @@
-import { Tabs } from 'expo-router';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HouseholdMenu } from '@/features/households/HouseholdMenu';
-import { Icon, type IconName } from '@/ui/Icon';
+import { Icon } from '@/ui/Icon';
 import { colors } from '@/ui/theme';
+import { TABS } from './screens';
 import { TabScreen } from './TabScreen';
 
-const TABS: { name: string; title: string; icon: IconName }[] = [
-  { name: 'recipes', title: 'Recipes', icon: 'restaurant' },
-  { name: 'saved-lists', title: 'Saved lists', icon: 'bookmarks' },
-  { name: 'shopping', title: 'Shopping', icon: 'cart' },
-  { name: 'timers', title: 'Timers', icon: 'timer' },
-  { name: 'settings', title: 'Settings', icon: 'settings' },
-];
+const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 62;
 
 export function MainTabs() {
   const insets = useSafeAreaInsets();
   return (
-    <Tabs
-      initialRouteName="shopping"
+    <Tabs.Navigator
+      initialRouteName="Shopping"
       backBehavior="initialRoute"
       screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
       screenOptions={{
@@ -34,10 +29,11 @@ export function MainTabs() {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.map(({ name, title, icon }) => (
+      {Object.entries(TABS).map(([name, { title, icon, component }]) => (
         <Tabs.Screen
           key={name}
           name={name}
+          component={component}
           options={{
             title,
             tabBarAccessibilityLabel: title,
@@ -45,7 +41,7 @@ export function MainTabs() {
           }}
         />
       ))}
-    </Tabs>
+    </Tabs.Navigator>
   );
 }
 

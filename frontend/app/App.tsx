@@ -2,6 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect } from 'react';
 import { watchConnectivity } from '@/device/connectivity';
 import { startCrashReports } from '@/device/crash-reports';
+import { CrashBoundary } from '@/features/crash/CrashBoundary';
 import { useDepartureNotice } from '@/features/households/use-departure-notice';
 import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
@@ -41,19 +42,21 @@ function SessionScreens() {
   return (
     <SignedInContext value={signedIn}>
       <HouseholdContext value={household}>
-        <RootStack isSignedIn={Boolean(signedIn)} hasHousehold={Boolean(household)} />
+        <RootStack visitor={household ? 'member' : signedIn ? 'user' : 'guest'} />
         <TimerAlerts />
       </HouseholdContext>
     </SignedInContext>
   );
 }
 
-export function RootLayout() {
+export function App() {
   return (
-    <QueryClientProvider client={queryClient}>
-      <UiProviders>
-        <SessionScreens />
-      </UiProviders>
-    </QueryClientProvider>
+    <CrashBoundary>
+      <QueryClientProvider client={queryClient}>
+        <UiProviders>
+          <SessionScreens />
+        </UiProviders>
+      </QueryClientProvider>
+    </CrashBoundary>
   );
 }

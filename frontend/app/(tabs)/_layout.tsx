@@ -1,1 +1,0 @@
-export { MainTabs as default } from '@/features/navigation/MainTabs';

@@ -1,1 +1,0 @@
-export { RecipesScreen as default } from '@/features/recipes/RecipesScreen';

@@ -1,1 +1,0 @@
-export { SavedListsScreen as default } from '@/features/saved-lists/SavedListsScreen';

@@ -1,1 +1,0 @@
-export { ShoppingScreen as default } from '@/features/shopping/ShoppingScreen';

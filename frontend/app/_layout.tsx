@@ -1,2 +1,0 @@
-export { RootLayout as default } from '@/features/navigation/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/features/crash/CrashScreen';

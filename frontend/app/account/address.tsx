@@ -1,1 +1,0 @@
-export { ChangeAddressScreen as default } from '@/features/account/ChangeAddressScreen';

@@ -1,1 +1,0 @@
-export { HouseholdPickerScreen as default } from '@/features/households/HouseholdPickerScreen';

@@ -1,1 +1,0 @@
-export { CreateOrJoinScreen as default } from '@/features/households/CreateOrJoinScreen';

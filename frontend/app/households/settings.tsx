@@ -1,1 +1,0 @@
-export { HouseholdSettingsScreen as default } from '@/features/households/HouseholdSettingsScreen';

@@ -1,1 +1,0 @@
-export { RecipeScreen as default } from '@/features/recipes/RecipeScreen';

@@ -1,1 +1,0 @@
-export { EditRecipeScreen as default } from '@/features/recipe-editor/EditorScreens';

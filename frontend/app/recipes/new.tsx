@@ -1,1 +1,0 @@
-export { NewRecipeScreen as default } from '@/features/recipe-editor/EditorScreens';

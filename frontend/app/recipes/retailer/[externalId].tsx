@@ -1,1 +1,0 @@
-export { RetailerRecipeScreen as default } from '@/features/retailer/RetailerRecipeScreen';

@@ -1,1 +1,0 @@
-export { SavedListScreen as default } from '@/features/saved-lists/SavedListScreen';
