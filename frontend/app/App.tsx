@@ -7,8 +7,9 @@ import { useDepartureNotice } from '@/features/households/use-departure-notice';
 import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
 import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
-import { queryClient } from '@/sync/query-client';
-import { restoreSession, useSession } from '@/sync/session';
+import { queryClient } from '@/api/query-client';
+import { restoreSession } from '@/session/session';
+import { useSyncedSession } from '@/sync/start-sync';
 import type { SyncClient } from '@/sync/sync-client';
 import { Loading } from '@/ui/EmptyState';
 import { UiProviders } from '@/ui/Providers';
@@ -28,7 +29,7 @@ function useReconnect(sync?: SyncClient) {
 }
 
 function SessionScreens() {
-  const { restored, signedIn } = useSession();
+  const { restored, signedIn } = useSyncedSession();
   const household = useActiveHousehold(signedIn?.sync);
   useReconnect(signedIn?.sync);
   useResumePhotoUploads(signedIn?.sync);

@@ -8,12 +8,12 @@ import { HouseholdPickerScreen } from '@/features/households/HouseholdPickerScre
 import { HouseholdSettingsScreen } from '@/features/households/HouseholdSettingsScreen';
 import { EditRecipeScreen, NewRecipeScreen } from '@/features/recipe-editor/EditorScreens';
 import { RecipeScreen } from '@/features/recipes/RecipeScreen';
-import { RecipesScreen } from '@/features/recipes/RecipesScreen';
+import { RecipesScreen } from '@/features/recipe-browser/RecipesScreen';
 import { RetailerRecipeScreen } from '@/features/retailer/RetailerRecipeScreen';
 import { SavedListScreen } from '@/features/saved-lists/SavedListScreen';
 import { SavedListsScreen } from '@/features/saved-lists/SavedListsScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
-import { ImportScreen } from '@/features/sharing/ImportScreen';
+import { ImportScreen } from '@/features/recipe-import/ImportScreen';
 import { ShoppingScreen } from '@/features/shopping/ShoppingScreen';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { TimersScreen } from '@/features/timers/TimersScreen';

@@ -6,7 +6,7 @@ import { withPhotoForm } from '@/device/photo-form';
 import { recordFormat } from '@/device/stored-record';
 import { RequestFailure } from '@/api/client';
 import type { SyncClient } from '@/sync/sync-client';
-import { catchUp, hasWriteFor } from '@/features/recipes/recipe-sync';
+import { catchUp, hasWriteFor } from '@/sync/recipe-sync';
 
 const UPLOAD_TIME = 2 * MINUTE;
 const RETRY_INTERVAL = MINUTE;

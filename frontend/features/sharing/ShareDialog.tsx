@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useStore } from 'zustand';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
-import { hasWriteFor } from '@/features/recipes/recipe-sync';
+import { hasWriteFor } from '@/sync/recipe-sync';
 import { OFFLINE_MESSAGE } from '@/api/client';
 import { useIsOffline, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';

@@ -9,7 +9,7 @@ import { IconButton } from '@/ui/IconButton';
 import { navigate } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { layout, space } from '@/ui/theme';
-import { RecipeList, type SearchProps } from './RecipeList';
+import { RecipeList, type SearchProps } from '@/features/recipes/RecipeList';
 import { Segments } from './Segments';
 
 const SEGMENTS = ['Household', 'Retailer'] as const;

@@ -1,6 +1,6 @@
 import type { Recipe } from '@shared-recipe-shopping/core';
-import type { SyncClient } from '@/sync/sync-client';
-import type { QueuedWrite } from '@/sync/write-queue';
+import type { SyncClient } from './sync-client';
+import type { QueuedWrite } from './write-queue';
 
 export const hasWriteFor = (writes: QueuedWrite[], recipeId: string) =>
   writes.some(({ write }) => 'recipeId' in write && write.recipeId === recipeId);

@@ -8,7 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { newId } from '@/device/ids';
-import { catchUp } from '@/features/recipes/recipe-sync';
+import { catchUp } from '@/sync/recipe-sync';
 import { useHousehold, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { replaceScreen } from '@/ui/navigation';
