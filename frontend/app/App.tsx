@@ -8,7 +8,7 @@ import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
 import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
 import { queryClient } from '@/api/query-client';
-import { restoreSession } from '@/session/session';
+import { restoreSession, useSession } from '@/session/session';
 import { useSyncedSession } from '@/sync/start-sync';
 import type { SyncClient } from '@/sync/sync-client';
 import { Loading } from '@/ui/EmptyState';
@@ -29,7 +29,8 @@ function useReconnect(sync?: SyncClient) {
 }
 
 function SessionScreens() {
-  const { restored, signedIn } = useSyncedSession();
+  const restored = useSession((session) => session.restored);
+  const signedIn = useSyncedSession();
   const household = useActiveHousehold(signedIn?.sync);
   useReconnect(signedIn?.sync);
   useResumePhotoUploads(signedIn?.sync);
