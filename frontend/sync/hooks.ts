@@ -1,11 +1,17 @@
-import { RuleViolation, type CollectionName, type Household } from '@shared-recipe-shopping/core';
+import {
+  RuleViolation,
+  type CollectionName,
+  type Household,
+  type Write,
+  writeSchema,
+} from '@shared-recipe-shopping/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Snapshot } from './snapshot';
 import type { SyncedSession } from './start-sync';
 import type { SyncClient, SyncState } from './sync-client';
-import type { Write } from './writes';
+import { fromFirstWrite } from './queue-format';
 
 // Contexts rather than stores, so that a screen on its way out never sees its user or household vanish.
 export const SignedInContext = createContext<SyncedSession | undefined>(undefined);
@@ -47,9 +53,9 @@ export function useCollection<Name extends CollectionName>(name: Name) {
 export function useSubmit() {
   const { sync } = useSignedIn();
   const { id } = useHousehold();
-  return (write: Write) => {
+  return (write: Write | { type: 'editSavedList'; listId: string; name: string; edit: object }) => {
     try {
-      sync.submit(id, write);
+      sync.submit(id, write.type === 'editSavedList' ? writeSchema.parse(fromFirstWrite(write)) : write);
     } catch (error) {
       if (error instanceof RuleViolation) return error.message;
       throw error;

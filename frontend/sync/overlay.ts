@@ -1,7 +1,23 @@
-import { RuleViolation, type CollectionName, type CollectionRows } from '@shared-recipe-shopping/core';
+import {
+  kindOf,
+  predictWrite,
+  Refusal,
+  RuleViolation,
+  type CollectionChanges,
+  type CollectionName,
+  type CollectionRows,
+} from '@shared-recipe-shopping/core';
 import { applyRowChanges, includes, type Snapshot } from './snapshot';
 import type { QueuedWrite } from './write-queue';
-import { kindOf } from './writes';
+
+/** The write's effect, or nothing where the server would refuse it: the server has the last word, and says why. */
+export function predictQueued(userId: string, queued: QueuedWrite, rows: Parameters<typeof predictWrite>[1]) {
+  try {
+    return predictWrite(queued.write, rows, { householdId: queued.householdId, userId, at: queued.madeAt });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
 
 const NO_ROWS: never[] = [];
 
@@ -23,7 +39,7 @@ export class Overlay<Name extends CollectionName> {
     const pending = queue.filter(
       (queued) =>
         queued.householdId === this.householdId &&
-        kindOf(queued.write).apply[this.name] &&
+        kindOf(queued.write).collections.includes(this.name) &&
         !includes(snapshot, queued),
     );
     if (base !== this.base || this.applied.some((queued, index) => queued !== pending[index])) {
@@ -42,8 +58,9 @@ export class Overlay<Name extends CollectionName> {
     return this.rows;
   }
 
-  withWrite(rows: CollectionRows[Name][], { write, madeAt }: QueuedWrite) {
-    const stamp = { householdId: this.householdId, userId: this.userId, at: madeAt };
-    return applyRowChanges(this.name, rows, kindOf(write).apply[this.name]?.(rows, write, stamp) ?? {});
+  withWrite(rows: CollectionRows[Name][], queued: QueuedWrite) {
+    const changes: CollectionChanges =
+      predictQueued(this.userId, queued, { [this.name]: rows })?.changes ?? {};
+    return applyRowChanges(this.name, rows, changes[this.name] ?? {});
   }
 }

@@ -1,4 +1,11 @@
-import { SECOND, type CollectionName, type Household } from '@shared-recipe-shopping/core';
+import {
+  householdSchema,
+  kindOf,
+  SECOND,
+  type CollectionName,
+  type Household,
+  type Write,
+} from '@shared-recipe-shopping/core';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
@@ -8,11 +15,11 @@ import { cachePrefix, type CacheHome } from './cached-value';
 import { Collection } from './collection';
 import { HouseholdDirectory } from './household-directory';
 import { HouseholdWatcher } from './household-watcher';
+import { predictQueued } from './overlay';
 import { includes } from './snapshot';
 import { fromStored, toStored } from './stored-format';
 import { WriteQueue, type QueuedWrite } from './write-queue';
 import { WriteSender } from './write-sender';
-import { collectionsChangedBy, type Write } from './writes';
 
 const LONG_QUEUE = 20;
 // How long a push may take to confirm a write before the app reads instead.
@@ -65,8 +72,10 @@ export class SyncClient {
     });
     this.queue.state.subscribe(() => this.showHouseholds());
     this.sender = new WriteSender(api, this.queue, {
-      onAccepted: ({ write }, reply) =>
-        write.type === 'renameHousehold' && this.directory.update(reply as Household),
+      onAccepted: (_queued, reply) => {
+        const household = householdSchema.safeParse(reply).data;
+        if (household) this.directory.update(household);
+      },
       onStalled: (sendStalled) => this.state.setState({ sendStalled }),
       onDrained: () => this.confirmSoon(),
     });
@@ -139,19 +148,20 @@ export class SyncClient {
   }
 
   private changedBy({ householdId, write }: QueuedWrite) {
-    return collectionsChangedBy(write).map((name) => this.collection(householdId, name));
+    return kindOf(write).collections.map((name) => this.collection(householdId, name));
   }
 
   private showHouseholds() {
-    const renames = new Map(
-      this.queue.unsent.flatMap(({ householdId, write }) =>
-        write.type === 'renameHousehold' ? [[householdId, write.name]] : [],
-      ),
+    const pending = this.queue.unsent.filter(({ write }) => kindOf(write).collections.length === 0);
+    const named = this.directory.cache.value?.households.map((held) =>
+      pending
+        .filter(({ householdId }) => householdId === held.id)
+        .reduce(
+          (household, queued) =>
+            predictQueued(this.home.userId, queued, { household })?.household ?? household,
+          held,
+        ),
     );
-    const named = this.directory.cache.value?.households.map((household) => ({
-      ...household,
-      name: renames.get(household.id) ?? household.name,
-    }));
     this.state.setState(({ households }) => ({ households: replaceEqualDeep(households, named) }));
   }
 

@@ -1,21 +1,12 @@
-import { toWriteKey } from '@shared-recipe-shopping/core';
+import { toWriteKey, type Loss, type Write } from '@shared-recipe-shopping/core';
 import { createStore } from 'zustand/vanilla';
-import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
-import { fromStored, toStored } from './stored-format';
-import type { Write } from './writes';
+import type { KeyValueStore } from '@/device/key-value-store';
+import { queueFormat, type QueueRecord } from './queue-format';
 
-export interface QueuedWrite {
-  /** One run of the app. The server reports how far it has come with each writer. */
-  writer: string;
-  sequence: number;
-  householdId: string;
-  madeAt: string;
-  write: Write;
-}
+export type QueuedWrite = Omit<QueueRecord, 'refusal' | 'lost'>;
 
-export interface RefusedWrite extends QueuedWrite {
-  refusal: string;
-}
+/** With `lost`, the server made the write, but those parts of it lost to another member's. */
+export type RefusedWrite = QueueRecord & { refusal: string };
 
 export const keyOf = ({ writer, sequence }: QueuedWrite) => toWriteKey(writer, sequence);
 
@@ -50,9 +41,7 @@ export class WriteQueue {
   }
 
   async load() {
-    const keys = await keysUnder(this.store, queuePrefix(this.userId));
-    const texts = await Promise.all(keys.map((key) => this.store.get(key)));
-    const stored = texts.flatMap((text) => fromStored<QueuedWrite | RefusedWrite>(text) ?? []);
+    const stored = await queueFormat.readAll(this.store, queuePrefix(this.userId));
     stored.sort((a, b) => a.sequence - b.sequence);
     this.lastSequence = stored.at(-1)?.sequence ?? 0;
     this.state.setState({
@@ -93,6 +82,15 @@ export class WriteQueue {
     }));
   }
 
+  /** Keeps word of the parts that lost, beside the write itself, which still has to settle. */
+  reportLosses(queued: QueuedWrite, lost: Loss[]) {
+    const report = { ...queued, lost, refusal: lost.map(({ message }) => message).join('. ') };
+    this.save(report);
+    this.state.setState(({ refused }) => ({
+      refused: [...refused.filter((other) => keyOf(other) !== keyOf(queued)), report],
+    }));
+  }
+
   /** For writes that are settled, and for reports that the user has dealt with. */
   remove(done: QueuedWrite[]) {
     if (done.length === 0) return;
@@ -108,11 +106,11 @@ export class WriteQueue {
 
   private save(queued: QueuedWrite) {
     this.store
-      .set(this.recordKey(queued), toStored(queued))
+      .set(this.recordKey(queued), queueFormat.encode(queued))
       .catch(() => this.state.setState({ storageFailed: true }));
   }
 
-  private recordKey(queued: QueuedWrite) {
-    return queuePrefix(this.userId) + keyOf(queued);
+  private recordKey(record: QueueRecord) {
+    return queuePrefix(this.userId) + keyOf(record) + (record.lost ? '.lost' : '');
   }
 }

@@ -1,8 +1,7 @@
-import { SECOND } from '@shared-recipe-shopping/core';
+import { kindOf, lostSchema, requestOf, SECOND } from '@shared-recipe-shopping/core';
 import type { ApiClient, RequestFailure } from './api-client';
 import { backoffDelay } from '@/device/timing';
 import { keyOf, type QueuedWrite, type WriteQueue } from './write-queue';
-import { kindOf } from './writes';
 
 const LONGEST_BACKOFF = 30 * SECOND;
 
@@ -49,11 +48,8 @@ export class WriteSender {
 
   private async send(queued: QueuedWrite) {
     const { write, householdId } = queued;
-    const kind = kindOf(write);
-    const request = {
-      ...kind.request(write, `/households/${householdId}`),
-      headers: { 'idempotency-key': keyOf(queued) },
-    };
+    const { method, url, body, query } = requestOf(write, householdId);
+    const request = { method, url, data: body, params: query, headers: { 'idempotency-key': keyOf(queued) } };
     const outcome = await this.api(request).catch((failure: RequestFailure) => failure);
     if (this.stopped) return;
 
@@ -65,9 +61,11 @@ export class WriteSender {
     this.failures = 0;
     this.listeners.onStalled(false);
     if (!(outcome instanceof Error)) {
+      const lost = lostSchema.safeParse(outcome.data).data?.lost;
+      if (lost) this.queue.reportLosses(queued, lost);
       this.queue.markAccepted(queued);
       this.listeners.onAccepted(queued, outcome.data);
-    } else if (outcome.status === 404 && kind.isDelete?.(write)) this.queue.markAccepted(queued);
+    } else if (outcome.status === 404 && kindOf(write).isDelete) this.queue.markAccepted(queued);
     else if (outcome.status === 401) this.stop();
     else this.queue.refuse(queued, outcome.message);
   }

@@ -9,16 +9,16 @@ import { ApiError, notAMember } from '../platform/http/errors';
 import { publishChange, type HouseholdChange } from './revisions';
 import { findEarlierWrite, idempotencyKeyOf, storeWrite } from './stored-writes';
 
-export interface Write extends Transaction {
+/** The transaction of one write. */
+export interface LockedHousehold extends Transaction {
   /** Locked until the write commits. */
   household: HouseholdRow;
   stamp: WriteStamp;
 }
 
-export interface WriteOutcome extends Omit<HouseholdChange, 'write'> {
-  /** Without one the answer is 204. */
-  reply?: unknown;
-}
+/** The reply must fit the route's schema. Without one the answer is 204. */
+export type WriteOutcome<Body> = Omit<HouseholdChange, 'write'> &
+  (null extends Body ? { reply?: Body } : { reply: Body });
 
 export const targetOf = (request: FastifyRequest) => `${request.method} ${request.routeOptions.url}`;
 
@@ -50,11 +50,11 @@ export async function rememberReply(
  * raises the revision and pushes the changed rows. Name every collection that the route can change
  * in `changes`, even when no row did, since the app waits for those to include its write.
  */
-export async function writeToHousehold(
+export async function writeToHousehold<Reply extends FastifyReply>(
   context: Context,
   request: FastifyRequest,
-  reply: FastifyReply,
-  work: (write: Write) => Promise<WriteOutcome>,
+  reply: Reply,
+  work: (locked: LockedHousehold) => Promise<WriteOutcome<Parameters<Reply['send']>[0]>>,
   householdId = request.household.id,
 ) {
   const { userId } = request.session;

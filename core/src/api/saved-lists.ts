@@ -48,3 +48,9 @@ export const savedListSchema = z.object({
   updatedAt: timeField,
 });
 export type SavedList = z.infer<typeof savedListSchema>;
+
+export type SavedListEdit =
+  | { type: 'rename'; name: string }
+  | { type: 'addItem'; item: SavedItem }
+  | { type: 'changeItem'; itemId: string; changes: SavedItemChanges }
+  | { type: 'removeItem'; itemId: string };

@@ -1,4 +1,4 @@
-import { kindOf } from '@/sync/writes';
+import { kindOf } from '@shared-recipe-shopping/core';
 import { Button } from '@/ui/Button';
 import { navigate } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';

@@ -1,10 +1,9 @@
-import { contentOf, type Recipe, type RecipeContent } from '@shared-recipe-shopping/core';
+import { contentOf, type Recipe, type RecipeContent, type WriteOf } from '@shared-recipe-shopping/core';
 import type { RefusedWrite } from '@/sync/write-queue';
-import type { RecipeWrite } from '@/sync/writes/recipes';
 
 /** A refused write that holds what somebody typed into the editor. */
 export type DraftWrite = RefusedWrite & {
-  write: Extract<RecipeWrite, { type: 'createRecipe' | 'changeRecipe' }>;
+  write: WriteOf<'createRecipe' | 'changeRecipe'>;
 };
 
 export const isDraft = (refused: RefusedWrite): refused is DraftWrite =>

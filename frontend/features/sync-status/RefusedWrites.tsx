@@ -1,11 +1,10 @@
-import { countOf } from '@shared-recipe-shopping/core';
+import { countOf, kindOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { DraftNotice } from '@/features/recipe-editor/DraftNotice';
 import { isDraft } from '@/features/recipe-editor/drafts';
 import { useSignedIn } from '@/sync/hooks';
 import { keyOf, type RefusedWrite } from '@/sync/write-queue';
-import { kindOf } from '@/sync/writes';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';

@@ -59,10 +59,10 @@ function userActions(random, pick) {
       const item = { id: `saved-${++lastId}`, name: pick(NAMES), quantity: null, unit: null };
       record.savedItems.add(item.id);
       device.submit({
-        type: 'editSavedList',
+        type: 'addSavedItem',
         listId: 'weekly',
         name: 'Weekly',
-        edit: { type: 'addItem', item },
+        item,
       });
     },
   ];

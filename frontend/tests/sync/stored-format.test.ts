@@ -37,9 +37,11 @@ test('a queue and a cache of format 1, with a write of every type, open whole', 
   ]);
 });
 
-test('a torn record, or one from a later release, is left alone and costs no other', async () => {
+test('a torn record, an unknown write, or a record from a later release is left alone and costs no other', async () => {
   const strangers = {
-    'queue/cook/later.1': '{"format":2,"value":{}}',
+    'queue/cook/later.1': '{"format":99,"value":{}}',
+    'queue/cook/unknown.1': stored.queue['queue/cook/first-run.7'].replace('changeItem', 'polishItem'),
+    'queue/cook/misfit.1': stored.queue['queue/cook/first-run.7'].replace('"itemId"', '"rowId"'),
     'queue/cook/torn.1': '{"format":1,"val',
   };
   const device = await deviceWith({ ...stored, queue: { ...stored.queue, ...strangers } });

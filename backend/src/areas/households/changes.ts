@@ -18,10 +18,13 @@ export async function unusedInviteCode(db: Db): Promise<string> {
   return taken ? unusedInviteCode(db) : code;
 }
 
+export async function saveDetails(db: Db, householdId: string, details: Details) {
+  await db.updateTable('households').set(details).where('id', '=', householdId).execute();
+}
+
 /** Saves the details and returns the household as it will stand once the write is published. */
 export async function changeHousehold(db: Db, locked: HouseholdRow, details: Details = {}) {
-  if (Object.keys(details).length > 0)
-    await db.updateTable('households').set(details).where('id', '=', locked.id).execute();
+  if (Object.keys(details).length > 0) await saveDetails(db, locked.id, details);
   return withMembers(db, { ...locked, ...details, revision: nextRevision(locked) });
 }
 

@@ -4,14 +4,16 @@ import {
   householdSchema,
   idField,
   joinHouseholdSchema,
+  requireCreator,
   type Household,
 } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import { noContent, type Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/errors';
 import { requireMember } from '../../platform/access/guard';
-import { writeToHousehold, type Write } from '../../sync/write';
-import { changeHousehold, deleteHousehold, endMembership, unusedInviteCode } from './changes';
+import { writeToHousehold } from '../../sync/write';
+import { writeRoute } from '../../sync/write-route';
+import { changeHousehold, deleteHousehold, endMembership, saveDetails, unusedInviteCode } from './changes';
 import { createHousehold, joinHousehold } from './joining';
 import { findHouseholdOfMember } from '../../platform/access/membership';
 import { householdParams as params } from '../../platform/access/household-params';
@@ -19,12 +21,6 @@ import { listHouseholdRows, withMembers } from './queries';
 
 const response = { 200: householdSchema };
 const config = { access: 'user' } as const;
-
-function requireCreator({ household, stamp }: Write, action: string) {
-  if (household.creatorId !== stamp.userId) {
-    throw new ApiError(403, 'not_the_creator', `Only the household's creator can ${action}`);
-  }
-}
 
 const pushAndReply = (household: Household) => ({ household, reply: household });
 
@@ -64,22 +60,17 @@ export function householdRoutes(api: Api, context: Context) {
       ),
   );
 
-  api.patch(
-    '/households/:householdId',
-    { schema: { summary: 'Rename a household', params, body: householdNameSchema, response } },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async (write) => {
-        requireCreator(write, 'rename it');
-        return pushAndReply(await changeHousehold(write.db, write.household, request.body));
-      }),
-  );
+  writeRoute(api, context, 'renameHousehold', {
+    load: ({ db, household }) => changeHousehold(db, household),
+    save: ({ db }, { reply: { id, name } }) => saveDetails(db, id, { name }),
+  });
 
   api.delete(
     '/households/:householdId',
     { schema: { summary: 'Delete a household and all that is in it', params, response: noContent } },
     (request, reply) =>
       writeToHousehold(context, request, reply, async (write) => {
-        requireCreator(write, 'delete it');
+        requireCreator(write.household, write.stamp.userId, 'delete it');
         await deleteHousehold(write, write.household.id);
         return {};
       }),
@@ -110,7 +101,7 @@ export function householdRoutes(api: Api, context: Context) {
         if (userId === write.stamp.userId)
           return { household: await endMembership(write, household, userId) };
 
-        requireCreator(write, 'remove members');
+        requireCreator(write.household, write.stamp.userId, 'remove members');
         if (!(await findHouseholdOfMember(db, household.id, userId))) {
           throw new ApiError(404, 'not_found', 'That person is no longer a member');
         }

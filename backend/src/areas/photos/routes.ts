@@ -1,12 +1,14 @@
 import multipart from '@fastify/multipart';
-import { idField, recipeSchema } from '@shared-recipe-shopping/core';
+import { idField, recipeSchema, savedRecipe } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { forMembersOfRecipe, RECIPE, recipeParams as params, requireRecipe } from '../recipes/access';
-import { outcomeOf } from '../recipes/writes';
+import { updateRecipe } from '../recipes/queries';
+import { loadRecipe } from '../recipes/writes';
 import { writeToHousehold } from '../../sync/write';
+import { writeRoute } from '../../sync/write-route';
 import { preparePhoto } from './prepare';
-import { photoOfRecipe, setPhoto } from './queries';
+import { deletePhoto, photoOfRecipe, setPhoto } from './queries';
 import { photoSchema, sendPhoto } from './send';
 import { readUploadedPhoto, UPLOAD_LIMITS } from './upload';
 
@@ -35,20 +37,20 @@ export async function photoRoutes(api: Api, context: Context) {
       async (request, reply) => {
         const photo = await preparePhoto(await readUploadedPhoto(request));
         return writeToHousehold(context, request, reply, async (write) =>
-          outcomeOf(await setPhoto(write, await requireRecipe(write.db, request), photo)),
+          savedRecipe(await setPhoto(write, await requireRecipe(write.db, request), photo)),
         );
       },
     );
   });
 
-  api.delete(
-    `${RECIPE}/photo`,
-    { config, schema: { summary: "Remove a recipe's photo", params, response } },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async (write) =>
-        outcomeOf(await setPhoto(write, await requireRecipe(write.db, request), null)),
-      ),
-  );
+  writeRoute(api, context, 'removeRecipePhoto', {
+    config,
+    load: loadRecipe,
+    async save(locked, { reply: recipe }) {
+      await deletePhoto(locked.db, recipe.id);
+      await updateRecipe(locked, recipe);
+    },
+  });
 
   api.get(
     `${RECIPE}/photo/:digest`,

@@ -1,4 +1,4 @@
-import { idField } from '@shared-recipe-shopping/core';
+import { idField, RECIPE_GONE } from '@shared-recipe-shopping/core';
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
@@ -10,7 +10,7 @@ import { findHouseholdIdForMember, findRecipe } from './queries';
 export const RECIPE = '/recipes/:recipeId';
 export const recipeParams = z.object({ recipeId: idField });
 
-const recipeGone = () => notFound('That recipe has been deleted');
+const recipeGone = () => notFound(RECIPE_GONE);
 
 /** For routes under /recipes/:recipeId. Another household's recipe is as missing as a deleted one. */
 export const forMembersOfRecipe = ({ database: { db } }: Context): FastifyContextConfig => ({

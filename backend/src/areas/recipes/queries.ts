@@ -1,6 +1,7 @@
-import { labelKey, withKnownSpellings, type Recipe } from '@shared-recipe-shopping/core';
+import { labelKey, type Recipe } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/errors';
+import type { LockedHousehold } from '../../sync/write';
 
 const recipesOf = (db: Db, householdId: string) =>
   db.selectFrom('recipes').where('householdId', '=', householdId);
@@ -33,20 +34,21 @@ export async function findHouseholdIdForMember(db: Db, recipeId: string, userId:
   return row?.householdId;
 }
 
-async function withHouseholdSpellings(db: Db, recipe: Recipe): Promise<Recipe> {
+/** How the household's other recipes spell these labels. */
+export async function knownLabelsFor({ db, household }: LockedHousehold, recipeId: string, labels: string[]) {
   const known: string[] = [];
-  for (const label of recipe.labels) {
+  for (const label of labels) {
     const row = await db
       .selectFrom('recipeLabels')
       .select('label')
-      .where('householdId', '=', recipe.householdId)
+      .where('householdId', '=', household.id)
       .where('labelKey', '=', labelKey(label))
-      .where('recipeId', '!=', recipe.id)
+      .where('recipeId', '!=', recipeId)
       .limit(1)
       .executeTakeFirst();
     if (row) known.push(row.label);
   }
-  return { ...recipe, labels: withKnownSpellings(recipe.labels, known) };
+  return known;
 }
 
 async function indexLabels(db: Db, { id: recipeId, householdId, labels }: Recipe) {
@@ -55,9 +57,7 @@ async function indexLabels(db: Db, { id: recipeId, householdId, labels }: Recipe
   if (rows.length > 0) await db.insertInto('recipeLabels').values(rows).execute();
 }
 
-/** Returns the recipe as stored. */
-export async function insertRecipe(db: Db, written: Recipe) {
-  const recipe = await withHouseholdSpellings(db, written);
+export async function insertRecipe({ db }: LockedHousehold, recipe: Recipe) {
   const { id, householdId, externalId } = recipe;
   await db
     .insertInto('recipes')
@@ -66,21 +66,17 @@ export async function insertRecipe(db: Db, written: Recipe) {
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError(409, 'id_taken', 'A recipe with this id exists already'));
   await indexLabels(db, recipe);
-  return recipe;
 }
 
-/** Returns the recipe as stored. */
-export async function updateRecipe(db: Db, written: Recipe) {
-  const recipe = await withHouseholdSpellings(db, written);
+export async function updateRecipe({ db }: LockedHousehold, recipe: Recipe) {
   await db
     .updateTable('recipes')
     .set({ json: JSON.stringify(recipe) })
     .where('id', '=', recipe.id)
     .execute();
   await indexLabels(db, recipe);
-  return recipe;
 }
 
-export async function deleteRecipe(db: Db, { id }: Recipe) {
+export async function deleteRecipe(db: Db, id: string) {
   await db.deleteFrom('recipes').where('id', '=', id).execute();
 }

@@ -1,19 +1,11 @@
-import {
-  changeRecipe,
-  newRecipeSchema,
-  recipeChangesSchema,
-  recipeSchema,
-} from '@shared-recipe-shopping/core';
+import { recipeSchema } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
-import { householdParams } from '../../platform/access/household-params';
-import { noContent, type Api } from '../../platform/http/api';
+import type { Api } from '../../platform/http/api';
 import { collectionRoute } from '../../sync/collection-route';
-import { writeToHousehold } from '../../sync/write';
+import { writeRoute } from '../../sync/write-route';
 import { forMembersOfRecipe, RECIPE, recipeParams as params, requireRecipe } from './access';
-import { deleteRecipe, listRecipesAsJson, updateRecipe } from './queries';
-import { addRecipe, outcomeOf } from './writes';
-
-const response = { 200: recipeSchema };
+import { deleteRecipe, knownLabelsFor, listRecipesAsJson, updateRecipe } from './queries';
+import { loadRecipe, needsOfNewRecipe, saveNewRecipe } from './writes';
 
 export function recipeRoutes(api: Api, context: Context) {
   const config = forMembersOfRecipe(context);
@@ -25,38 +17,29 @@ export function recipeRoutes(api: Api, context: Context) {
     load: listRecipesAsJson,
   });
 
-  api.post(
-    '/households/:householdId/recipes',
-    { schema: { summary: 'Create a recipe', params: householdParams, body: newRecipeSchema, response } },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async (write) =>
-        outcomeOf(await addRecipe(write, request.body)),
-      ),
-  );
-
-  api.get(RECIPE, { config, schema: { summary: 'Read a recipe', params, response } }, (request) =>
-    requireRecipe(context.database.db, request),
-  );
-
-  api.patch(
+  api.get(
     RECIPE,
-    { config, schema: { summary: 'Change a recipe', params, body: recipeChangesSchema, response } },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async ({ db, stamp }) =>
-        outcomeOf(
-          await updateRecipe(db, changeRecipe(await requireRecipe(db, request), request.body, stamp)),
-        ),
-      ),
+    { config, schema: { summary: 'Read a recipe', params, response: { 200: recipeSchema } } },
+    (request) => requireRecipe(context.database.db, request),
   );
 
-  api.delete(
-    RECIPE,
-    { config, schema: { summary: 'Delete a recipe', params, response: noContent } },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async ({ db }) => {
-        const recipe = await requireRecipe(db, request);
-        await deleteRecipe(db, recipe);
-        return { changes: { recipes: { removed: [recipe.id] } } };
-      }),
-  );
+  writeRoute(api, context, 'createRecipe', {
+    load: (locked, { body }) => needsOfNewRecipe(locked, body),
+    save: saveNewRecipe,
+  });
+
+  writeRoute(api, context, 'changeRecipe', {
+    config,
+    load: async (locked, request) => ({
+      recipe: await loadRecipe(locked, request),
+      knownLabels: await knownLabelsFor(locked, request.params.recipeId, request.body.labels ?? []),
+    }),
+    save: (locked, { reply }) => updateRecipe(locked, reply),
+  });
+
+  writeRoute(api, context, 'deleteRecipe', {
+    config,
+    load: loadRecipe,
+    save: ({ db }, _effect, { params }) => deleteRecipe(db, params.recipeId),
+  });
 }

@@ -1,12 +1,24 @@
-import { createRecipe, type NewRecipe, type Recipe } from '@shared-recipe-shopping/core';
-import type { Write, WriteOutcome } from '../../sync/write';
-import { countRecipes, insertRecipe } from './queries';
+import { createRecipe, savedRecipe, type NewRecipe, type Recipe } from '@shared-recipe-shopping/core';
+import type { LockedHousehold } from '../../sync/write';
+import { countRecipes, findRecipe, insertRecipe, knownLabelsFor } from './queries';
 
-export const addRecipe = async ({ db, stamp }: Write, recipe: NewRecipe) =>
-  insertRecipe(db, createRecipe(recipe, await countRecipes(db, stamp.householdId), stamp));
+export const loadRecipe = (
+  { db, household }: LockedHousehold,
+  { params }: { params: { recipeId: string } },
+) => findRecipe(db, household.id, 'id', params.recipeId);
 
-/** Answers with the recipe and pushes it to the other members. */
-export const outcomeOf = (recipe: Recipe): WriteOutcome => ({
-  changes: { recipes: { upserted: [recipe] } },
-  reply: recipe,
+export const needsOfNewRecipe = async (locked: LockedHousehold, recipe: Pick<Recipe, 'id' | 'labels'>) => ({
+  count: await countRecipes(locked.db, locked.household.id),
+  knownLabels: await knownLabelsFor(locked, recipe.id, recipe.labels),
 });
+
+export const saveNewRecipe = (locked: LockedHousehold, { reply }: { reply: Recipe }) =>
+  insertRecipe(locked, reply);
+
+/** For a recipe that only the server can make, such as an import. Returns it as stored. */
+export async function addRecipe(locked: LockedHousehold, recipe: NewRecipe) {
+  const { count, knownLabels } = await needsOfNewRecipe(locked, recipe);
+  const effect = savedRecipe(createRecipe(recipe, count, locked.stamp), knownLabels);
+  await saveNewRecipe(locked, effect);
+  return effect.reply;
+}

@@ -1,12 +1,10 @@
-import { idField, recipeSchema, retailerRecipeSchema } from '@shared-recipe-shopping/core';
+import { retailerRecipeSchema } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
-import { householdParams } from '../../platform/access/household-params';
 import type { Api } from '../../platform/http/api';
-import { notFound } from '../../platform/http/errors';
+import { writeRoute } from '../../sync/write-route';
 import { findRecipe } from '../recipes/queries';
-import { addRecipe, outcomeOf } from '../recipes/writes';
-import { writeToHousehold } from '../../sync/write';
+import { needsOfNewRecipe, saveNewRecipe } from '../recipes/writes';
 import { CATALOGUE } from './catalogue';
 
 export function retailerRoutes(api: Api, context: Context) {
@@ -22,24 +20,17 @@ export function retailerRoutes(api: Api, context: Context) {
     () => ({ recipes: CATALOGUE }),
   );
 
-  api.post(
-    '/households/:householdId/recipes/from-retailer',
-    {
-      schema: {
-        summary: 'Save a retailer recipe to a household, unless it has a copy',
-        params: householdParams,
-        body: z.object({ id: idField, externalId: idField }),
-        response: { 200: recipeSchema },
-      },
+  writeRoute(api, context, 'saveRetailerRecipe', {
+    async load(locked, { body: { id, externalId } }) {
+      const original = CATALOGUE.find((recipe) => recipe.externalId === externalId);
+      return {
+        copy: await findRecipe(locked.db, locked.household.id, 'externalId', externalId),
+        original,
+        ...(await needsOfNewRecipe(locked, { id, labels: original?.labels ?? [] })),
+      };
     },
-    (request, reply) =>
-      writeToHousehold(context, request, reply, async (write) => {
-        const { id, externalId } = request.body;
-        const copy = await findRecipe(write.db, write.household.id, 'externalId', externalId);
-        if (copy) return outcomeOf(copy);
-        const original = CATALOGUE.find((recipe) => recipe.externalId === externalId);
-        if (!original) throw notFound('The retailer has no such recipe');
-        return outcomeOf(await addRecipe(write, { ...original, id }));
-      }),
-  );
+    async save(locked, effect) {
+      if (effect.changes.recipes.upserted) await saveNewRecipe(locked, effect);
+    },
+  });
 }

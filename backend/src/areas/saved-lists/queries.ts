@@ -1,6 +1,7 @@
-import type { SavedList } from '@shared-recipe-shopping/core';
+import type { RowChanges, SavedList } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
 import type { SavedListTables } from '../../platform/database/tables/saved-lists';
+import type { LockedHousehold } from '../../sync/write';
 
 const toSavedList = (row: SavedListTables['savedLists']): SavedList => ({
   ...row,
@@ -18,15 +19,18 @@ export async function findSavedList(db: Db, householdId: string, id: string) {
   return row && toSavedList(row);
 }
 
-export async function saveSavedList(db: Db, list: SavedList) {
-  const row = { ...list, items: JSON.stringify(list.items) };
-  await db
-    .insertInto('savedLists')
-    .values(row)
-    .onConflict((conflict) => conflict.columns(['householdId', 'id']).doUpdateSet(row))
-    .execute();
-}
-
-export async function deleteSavedList(db: Db, { householdId, id }: SavedList) {
-  await db.deleteFrom('savedLists').where('householdId', '=', householdId).where('id', '=', id).execute();
+export async function saveSavedLists(
+  { db, household }: LockedHousehold,
+  { upserted = [], removed = [] }: RowChanges<SavedList>,
+) {
+  for (const list of upserted) {
+    const row = { ...list, items: JSON.stringify(list.items) };
+    await db
+      .insertInto('savedLists')
+      .values(row)
+      .onConflict((conflict) => conflict.columns(['householdId', 'id']).doUpdateSet(row))
+      .execute();
+  }
+  for (const id of removed)
+    await db.deleteFrom('savedLists').where('householdId', '=', household.id).where('id', '=', id).execute();
 }

@@ -1,5 +1,6 @@
 import {
   recipeSchema,
+  savedRecipe,
   shareCodeSchema,
   sharePreviewSchema,
   typedCodeField,
@@ -19,7 +20,7 @@ import { tryCode } from '../../platform/http/typed-codes';
 import { setPhoto } from '../photos/queries';
 import { photoSchema, sendPhoto } from '../photos/send';
 import { forMembersOfRecipe, RECIPE, recipeParams, requireRecipe } from '../recipes/access';
-import { addRecipe, outcomeOf } from '../recipes/writes';
+import { addRecipe } from '../recipes/writes';
 import { writeToHousehold } from '../../sync/write';
 import { createShare, findLiveShare, photoOfShare, type Share } from './queries';
 
@@ -113,7 +114,7 @@ export function sharingRoutes(api: Api, context: Context) {
             id: randomUUID(),
             origin: 'imported',
           });
-          return outcomeOf(photo ? await setPhoto(write, recipe, photo) : recipe);
+          return savedRecipe(photo ? await setPhoto(write, recipe, photo) : recipe);
         },
         household.id,
       );

@@ -1,14 +1,15 @@
-import { countAdds, type NewItem, type WriteStamp } from '@shared-recipe-shopping/core';
+import type { ItemFrequency, RowChanges } from '@shared-recipe-shopping/core';
 import { compiledInBatches } from '../../platform/database/compiled-once';
 import type { Db } from '../../platform/database/database';
 import type { ShoppingTables } from '../../platform/database/tables/shopping';
+import type { LockedHousehold } from '../../sync/write';
 
 const COLUMNS = ['nameKey', 'displayName', 'count', 'lastAddedAt'] as const;
 
 export const listFrequencies = (db: Db, householdId: string) =>
   db.selectFrom('itemFrequencies').select(COLUMNS).where('householdId', '=', householdId).execute();
 
-const addToFrequencies = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
+const increaseCounts = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
   db
     .insertInto('itemFrequencies')
     .values(
@@ -30,8 +31,11 @@ const addToFrequencies = compiledInBatches((db, rows: ShoppingTables['itemFreque
 );
 
 /** Returns the frequencies as they stand afterwards. */
-export const recordAdds = (db: Db, added: NewItem[], { householdId, at }: WriteStamp) =>
-  addToFrequencies(
+export const addToFrequencies = (
+  { db, household }: LockedHousehold,
+  { upserted = [] }: RowChanges<ItemFrequency>,
+) =>
+  increaseCounts(
     db,
-    countAdds([], added, at).map((increase) => ({ ...increase, householdId })),
+    upserted.map((increase) => ({ ...increase, householdId: household.id })),
   );

@@ -8,6 +8,7 @@ import {
 import { compiledInBatches, compiledOnce } from '../../platform/database/compiled-once';
 import type { Db } from '../../platform/database/database';
 import type { ShoppingTables } from '../../platform/database/tables/shopping';
+import type { LockedHousehold } from '../../sync/write';
 
 type ItemRow = ShoppingTables['items'];
 type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
@@ -117,11 +118,10 @@ const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
 );
 
 export async function saveItems(
-  db: Db,
-  householdId: string,
+  { db, household }: LockedHousehold,
   { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
 ) {
   await upsertItems(db, upserted.map(toRow));
   if (removed.length > 0)
-    await db.deleteFrom('items').where('householdId', '=', householdId).where('id', 'in', removed).execute();
+    await db.deleteFrom('items').where('householdId', '=', household.id).where('id', 'in', removed).execute();
 }

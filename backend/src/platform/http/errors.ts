@@ -1,4 +1,4 @@
-import { LIMITS, RuleViolation, SECOND, type ErrorReply } from '@shared-recipe-shopping/core';
+import { LIMITS, Refusal, RuleViolation, SECOND, type ErrorReply } from '@shared-recipe-shopping/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { DatabaseUnavailable } from '../database/database';
@@ -31,6 +31,7 @@ const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMS
 
 function explain(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof Refusal) return new ApiError(error.status, error.code, error.message);
   if (error instanceof RuleViolation) return new ApiError(409, 'limit_reached', error.message);
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(

@@ -1,0 +1,43 @@
+import { lossSchema, writeSchema } from '@shared-recipe-shopping/core';
+import { z } from 'zod';
+import { recordFormat } from '@/device/stored-record';
+
+const recordSchema = z.object({
+  /** One run of the app. The server reports how far it has come with each writer. */
+  writer: z.string(),
+  sequence: z.int(),
+  householdId: z.string(),
+  madeAt: z.string(),
+  write: writeSchema,
+  /** Why the write, or with `lost` a part of it, was not saved. */
+  refusal: z.string().optional(),
+  lost: z.array(lossSchema).optional(),
+});
+
+export type QueueRecord = z.infer<typeof recordSchema>;
+
+const firstRecordSchema = z.looseObject({ write: z.looseObject({ type: z.string() }) });
+const firstEditSchema = z.looseObject({ type: z.enum(['rename', 'addItem', 'changeItem', 'removeItem']) });
+
+const TYPE_OF_EDIT = {
+  rename: 'renameSavedList',
+  addItem: 'addSavedItem',
+  changeItem: 'changeSavedItem',
+  removeItem: 'removeSavedItem',
+};
+
+/** Format 1 has one type of write for the four edits of a saved list. */
+export function fromFirstWrite(write: z.infer<typeof firstRecordSchema>['write']) {
+  if (write.type !== 'editSavedList') return write;
+  const edit = firstEditSchema.parse(write.edit);
+  return { ...edit, ...write, type: TYPE_OF_EDIT[edit.type], newName: edit.name };
+}
+
+export const queueFormat = recordFormat(recordSchema, {
+  upgrades: [
+    (older) => {
+      const record = firstRecordSchema.parse(older);
+      return { ...record, write: fromFirstWrite(record.write) };
+    },
+  ],
+});
