@@ -1,4 +1,4 @@
-import { SECOND, SOCKET_CLOSE } from '@shared-recipe-shopping/core';
+import { LIMITS, SECOND, SOCKET_CLOSE } from '@shared-recipe-shopping/core';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
@@ -6,6 +6,7 @@ import { householdParams } from '../platform/access/household-params';
 import type { Api } from '../platform/http/api';
 import { ApiError, logFailure, notSignedIn } from '../platform/http/errors';
 import { requireMember, requireSession } from '../platform/access/guard';
+import { watchForMissedChanges } from './missed-changes';
 import { SocketHub } from './socket-hub';
 
 const SIGN_IN_TIME = 5 * SECOND;
@@ -23,19 +24,25 @@ function readToken(data: RawData) {
 }
 
 export function liveRoutes(api: Api, context: Context) {
-  const { feed } = context.database;
+  const { db, engine, feed } = context.database;
   const hub = new SocketHub(feed);
-  api.addHook('onClose', async () => hub.stop());
+  const stopWatching = engine === 'postgres' ? watchForMissedChanges(db, hub) : undefined;
+  api.addHook('onClose', async () => {
+    hub.stop();
+    stopWatching?.();
+  });
 
   async function admit(socket: WebSocket, householdId: string, token: string) {
     const session = await requireSession(context, token);
     if (!feed.connected) socket.close(SOCKET_CLOSE.tryAgain);
+    if (hub.countSocketsOf(session.userId) >= LIMITS.socketsPerUser)
+      socket.close(SOCKET_CLOSE.tooMany, `A user can have at most ${LIMITS.socketsPerUser} open sockets`);
     if (socket.readyState !== socket.OPEN) return;
     // Watching first, then checking, leaves no moment in which a sign-out or a removal goes unnoticed.
-    const startSending = hub.watch(householdId, session, socket);
+    const listener = hub.watch(householdId, session, socket);
     await requireSession(context, token);
-    const { revision } = await requireMember(context.database.db, householdId, session.userId);
-    startSending(revision);
+    const { revision } = await requireMember(db, householdId, session.userId);
+    listener.admit(revision);
   }
 
   api.get(

@@ -107,3 +107,29 @@ test.each([
   const { closed } = await rawConnection(server.origin, requestHead(`GET ${path}`, UPGRADE));
   expect(statusOf(await closed)).toBe(status);
 });
+
+test("a user's 51st socket is closed with the limit, until one of theirs closes", async () => {
+  const { server, creator, member, home } = await freshHousehold();
+  const open = await Promise.all(Array.from({ length: 50 }, () => member.listen(home.id)));
+  const extra = await openSocket(server, home);
+  extra.socket.send(JSON.stringify({ token: member.token }));
+  const [code, reason] = await once(extra.socket, 'close');
+  expect([code, String(reason)]).toEqual([SOCKET_CLOSE.tooMany, 'A user can have at most 50 open sockets']);
+
+  open.pop().socket.close();
+  await eventually(() => expect(socketsOf(server)).toHaveLength(49));
+  open.push(await member.listen(home.id), await creator.listen(home.id));
+  await creator.post(`${home.path}/items`, { items: [newItem('Milk')] });
+  await eventually(() => expect(open.filter(({ changes }) => changes.length === 1)).toHaveLength(51));
+});
+
+test('changes that are announced out of order are pushed in order', async () => {
+  const { server, creator, member, home } = await freshHousehold();
+  const { changes } = await member.listen(home.id);
+  server.events.hold();
+  const names = ['First', 'Second', 'Third'];
+  for (const name of names) await creator.post(`${home.path}/items`, { items: [newItem(name)] });
+  server.events.held.reverse();
+  server.events.release();
+  await eventually(() => expect(changes.map(({ changes }) => changes.items.upserted[0].name)).toEqual(names));
+});

@@ -16,18 +16,21 @@ async function twoProcesses() {
 }
 
 test("with 1,000 sockets, a write to one process reaches the other's clients, in order and once", async () => {
-  const { clients, home } = await twoProcesses();
-  const homes = [home];
-  while (homes.length < 10) homes.push(await householdOf(clients[0]));
+  const { first, second, withDatabase } = await twoProcesses();
+  const homes = [];
   const listeners = [];
   onTestFinished(() => listeners.forEach(({ socket }) => socket.terminate()));
-  for (const { id } of homes) {
+  while (homes.length < 10) {
+    const { token } = await withDatabase((database) => seedUser(database, 'Test Cook'));
+    const clients = [first, second].map(({ origin }) => apiClient(origin, token));
+    const { id, path } = await householdOf(clients[0]);
+    homes.push({ path, clients });
     const listen = async (_, index) => ({ id, ...(await clients[index % 2].listen(id)) });
     listeners.push(...(await Promise.all(Array.from({ length: 100 }, listen))));
   }
 
   // Each add is too large for one notice, so pieces from both processes are on their way together.
-  const add = ({ path }, index) =>
+  const add = ({ path, clients }, index) =>
     clients[index % 2].post(`${path}/items`, {
       items: Array.from({ length: 20 }, () => newItem('Crème 🥛')),
     });
@@ -89,4 +92,16 @@ test('a process that is cut off in the middle of a write does not keep the house
   });
   await expect(write).rejects.toThrow();
   expect(await namesOn(clients[1], home)).toEqual(['Milk']);
+});
+
+test('a socket is closed when the notice of a change never comes', async () => {
+  const { first, account, home, withDatabase } = await twoProcesses();
+  const { closed } = await apiClient(first.origin, account.token).listen(home.id);
+  await withDatabase(({ db }) =>
+    db
+      .updateTable('households')
+      .set((household) => ({ revision: household('revision', '+', 1) }))
+      .execute(),
+  );
+  expect(await closed).toBe(SOCKET_CLOSE.tryAgain);
 });

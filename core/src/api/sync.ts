@@ -62,7 +62,13 @@ export type LiveMessage = ChangeMessage | { type: 'ready' } | { type: 'heartbeat
 
 export const HEARTBEAT_INTERVAL_MS = 10_000;
 
-export const SOCKET_CLOSE = { signedOut: 4401, notAMember: 4403, silent: 4408, tryAgain: 1013 } as const;
+export const SOCKET_CLOSE = {
+  signedOut: 4401,
+  notAMember: 4403,
+  silent: 4408,
+  tooMany: 4429,
+  tryAgain: 1013,
+} as const;
 
 export const toWriteKey = (writer: string, sequence: number) => `${writer}.${sequence}`;
 

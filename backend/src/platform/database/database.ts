@@ -17,8 +17,15 @@ export interface Database {
   feed: LiveFeed;
   /** Changes whenever the data could have been put back to an earlier state. */
   epoch(): string;
-  /** A writing transaction. Lock rows with `forNoKeyUpdate()`: users before households. */
-  transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /**
+   * A writing transaction. Lock rows with `forNoKeyUpdate()`: users before households. Name the household
+   * that it locks, so that its waiting writes hold up no other. A statement without `returning` reports
+   * neither a count nor a failure of its own: if it fails, the transaction does.
+   */
+  transact<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+    householdId?: string,
+  ): Promise<Result>;
   /** Several reads of one moment. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -1,5 +1,4 @@
 import { SECOND } from '@shared-recipe-shopping/core';
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { DatabaseUnavailable } from './database';
 
@@ -19,32 +18,50 @@ export const connectionTo = (url: string): pg.ClientConfig => ({
 // The codes of a broken connection, a shutdown, and a transaction that paused for too long.
 const CONNECTION_ENDED = /^(08|57P|25P03)/;
 
-/** A pool whose connections fail with DatabaseUnavailable when they break or take longer than `queryTime`. */
-export function createPool(connection: pg.ClientConfig, queryTime?: number): PostgresPool {
-  const pool = new pg.Pool({ ...connection, max: CONNECTIONS });
+export type Query = (sql: string, values?: readonly unknown[]) => Promise<pg.QueryResult>;
+
+function queriesOn(client: pg.PoolClient, queryTime?: number): Query {
+  const { stream } = client.connection;
+  return async (sql, values) => {
+    // Statements that are made in one go leave in one packet.
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    // pg's own query_timeout would hand the stuck connection on to the next request.
+    const deadline = queryTime && setTimeout(() => stream.destroy(), queryTime);
+    try {
+      return await client.query(sql, values as unknown[]);
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && !CONNECTION_ENDED.test(error.code ?? '')) throw error;
+      void client.end();
+      throw new DatabaseUnavailable(error as Error);
+    } finally {
+      clearTimeout(deadline);
+    }
+  };
+}
+
+/**
+ * A pool whose connections send a statement without waiting for the answer to the one before.
+ * They fail with DatabaseUnavailable when they break or take longer than `queryTime`.
+ */
+export function createPool(connection: pg.ClientConfig, queryTime?: number) {
+  const pool = new pg.Pool({ ...connection, max: CONNECTIONS, pipeline: true });
   // A lost connection fails the query that was using it; unheard, it would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  async function connect() {
+  async function withConnection<Result>(work: (query: Query) => Promise<Result>) {
     const client = await pool.connect().catch((cause) => {
       throw new DatabaseUnavailable(cause);
     });
-    async function query(sql: string, values: unknown[]) {
-      // pg's own query_timeout would hand the stuck connection on to the next request.
-      const deadline = queryTime && setTimeout(() => client.end(), queryTime);
-      try {
-        return await client.query(sql, values);
-      } catch (error) {
-        if (error instanceof pg.DatabaseError && !CONNECTION_ENDED.test(error.code ?? '')) throw error;
-        void client.end();
-        throw new DatabaseUnavailable(error as Error);
-      } finally {
-        clearTimeout(deadline);
-      }
+    try {
+      return await work(queriesOn(client, queryTime));
+    } finally {
+      client.release();
     }
-    // Kysely's type also has a form of `query` for cursors, which are not used.
-    return { query, release: client.release } as unknown as PostgresPoolClient;
   }
-  return { connect, end: () => pool.end() };
+  return { withConnection, end: () => pool.end() };
 }
+export type Pool = ReturnType<typeof createPool>;

@@ -1,10 +1,12 @@
-import { Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
+import { takingTurns } from '../turns';
+import { DatabaseUnavailable, type Database, type Db } from './database';
 import { LiveFeed, type LiveEvent } from './feed';
-import { listenForEvents, notify } from './postgres-notices';
-import type { Database, Db } from './database';
+import { listenForNotices } from './postgres-listener';
+import { Notices } from './postgres-notices';
 import { connectionTo, createPool, LONGEST_QUERY } from './postgres-pool';
-import type { Tables } from './tables';
+import { dbOnPool, inTransaction } from './postgres-transactions';
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -14,16 +16,20 @@ const EPOCH_QUERY = `select left(md5(
 
 type Preparation = (database: Pick<Database, 'engine' | 'transact'>) => Promise<void>;
 
-function transactionsOn(pool: PostgresPool) {
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  const transact: Database['transact'] = (work) =>
-    db.transaction().execute(async (db) => {
-      const events: LiveEvent[] = [];
-      const result = await work({ db, announce: (event) => events.push(event) });
-      await notify(db, events);
-      return result;
+/** One runs while the next waits for its lock. Any more would only take connections from other households. */
+const WRITES_PER_HOUSEHOLD = 2;
+const OTHER_WRITES = 4;
+
+function takingFairTurns(transact: Database['transact']): Database['transact'] {
+  const [householdTurn, otherTurn] = [takingTurns(WRITES_PER_HOUSEHOLD), takingTurns(OTHER_WRITES)];
+  return (work, householdId = '') => {
+    const deadline = performance.now() + LONGEST_QUERY;
+    return (householdId ? householdTurn : otherTurn)(householdId, () => {
+      if (performance.now() > deadline)
+        throw new DatabaseUnavailable(new Error('Too many writes are waiting'));
+      return transact(work);
     });
-  return { engine: 'postgres' as const, db, transact };
+  };
 }
 
 async function requireUtf8(db: Db) {
@@ -35,31 +41,48 @@ async function requireUtf8(db: Db) {
 /** `prepare` brings the tables up to date. Its queries alone may take as long as they need. */
 export async function openPostgres(url: string, prepare: Preparation): Promise<Database> {
   const connection = connectionTo(url);
-  const patient = transactionsOn(createPool(connection));
+  const patient = createPool(connection);
   try {
-    await requireUtf8(patient.db);
-    await prepare(patient);
+    await requireUtf8(dbOnPool(patient));
+    await prepare({
+      engine: 'postgres',
+      transact: (work) => inTransaction(patient, 'begin', (db) => work({ db, announce() {} })),
+    });
   } finally {
-    await patient.db.destroy();
+    await patient.end();
   }
 
   const feed = new LiveFeed();
+  const pool = createPool(connection, LONGEST_QUERY);
+  const db = dbOnPool(pool);
+  const notices = new Notices(db, feed);
   let epoch = '';
-  const stopListening = await listenForEvents(connection, feed, async (client) => {
+  const stopListening = await listenForNotices(connection, notices, async (client) => {
     const before = epoch;
     epoch = (await client.query(EPOCH_QUERY)).rows[0].epoch;
     return epoch === before;
   });
 
-  const { engine, db, transact } = transactionsOn(createPool(connection, LONGEST_QUERY));
+  const transact: Database['transact'] = async (work) => {
+    const events: LiveEvent[] = [];
+    // A socket makes up for a lost change by itself, but not for the lost end of its access.
+    const endsAccess = () => events.some(({ type }) => type !== 'change');
+    const result = await inTransaction(pool, 'begin', async (db) => {
+      const result = await work({ db, announce: (event) => events.push(event) });
+      if (endsAccess()) await notices.sendWithCommit(db, events);
+      return result;
+    });
+    if (!endsAccess()) notices.sendAfterCommit(events);
+    return result;
+  };
+
   return {
-    engine,
+    engine: 'postgres',
     db,
     feed,
     epoch: () => epoch,
-    transact,
-    snapshot: (work) =>
-      db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
-    close: async () => void (await Promise.all([stopListening(), db.destroy()])),
+    transact: takingFairTurns(transact),
+    snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    close: async () => void (await Promise.all([stopListening(), notices.allSent.then(pool.end)])),
   };
 }

@@ -1,0 +1,26 @@
+import { SECOND } from '@shared-recipe-shopping/core';
+import { sql } from 'kysely';
+import type { Db } from '../platform/database/database';
+import type { SocketHub } from './socket-hub';
+
+const TIME_TO_ARRIVE = 3 * SECOND;
+
+/**
+ * On PostgreSQL a process that dies between a commit and its notice leaves the other processes' sockets
+ * behind. This closes those that have not heard of a revision in time. Returns the function that stops it.
+ */
+export function watchForMissedChanges(db: Db, hub: SocketHub) {
+  let seenBefore: { id: string; revision: number }[] = [];
+
+  const timer = setTimeout(async () => {
+    for (const { id, revision } of seenBefore) hub.closeThoseBehind(id, revision);
+    seenBefore = await db
+      .selectFrom('households')
+      .select(['id', 'revision'])
+      .where('id', '=', sql<string>`any(${hub.watchedHouseholds()})`)
+      .execute()
+      .catch(() => []);
+    timer.refresh();
+  }, TIME_TO_ARRIVE).unref();
+  return () => clearTimeout(timer);
+}
