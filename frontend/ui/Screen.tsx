@@ -4,6 +4,7 @@ import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout, space } from './theme';
+import { ToastPlace } from './Toast';
 
 interface Props {
   children: ReactNode;
@@ -25,6 +26,7 @@ export function Screen({ children, footer }: Props) {
         ]}
       >
         {children}
+        <ToastPlace />
         {footer ? (
           <View style={styles.footer}>
             <View style={[layout.column, layout.stack]}>{footer}</View>
