@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { formatLimit, LIMITS } from '../limits';
 import { uniqueLabels } from '../recipes/labels';
 import {
+  boundedText,
   hasUniqueIds,
   idField,
   itemNameField,
@@ -85,7 +86,40 @@ export const newRecipeSchema = recipeContentSchema.extend({
   labels: labels.default([]),
 });
 
-export const recipeChangesSchema = recipeContentSchema.partial();
+const { title, servings } = recipeContentSchema.shape;
+const index = z.int().nonnegative();
+
+/** A part of a recipe that an edit replaced without its author having seen it. */
+export const overwrittenSchema = z.discriminatedUnion('part', [
+  z.object({ part: z.literal('title'), title }),
+  z.object({ part: z.literal('amounts'), servings, ingredients }),
+  z.object({ part: z.literal('ingredient'), servings, row: ingredientSchema, index }),
+  z.object({ part: z.literal('step'), row: stepSchema, index }),
+]);
+export type Overwritten = z.infer<typeof overwrittenSchema>;
+
+export const MAX_OVERWRITTEN = 200;
+const overwritten = z.array(overwrittenSchema).max(MAX_OVERWRITTEN).optional();
+
+export const recipeChangesSchema = recipeContentSchema.partial().extend({
+  seen: recipeContentSchema
+    .partial()
+    .optional()
+    .describe('The fields as the author saw them. These are merged, and the others replaced.'),
+  settled: overwritten.describe("Entries to take out of the recipe's `overwritten`."),
+});
+export type RecipeChanges = z.infer<typeof recipeChangesSchema>;
+
+/** Stands for no photo where a request names the one that it replaces. */
+export const NO_PHOTO = 'none';
+const seenPhoto = boundedText(200, 'That is not the address of a photo');
+
+export const photoWriteSchema = z.object({
+  replaces: seenPhoto.optional().describe(`The photoUrl that the author saw, or "${NO_PHOTO}".`),
+});
+
+export const seenRecipeSchema = recipeContentSchema.extend({ photoUrl: seenPhoto.nullable() });
+export type SeenRecipe = z.infer<typeof seenRecipeSchema>;
 
 export const recipeSchema = recipeContentSchema.extend({
   id: z.string(),
@@ -95,6 +129,11 @@ export const recipeSchema = recipeContentSchema.extend({
   externalId: z.string().nullable(),
   createdBy: z.string(),
   updatedAt: timeField,
+  overwritten,
+  otherIds: z
+    .array(z.string())
+    .optional()
+    .describe('The ids that later saves of the same retailer recipe gave it. Routes take these too.'),
 });
 export type Recipe = z.infer<typeof recipeSchema>;
 

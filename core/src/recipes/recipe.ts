@@ -12,6 +12,10 @@ export const contentOf = ({ title, servings, ingredients, steps, labels }: Recip
   labels,
 });
 
+/** Whether the id names this recipe. */
+export const isRecipeId = ({ id, otherIds }: Recipe, wanted: string | undefined) =>
+  id === wanted || (otherIds ?? []).some((other) => other === wanted);
+
 export type NewRecipe = RecipeContent & Pick<Recipe, 'id'> & Partial<Pick<Recipe, 'origin' | 'externalId'>>;
 
 /** A recipe for a household that holds `recipeCount` already. */

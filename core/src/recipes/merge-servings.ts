@@ -1,0 +1,64 @@
+import type { Ingredient, RecipeContent } from '../api/recipes';
+import { scaleAmount } from '../quantities/scale';
+import { isSame, mapVersions, type Versions } from './merge-rows';
+
+/** Ingredients with the servings that their amounts are for. */
+export type Amounts = Pick<RecipeContent, 'servings' | 'ingredients'>;
+
+const amountOf = ({ quantity, quantityMax, unit }: Ingredient) => ({ quantity, quantityMax, unit });
+
+const rowIn = ({ ingredients }: Amounts, id: string) => ingredients.find((row) => row.id === id);
+
+function keepsAmount(version: Amounts, row: Ingredient) {
+  const other = rowIn(version, row.id);
+  return other !== undefined && isSame(amountOf(other), amountOf(row));
+}
+
+export const scaledRow = (row: Ingredient, from: number, to: number): Ingredient =>
+  from === to ? row : { ...row, ...scaleAmount(row, from, to) };
+
+/** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
+export const forServingsOf = (leader: Amounts, own: Amounts, follows = (_row: Ingredient) => true) =>
+  own.ingredients.map((row) => {
+    const led = rowIn(leader, row.id);
+    return led && follows(row) ? { ...row, ...amountOf(led) } : scaledRow(row, own.servings, leader.servings);
+  });
+
+const measuredRows = ({ ingredients }: Amounts) => ingredients.filter((row) => row.quantity !== null);
+
+const writesAmounts = (edit: Amounts, base: Amounts) =>
+  measuredRows(edit).some((row) => !keepsAmount(base, row));
+
+/** Whether new servings came with new amounts, as against "the same pot feeds six". */
+function isRescaled(edit: Amounts, base: Amounts) {
+  const stayed = measuredRows(base).filter((row) => rowIn(edit, row.id));
+  return stayed.filter((row) => keepsAmount(edit, row)).length * 2 < stayed.length;
+}
+
+/**
+ * Brings the three versions to one number of servings, so that their rows can be merged. Where the two edits
+ * disagree on what the amounts are for, the later one's amounts stand, and `lost` holds the earlier one's.
+ */
+export function mergeServings(versions: Versions<Amounts>): {
+  servings: number;
+  ingredients: Versions<Ingredient[]>;
+  lost?: Amounts;
+} {
+  const { base, earlier, later } = versions;
+  const ingredients = mapVersions(versions, (version) => version.ingredients);
+  if (earlier.servings === later.servings) return { servings: later.servings, ingredients };
+
+  const laterLeads = later.servings !== base.servings;
+  const [leader, follower] = laterLeads ? [later, earlier] : [earlier, later];
+  if (follower.servings !== base.servings || (writesAmounts(follower, base) && !isRescaled(leader, base))) {
+    const following = { base: forServingsOf(later, base), earlier: forServingsOf(later, earlier) };
+    const lost = { servings: earlier.servings, ingredients: earlier.ingredients };
+    return { servings: later.servings, ingredients: { ...ingredients, ...following }, lost };
+  }
+
+  const following = {
+    base: forServingsOf(leader, base, (row) => keepsAmount(follower, row) || keepsAmount(leader, row)),
+    [laterLeads ? 'earlier' : 'later']: forServingsOf(leader, follower, (row) => keepsAmount(base, row)),
+  };
+  return { servings: leader.servings, ingredients: { ...ingredients, ...following } };
+}

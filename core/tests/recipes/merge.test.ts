@@ -1,0 +1,113 @@
+import { expect, test } from 'vitest';
+import { RuleViolation } from '../../src';
+import { editBetween, editRecipe } from '../../src/recipes/edit';
+import { puttingBack } from '../../src/recipes/merge';
+
+const stamp = { householdId: 'home', userId: 'cook', at: '2027-01-01T00:00:00.000Z' };
+const row = (id, quantity = null, name = id) => ({ id, name, quantity, unit: quantity && 'g' });
+const steps = (ids) => [...ids].map((id, order) => ({ id, text: id, minutes: null, order }));
+const CAKE = {
+  title: 'Cake',
+  servings: 4,
+  ingredients: [row('flour', 200), row('sugar', 100)],
+  steps: steps('abcd'),
+  labels: ['Sweet'],
+};
+const FOR_EIGHT = { servings: 8, ingredients: [row('flour', 400), row('sugar', 200)] };
+
+/** Saves edits that were all made on the same recipe, in the order given. */
+const saved = (...edits) =>
+  edits.reduce((recipe, edit) => {
+    const { changes, seen } = editBetween(CAKE, { ...CAKE, ...edit });
+    return editRecipe(recipe, { ...changes, seen }, stamp);
+  }, CAKE);
+
+const eitherWay = (a, b) => [saved(a, b), saved(b, a)];
+
+test('additions survive an edit of other rows', () => {
+  const adding = {
+    ingredients: [...CAKE.ingredients, row('salt')],
+    steps: steps('abcde'),
+    labels: ['Sweet', 'Quick'],
+  };
+  const editing = { ingredients: [row('flour', 250), row('sugar', 100)], steps: steps('bcd'), labels: [] };
+  for (const recipe of eitherWay(adding, editing)) {
+    expect(recipe).toMatchObject({
+      ingredients: [row('flour', 250), row('sugar', 100), row('salt')],
+      steps: steps('bcde'),
+      labels: ['Quick'],
+      overwritten: undefined,
+    });
+  }
+});
+
+test.each([
+  ['a move and an addition at the end', 'dabc', 'abcde', 'dabce'],
+  ['an addition and a move', 'abxcd', 'dabc', 'dabxc'],
+  ['two moves', 'bcda', 'adbc', 'dbca'],
+  ['two additions in one place', 'abcdxy', 'abcdz', 'abcdxyz'],
+  ['an addition after a row that is deleted', 'acd', 'abxcd', 'axcd'],
+  ['two moves of one row', 'bcda', 'bcad', 'bcad'],
+])('the order after %s', (_name, earlier, later, expected) => {
+  expect(saved({ steps: steps(earlier) }, { steps: steps(later) }).steps).toEqual(steps(expected));
+});
+
+test('an added ingredient does not slip under a heading that its author never saw', () => {
+  const topping = { ingredients: [...CAKE.ingredients, row('heading', null, 'Topping:'), row('cream')] };
+  for (const { ingredients } of eitherWay(topping, { ingredients: [...CAKE.ingredients, row('salt')] }))
+    expect(ingredients.map(({ id }) => id)).toEqual(['flour', 'sugar', 'salt', 'heading', 'cream']);
+});
+
+test('of two changes to one thing the later stands, and the earlier can be put back', () => {
+  const earlier = {
+    title: 'Sponge',
+    ingredients: [row('flour', 220), row('sugar', 90)],
+    steps: CAKE.steps.map((step) => (step.id === 'b' ? { ...step, text: 'Whisk' } : step)),
+  };
+  const later = { title: 'Torte', ingredients: [row('flour', 250)], steps: steps('acd') };
+  let recipe = saved(earlier, later);
+  expect(recipe).toMatchObject(later);
+  expect(recipe.overwritten.map(({ part }) => part)).toEqual(['title', 'ingredient', 'ingredient', 'step']);
+
+  for (const lost of recipe.overwritten)
+    recipe = editRecipe(recipe, { ...puttingBack(recipe, lost), settled: [lost] }, stamp);
+  expect(recipe).toMatchObject({ ...earlier, overwritten: undefined });
+});
+
+test('new servings alone never end up over amounts that were rewritten for others', () => {
+  const [relabelled, rewritten] = eitherWay(FOR_EIGHT, { servings: 6 });
+  expect(relabelled).toMatchObject({
+    ...CAKE,
+    servings: 6,
+    overwritten: [{ part: 'amounts', ...FOR_EIGHT }],
+  });
+  expect(puttingBack(relabelled, relabelled.overwritten[0])).toEqual(FOR_EIGHT);
+  expect(rewritten).toMatchObject({ ...FOR_EIGHT, overwritten: [{ part: 'amounts', servings: 6 }] });
+});
+
+test('rows written for the old servings follow a recipe that was rewritten for more', () => {
+  const edit = { ingredients: [row('flour', 200, 'spelt'), row('sugar', 80), row('cocoa', 30)] };
+  for (const recipe of eitherWay(FOR_EIGHT, edit)) {
+    expect(recipe).toMatchObject({
+      servings: 8,
+      ingredients: [row('flour', 400, 'spelt'), row('sugar', 160), row('cocoa', 60)],
+      overwritten: undefined,
+    });
+  }
+});
+
+test('an amount and new servings for the same pot are a conflict, and a name is none', () => {
+  const amount = { ingredients: [row('flour', 250), row('sugar', 100)] };
+  expect(eitherWay(amount, { servings: 6 })).toMatchObject([
+    { servings: 6, ingredients: CAKE.ingredients, overwritten: [{ servings: 4, ...amount }] },
+    { servings: 4, ...amount, overwritten: [{ servings: 6 }] },
+  ]);
+  const name = { ingredients: [row('flour', 200, 'spelt'), row('sugar', 100)] };
+  for (const recipe of eitherWay(name, { servings: 6 }))
+    expect(recipe).toMatchObject({ servings: 6, ...name, overwritten: undefined });
+});
+
+test('two edits that together pass a limit are refused', () => {
+  const labels = (prefix) => ({ labels: [...'123456'].map((digit) => prefix + digit) });
+  expect(() => saved(labels('a'), labels('b'))).toThrow(RuleViolation);
+});
