@@ -1,6 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, type FlatListProps } from 'react-native';
-import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DraggableFlatListProps,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 import { DragHandle } from './DragHandle';
 import { layout, TOUCH_TARGET } from './theme';
 
@@ -26,6 +29,8 @@ interface Props<Row> extends ListProps<Row> {
   /** Place `handle` somewhere in the row. */
   renderRow(row: Row, handle: ReactNode): ReactNode;
   handleLabel(row: Row): string;
+  /** Numbers the parts of a list that has several. A row that is dropped outside its own stops at the edge. */
+  sectionOf?(row: Row): number;
   /** `reordered` is the list as the user saw it, with the row in its new place. */
   onMove(row: Row, reordered: Row[]): void;
   /** A tap or a key press on the handle: offer ways to move the row that need no gesture. */
@@ -37,6 +42,7 @@ export function ReorderList<Row extends { id: string }>({
   rows,
   renderRow,
   handleLabel,
+  sectionOf,
   onMove,
   onHandlePress,
   ...list
@@ -52,17 +58,22 @@ export function ReorderList<Row extends { id: string }>({
     return () => clearTimeout(timer);
   }, [frozenRows]);
 
+  // While this keeps its identity, only the rows that changed are drawn again.
+  const renderItem = useCallback(
+    ({ item, drag }: RenderItemParams<Row>) =>
+      renderRow(
+        item,
+        <DragHandle label={handleLabel(item)} onGrab={drag} onPress={() => onHandlePress(item)} />,
+      ),
+    [renderRow, handleLabel, onHandlePress],
+  );
+
   return (
     <DraggableFlatList
       {...list}
       data={frozenRows ?? rows}
       keyExtractor={keyOfRow}
-      renderItem={({ item, drag }) =>
-        renderRow(
-          item,
-          <DragHandle label={handleLabel(item)} onGrab={drag} onPress={() => onHandlePress(item)} />,
-        )
-      }
+      renderItem={renderItem}
       onAnimValInit={(values) => (gesture.current = values)}
       onDragBegin={() => {
         // The library notices only fingers by itself, and without this a mouse cannot scroll by dragging.
@@ -73,7 +84,8 @@ export function ReorderList<Row extends { id: string }>({
       }}
       onDragEnd={({ data, from, to }) => {
         const row = data[to];
-        if (row && from !== to) onMove(row, data);
+        const reordered = sectionOf ? [...data].sort((a, b) => sectionOf(a) - sectionOf(b)) : data;
+        if (row && reordered.indexOf(row) !== from) onMove(row, reordered);
         // The library lets go of a row only when the order changes; the next slide anywhere would move it.
         else gesture.current?.activeIndexAnim.set(-1);
         setFrozenRows(undefined);

@@ -1,15 +1,23 @@
-import { COMMON_FRACTIONS } from '@shared-recipe-shopping/core';
+import { COMMON_FRACTIONS, quantityToText } from '@shared-recipe-shopping/core';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { deviceLocale } from '@/device/locale';
 import { Text } from '@/ui/Text';
 import { colors, radius, TOUCH_TARGET } from '@/ui/theme';
+import { readQuantity } from './amount-draft';
 
 const RANGE_KEY = { glyph: '–', words: 'to, for a range' };
 
-/** A fraction takes the place of the last number's fraction: "1" and "1¼" both become "1½". */
+/** A fraction takes the place of the last number's fraction: "1", "1¼" and "1.125" all become "1½". */
 function withKey(text: string, glyph: string) {
-  const start = text.trimEnd();
+  const start = text.trim();
   if (glyph === RANGE_KEY.glyph) return start === '' || /[-–]$/.test(start) ? start : start + glyph;
-  return start.replace(/ ?([¼-¾⅐-⅞]|\d{1,9}\/\d*|[.,]\d{0,2})$/, '').replace(/(^|[-– ])0$/, '$1') + glyph;
+  const typed = readQuantity(start, true);
+  if (typed.ok && typed.quantity !== null) {
+    const low = typed.quantityMax ? `${quantityToText({ quantity: typed.quantity }, deviceLocale())}–` : '';
+    return `${low}${Math.floor(typed.quantityMax ?? typed.quantity) || ''}${glyph}`;
+  }
+  // Not a number yet, as in "0", "1 3/" or "2–".
+  return start.replace(/ ?([¼-¾⅐-⅞]|\d{1,9}\/\d*|[.,]\d*)$/, '').replace(/(^|[-– ])0$/, '$1') + glyph;
 }
 
 // A browser moves the focus on mouse down, which it also fires for a tap. Phones ignore this prop.

@@ -1,22 +1,23 @@
 import { quantityToText } from '@shared-recipe-shopping/core';
-import { useId, useState, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deviceLocale } from '@/device/locale';
 import { ErrorText, Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
-import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
+import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { colors, space } from '@/ui/theme';
 import { readQuantity } from './amount-draft';
 import { FractionKeys } from './FractionKeys';
 
-interface Props {
+// The press that takes the focus away must end before the keys go, or its button would move from under it.
+const KEYS_LINGER_MS = 400;
+
+interface Props extends Omit<TextFieldProps, 'label' | 'children'> {
   value: string;
   onChangeText(text: string): void;
   label?: string;
-  hideLabel?: boolean;
   allowRange?: boolean;
-  onSubmitEditing?(): void;
-  /** A field to stand beside this one, above the keys. */
-  children?: ReactNode;
+  /** Places the input among other fields. The keys and the note stand under them all. */
+  children?(input: ReactNode): ReactNode;
 }
 
 function noteOn(text: string, focused: boolean, allowRange?: boolean): { quiet?: string; error?: string } {
@@ -31,31 +32,36 @@ function noteOn(text: string, focused: boolean, allowRange?: boolean): { quiet?:
 }
 
 /** A scroll view around it needs `keyboardShouldPersistTaps="handled"`, or a key's tap closes the keyboard. */
-export function QuantityField({ label = 'Quantity', allowRange, children, ...input }: Props) {
-  const [focused, setFocused] = useState(false);
+export function QuantityField({ label = 'Quantity', allowRange, children, style, ...props }: Props) {
+  const [focus, setFocus] = useState<'held' | 'justLost' | 'none'>('none');
   const noteId = useId();
-  const { quiet, error } = noteOn(input.value, focused, allowRange);
+  const { quiet, error } = noteOn(props.value, focus === 'held', allowRange);
+
+  useEffect(() => {
+    if (focus !== 'justLost') return;
+    const timer = setTimeout(() => setFocus('none'), KEYS_LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [focus]);
+
+  const input = (
+    <TextField
+      {...props}
+      label={label}
+      inputMode="decimal"
+      autoComplete="off"
+      autoCorrect={false}
+      aria-invalid={Boolean(error)}
+      aria-describedby={(error ?? quiet) ? noteId : undefined}
+      onFocus={() => setFocus('held')}
+      onBlur={() => setFocus('justLost')}
+      style={[style, Boolean(error) && styles.invalid]}
+    />
+  );
   return (
     <View style={styles.field}>
-      <View style={styles.inputs}>
-        <TextField
-          {...input}
-          label={label}
-          placeholder={input.hideLabel ? 'Quantity' : undefined}
-          inputMode="decimal"
-          autoComplete="off"
-          autoCorrect={false}
-          aria-invalid={Boolean(error)}
-          aria-describedby={(error ?? quiet) ? noteId : undefined}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          containerStyle={layout.grow}
-          style={Boolean(error) && styles.invalid}
-        />
-        {children}
-      </View>
-      {focused && (
-        <FractionKeys text={input.value} onChangeText={input.onChangeText} allowRange={allowRange} />
+      {children ? children(input) : input}
+      {focus !== 'none' && (
+        <FractionKeys text={props.value} onChangeText={props.onChangeText} allowRange={allowRange} />
       )}
       <ErrorText id={noteId} style={styles.note}>
         {error}
@@ -65,17 +71,13 @@ export function QuantityField({ label = 'Quantity', allowRange, children, ...inp
           {quiet}
         </Text>
       ) : null}
-      {/* The keys' room is always kept, so nothing below moves when the focus comes or goes. */}
-      {!focused && <View style={styles.roomForKeys} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  inputs: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   // As light as the quiet note, so that a message wraps alike in both colours.
   note: { fontWeight: '400' },
-  roomForKeys: { height: TOUCH_TARGET },
 });

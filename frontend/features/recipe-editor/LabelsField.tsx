@@ -1,10 +1,11 @@
 import { foldForSearch, labelKey } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LabelChip } from '@/features/recipes/LabelChip';
+import { Chip } from '@/ui/Chip';
 import { IconButton } from '@/ui/IconButton';
 import { TextField } from '@/ui/TextField';
 import { layout, space } from '@/ui/theme';
+import { useFocusProps, type FieldAddress } from './focus';
 import { addLabel, type RecipeForm } from './recipe-form';
 
 // Typing narrows the choice, so the rest are still in reach.
@@ -14,10 +15,12 @@ interface Props extends Pick<RecipeForm, 'labels' | 'newLabel'> {
   /** The household's labels. */
   known: string[];
   error?: string;
+  focus?: FieldAddress;
   onChange(changes: Partial<RecipeForm>): void;
 }
 
-export function LabelsField({ labels, newLabel, known, error, onChange }: Props) {
+export function LabelsField({ labels, newLabel, known, error, focus, onChange }: Props) {
+  const focusProps = useFocusProps(focus, 'newLabel');
   const [refusal, setRefusal] = useState<string>();
   const chosenKeys = labels.map(labelKey);
   const typed = foldForSearch(newLabel);
@@ -40,7 +43,7 @@ export function LabelsField({ labels, newLabel, known, error, onChange }: Props)
     <View style={styles.field}>
       <View style={styles.chips}>
         {labels.map((label) => (
-          <LabelChip
+          <Chip
             key={label}
             label={label}
             selected
@@ -50,7 +53,7 @@ export function LabelsField({ labels, newLabel, known, error, onChange }: Props)
           />
         ))}
         {offered.map((label) => (
-          <LabelChip
+          <Chip
             key={label}
             label={label}
             icon="add"
@@ -61,6 +64,7 @@ export function LabelsField({ labels, newLabel, known, error, onChange }: Props)
       </View>
       <View style={styles.entry}>
         <TextField
+          {...focusProps}
           label="New label"
           placeholder="New label"
           hideLabel

@@ -2,21 +2,21 @@ import { labelsInUse } from '@shared-recipe-shopping/core';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoField } from '@/features/photos/PhotoField';
-import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab, goBackOr, navigate, replaceScreen } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
-import { ErrorText } from '@/ui/Text';
+import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
+import { useFocusProps, type FieldAddress } from './focus';
+import { FormList } from './FormList';
 import { LabelsField } from './LabelsField';
 import { LeaveGuard } from './LeaveGuard';
 import { checkForm, contentAsTyped, formsDiffer, toForm, type RecipeForm } from './recipe-form';
 import { RemoveButton } from './RemoveButton';
-import { StepList } from './StepList';
 import { useRecipeSaving, wasEdited, type Opened } from './use-recipe-saving';
 import { useRescue } from './use-rescue';
 
@@ -32,6 +32,9 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const [showErrors, setShowErrors] = useState(false);
   const [refusal, setRefusal] = useState<string>();
+  const [focus, setFocus] = useState<FieldAddress>();
+  const titleFocus = useFocusProps(focus, 'title');
+  const servingsFocus = useFocusProps(focus, 'servings');
   const finished = useRef(false);
 
   const checked = showErrors ? checkForm(form, knownLabels) : undefined;
@@ -41,8 +44,11 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
 
   function save() {
     if (finished.current) return;
-    const { content } = checkForm(form, knownLabels);
-    if (!content) return setShowErrors(true);
+    const { content, problemAt } = checkForm(form, knownLabels);
+    if (!content) {
+      setFocus(problemAt);
+      return setShowErrors(true);
+    }
     const saved = saving.save(content, photo);
     if (saved.refusal) return setRefusal(saved.refusal);
     finished.current = true;
@@ -67,6 +73,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         <Notice message="This recipe has been deleted. Saving makes a new one." />
       )}
       <TextField
+        {...titleFocus}
         label="Title"
         value={form.title}
         onChangeText={(title) => change({ title })}
@@ -74,6 +81,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         autoComplete="off"
       />
       <TextField
+        {...servingsFocus}
         label="Servings"
         hint="How many the amounts below are for."
         value={form.servings}
@@ -84,12 +92,9 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
       />
       <PhotoField photo={photo} onChange={setPhoto} onBusy={setPreparingPhoto} />
       <SectionHeading>Ingredients</SectionHeading>
-      <IngredientRowsEditor
-        drafts={form.ingredients}
-        onChange={(ingredients) => change({ ingredients })}
-        showErrors={showErrors}
-      />
-      <SectionHeading>Steps</SectionHeading>
+      <Text variant="secondary" centred>
+        Paste a list into a name field to get a row for each line.
+      </Text>
     </View>
   );
 
@@ -101,6 +106,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         newLabel={form.newLabel}
         known={knownLabels}
         error={checked?.errors.newLabel}
+        focus={focus}
         onChange={change}
       />
       {opened.drafts.length > 0 && (
@@ -134,9 +140,12 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         </>
       }
     >
-      <StepList
+      <FormList
+        ingredients={form.ingredients}
         steps={form.steps}
-        onChange={(steps) => change({ steps })}
+        onChange={change}
+        focus={focus}
+        onFocus={setFocus}
         showErrors={showErrors}
         above={above}
         below={below}
@@ -146,4 +155,4 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
   );
 }
 
-const styles = StyleSheet.create({ above: { gap: space.l, paddingVertical: space.l } });
+const styles = StyleSheet.create({ above: { gap: space.l, paddingTop: space.l, paddingBottom: space.s } });

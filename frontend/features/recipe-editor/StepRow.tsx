@@ -4,20 +4,23 @@ import { IconButton } from '@/ui/IconButton';
 import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { colors, layout, space } from '@/ui/theme';
+import { useFocusProps, type FieldAddress } from './focus';
 import { stepErrors, type StepDraft } from './recipe-form';
+import type { RowActions } from './use-row-actions';
 
 interface Props {
   draft: StepDraft;
   number: number;
   handle: ReactNode;
-  autoFocus: boolean;
+  focus?: FieldAddress;
   showErrors: boolean;
-  onChange(draft: StepDraft): void;
-  onRemove(): void;
+  actions: RowActions;
 }
 
-export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange, onRemove }: Props) {
+export function StepRow({ draft, number, handle, focus, showErrors, actions }: Props) {
   const errors = showErrors ? stepErrors(draft) : {};
+  const minutesFocus = useFocusProps(focus, 'minutes');
+  const textFocus = useFocusProps(focus, 'text');
   return (
     <View style={styles.row}>
       <View style={layout.row}>
@@ -26,13 +29,14 @@ export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange
           Step {number}
         </Text>
         <TextField
+          {...minutesFocus}
           label={`Step ${number} minutes`}
           placeholder="–"
           hideLabel
           inputMode="numeric"
           autoComplete="off"
           value={draft.minutes}
-          onChangeText={(minutes) => onChange({ ...draft, minutes })}
+          onChangeText={(minutes) => actions.changeStep({ ...draft, minutes })}
           aria-invalid={Boolean(errors.minutes)}
           containerStyle={styles.minutes}
           style={Boolean(errors.minutes) && styles.invalid}
@@ -44,7 +48,7 @@ export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange
           icon="trash-outline"
           label={`Remove step ${number}`}
           color={colors.actionIcon}
-          onPress={onRemove}
+          onPress={() => actions.removeStep(draft.id)}
         />
       </View>
       <ErrorText>{errors.minutes}</ErrorText>
@@ -54,9 +58,9 @@ export function StepRow({ draft, number, handle, autoFocus, showErrors, onChange
         hideLabel
         multiline
         scrollEnabled={false}
-        autoFocus={autoFocus}
+        {...textFocus}
         value={draft.text}
-        onChangeText={(text) => onChange({ ...draft, text })}
+        onChangeText={(text) => actions.changeStep({ ...draft, text })}
         error={errors.text}
         style={styles.text}
       />

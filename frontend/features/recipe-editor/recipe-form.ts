@@ -1,5 +1,6 @@
 import {
   labelField,
+  parseWholeNumber,
   recipeContentSchema,
   stepSchema,
   withKnownSpellings,
@@ -8,12 +9,9 @@ import {
 import type { ZodSafeParseResult } from 'zod';
 import { newId } from '@/device/ids';
 import { isBlankDraft } from '@/features/quantities/amount-draft';
-import {
-  checkIngredientDrafts,
-  toIngredientDrafts,
-  type IngredientDraft,
-} from '@/features/quantities/ingredient-drafts';
 import { changedFields } from '@/sync/changed-fields';
+import type { FieldAddress } from './focus';
+import { checkIngredientDraft, toIngredientDrafts, type IngredientDraft } from './ingredient-drafts';
 
 const rules = recipeContentSchema.shape;
 
@@ -51,10 +49,7 @@ export const toForm = ({ title, servings, ingredients, steps, labels }: RecipeCo
 
 const messageOf = (result: ZodSafeParseResult<unknown>) => result.error?.issues[0]?.message;
 
-function readWholeNumber(text: string) {
-  const digits = text.normalize('NFKC').trim();
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-}
+const readWholeNumber = (text: string) => parseWholeNumber(text) ?? NaN;
 
 const isBlankStep = ({ text, minutes }: StepDraft) => (text + minutes).trim() === '';
 
@@ -104,19 +99,35 @@ export function contentAsTyped(typed: RecipeForm): RecipeContent {
   return {
     title,
     servings: readWholeNumber(servings) || EMPTY_RECIPE.servings,
-    ingredients: ingredients.flatMap((draft) => {
-      const checked = checkIngredientDrafts([draft]);
+    ingredients: ingredients.map((draft) => {
+      const checked = checkIngredientDraft(draft);
       const name = [draft.quantity, draft.unit, draft.name].join(' ').trim();
-      return checked.ok ? checked.ingredients : [{ id: draft.id, name, quantity: null, unit: null }];
+      return { id: draft.id, ...(checked?.ok ? checked.row : { name, quantity: null, unit: null }) };
     }),
     steps: steps.map((draft, order) => ({ ...draft, order, minutes: readStep(draft).minutes || null })),
     labels,
   };
 }
 
+interface CheckedForm {
+  errors: Partial<Pick<RecipeForm, 'title' | 'servings' | 'newLabel'>>;
+  problem?: string;
+  problemAt?: FieldAddress;
+  content?: RecipeContent;
+}
+
+/** The messages of a row's fields, or of the form's own, each with the field that it is about. */
+const faultsOf = (errors: Record<string, string | undefined>, row?: { id: string; name: string }) =>
+  Object.entries(errors).flatMap(([field, message]) =>
+    message ? [{ at: { rowId: row?.id, field }, message: row ? `${row.name}: ${message}` : message }] : [],
+  );
+
 /** Applies the server's rules. Gives `content` when all is well; otherwise `problem` names the first fault. */
-export function checkForm(form: RecipeForm, knownLabels: string[]) {
-  const ingredients = checkIngredientDrafts(form.ingredients);
+export function checkForm(form: RecipeForm, knownLabels: string[]): CheckedForm {
+  const ingredients = form.ingredients.map((draft) => ({
+    id: draft.id,
+    checked: checkIngredientDraft(draft),
+  }));
   const labels = form.newLabel.trim()
     ? addLabel(form.labels, form.newLabel, knownLabels)
     : { labels: form.labels, error: undefined };
@@ -125,23 +136,22 @@ export function checkForm(form: RecipeForm, knownLabels: string[]) {
     servings: messageOf(rules.servings.safeParse(readWholeNumber(form.servings))),
     newLabel: labels.error,
   };
-  const stepProblems = form.steps.map((draft, index) => {
-    const { text, minutes } = stepErrors(draft);
-    return (text ?? minutes) && `Step ${index + 1}: ${text ?? minutes}`;
-  });
-  const problem = [
-    errors.title,
-    errors.servings,
-    !ingredients.ok && ingredients.message,
-    ...stepProblems,
-    errors.newLabel,
-  ].find(Boolean);
-  if (problem || !ingredients.ok) return { errors, problem };
+  const [fault] = [
+    ...faultsOf({ title: errors.title, servings: errors.servings }),
+    ...ingredients.flatMap(({ id, checked }, index) =>
+      faultsOf(checked?.ok === false ? checked.errors : {}, { id, name: `Ingredient ${index + 1}` }),
+    ),
+    ...form.steps.flatMap((draft, index) =>
+      faultsOf(stepErrors(draft), { id: draft.id, name: `Step ${index + 1}` }),
+    ),
+    ...faultsOf({ newLabel: errors.newLabel }),
+  ];
+  if (fault) return { errors, problem: fault.message, problemAt: fault.at };
 
   const checked = recipeContentSchema.safeParse({
     title: form.title,
     servings: readWholeNumber(form.servings),
-    ingredients: ingredients.ingredients,
+    ingredients: ingredients.flatMap(({ id, checked }) => (checked?.ok ? [{ id, ...checked.row }] : [])),
     steps: withoutEmptyRows(form).steps.map(readStep),
     labels: labels.labels,
   });

@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { TextField } from '@/ui/TextField';
 import { layout, space } from '@/ui/theme';
-import { LabelChip } from './LabelChip';
+import { Chip } from '@/ui/Chip';
 import { RecipeCard, type ListedRecipe } from './RecipeCard';
 
 export interface SearchProps {
@@ -66,7 +66,7 @@ export function RecipeList({ recipes, onOpen, query, onQueryChange, empty, actio
           data={labels}
           keyExtractor={labelKey}
           renderItem={({ item }) => (
-            <LabelChip label={item} selected={chosen.includes(item)} onPress={() => toggle(item)} />
+            <Chip label={item} selected={chosen.includes(item)} onPress={() => toggle(item)} />
           )}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}

@@ -7,7 +7,7 @@ import { Avatar } from '@/ui/Avatar';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space } from '@/ui/theme';
-import { LabelList } from './LabelChip';
+import { LabelList } from '@/ui/Chip';
 
 export function RecipeHeading({ recipe, photo }: { recipe: RecipeContent; photo?: PhotoChoice }) {
   return (

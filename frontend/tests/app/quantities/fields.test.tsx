@@ -51,7 +51,11 @@ describe('the quantity field', () => {
     ['1¼', '1½'],
     ['1 3/4', '1½'],
     ['2.25', '2½'],
+    ['1.125', '1½'],
+    ['1,250', '1250½'],
+    ['1 3/', '1½'],
   ])('has a key that turns "%s" into %s', (before, after) => {
+    mockLocale = 'en-US';
     render(<Field />);
     expect(screen.queryByRole('button')).toBeNull();
     fireEvent(field(), 'focus');

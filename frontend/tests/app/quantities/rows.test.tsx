@@ -1,37 +1,49 @@
 import { expect, it } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { checkIngredientDrafts, toIngredientDrafts } from '@/features/quantities/ingredient-drafts';
-import { IngredientRowsEditor } from '@/features/quantities/IngredientRowsEditor';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { FormList } from '@/features/recipe-editor/FormList';
+import { checkForm, EMPTY_RECIPE, toForm } from '@/features/recipe-editor/recipe-form';
 
 const mockFieldDrawn = jest.fn();
 // Icons load their font after a test has ended.
 jest.mock('@/ui/Icon', () => ({ Icon: () => null }));
 jest.mock('@/device/locale', () => ({ deviceLocale: () => 'en-US' }));
-jest.mock('@/features/quantities/AmountFields', () => {
-  const { AmountFields } = jest.requireActual('@/features/quantities/AmountFields');
+jest.mock('@/features/quantities/QuantityField', () => {
+  const { QuantityField } = jest.requireActual('@/features/quantities/QuantityField');
   return {
-    AmountFields: (props) => {
-      mockFieldDrawn(props.rowLabel);
-      return <AmountFields {...props} />;
+    QuantityField: (props) => {
+      mockFieldDrawn(props.label);
+      return <QuantityField {...props} />;
     },
   };
 });
 
+// The list has timers of its own, which would draw after a test has ended.
+jest.useFakeTimers();
+
 function open(ingredients = [], showErrors = false) {
-  const changed = jest.fn();
+  const drawn = jest.fn();
   function Editor() {
-    const [drafts, setDrafts] = useState(() => toIngredientDrafts(ingredients));
-    const change = (next) => {
-      changed(next);
-      setDrafts(next);
-    };
-    return <IngredientRowsEditor drafts={drafts} onChange={change} showErrors={showErrors} />;
+    const [form, setForm] = useState(() => toForm({ ...EMPTY_RECIPE, title: 'Bread', ingredients }));
+    const [focus, setFocus] = useState();
+    drawn(form);
+    const change = (changes) => setForm({ ...form, ...changes });
+    return <FormList {...form} onChange={change} focus={focus} onFocus={setFocus} showErrors={showErrors} />;
   }
-  render(<Editor />);
-  const drafts = () => changed.mock.lastCall[0];
-  return { drafts, rows: () => drafts().map(({ name, quantity, unit }) => `${quantity}|${unit}|${name}`) };
+  render(<Editor />, { wrapper: Providers });
+  const drafts = () => drawn.mock.lastCall[0].ingredients;
+  const check = () => checkForm(drawn.mock.lastCall[0], []);
+  const lines = (rows) => rows.map(({ name, quantity, unit }) => [quantity, unit, name].join('|'));
+  return { drafts, check, rows: () => lines(drafts()), saved: () => lines(check().content.ingredients) };
 }
+
+const Providers = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
+    <GestureHandlerRootView>{children}</GestureHandlerRootView>
+  </SafeAreaInsetsContext>
+);
 
 const stored = (...names) => names.map((name) => ({ id: name, name, quantity: 1 / 3, unit: 'cup' }));
 const many = (count) => stored(...Array.from({ length: count }, (_, index) => `food${index}`));
@@ -87,7 +99,7 @@ it('draws only the row that is typed in', () => {
   open(many(5));
   mockFieldDrawn.mockClear();
   type('3 quantity', '2');
-  expect(mockFieldDrawn.mock.calls).toEqual([['Ingredient 3']]);
+  expect(mockFieldDrawn.mock.calls).toEqual([['Ingredient 3 quantity']]);
 });
 
 it('saves amounts unchanged, without removed and empty rows', () => {
@@ -95,21 +107,76 @@ it('saves amounts unchanged, without removed and empty rows', () => {
     ...stored('rye', 'oats'),
     { id: 'e', name: 'eggs', quantity: 1.125, quantityMax: 3, unit: null },
   ];
-  const { drafts } = open(ingredients);
+  const { check } = open(ingredients);
   press('Add ingredient');
   press('Remove ingredient 1');
-  expect(checkIngredientDrafts(drafts())).toEqual({ ok: true, ingredients: ingredients.slice(1) });
+  expect(check().content.ingredients).toEqual(ingredients.slice(1));
 });
 
 it('shows a fault beside its field until it is mended', () => {
-  const { drafts } = open([], true);
+  const { check, drafts } = open([], true);
   expect(screen.queryByRole('alert')).toBeNull();
   type('1 quantity', '2');
   expect(screen.getByRole('alert')).toHaveTextContent('The name is required');
-  expect(checkIngredientDrafts(drafts())).toEqual({
-    ok: false,
-    message: 'Ingredient 1: The name is required',
+  expect(check()).toMatchObject({
+    problem: 'Ingredient 1: The name is required',
+    problemAt: { rowId: drafts()[0].id, field: 'name' },
   });
   type('1 name', 'eggs');
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+const typeKeys = (label, text) => [...text].forEach((_, index) => type(label, text.slice(0, index + 1)));
+
+it.each([
+  ['just read', [], () => typeKeys('1 name', '7 grain bread\n')],
+  ['read in an earlier save', [{ id: 'a', name: 'grain bread', quantity: 7, unit: null }], () => {}],
+])('lets the correction of a row that was %s stand', (_, ingredients, misread) => {
+  const { rows, saved } = open(ingredients);
+  misread();
+  expect(rows()[0]).toBe('7||grain bread');
+  type('1 name', '7 grain bread');
+  type('1 quantity', '');
+  type('1 name', '7 grain bread\n');
+  expect(saved()).toEqual(['||7 grain bread']);
+});
+
+it('reads a name that was typed on saving, but not a stored one that only looks like an amount', () => {
+  const { saved } = open([{ id: 'a', name: '7 grain bread', quantity: null, unit: null }]);
+  type('1 name', '7 grain bread, sliced');
+  press('Add ingredient');
+  typeKeys('2 name', '2 eggs');
+  expect(saved()).toEqual(['||7 grain bread, sliced', '2||eggs']);
+});
+
+it('adds a row on Return in the middle of the list', () => {
+  const { rows } = open(stored('rye', 'oats'));
+  type('1 name', 'rye\n');
+  expect(rows()).toEqual(['⅓|cup|rye', '||', '⅓|cup|oats']);
+  expect(screen.getByLabelText('Ingredient 2 name').props.autoFocus).toBe(true);
+});
+
+it.each([
+  ['2 eggs', ['2||eggs']],
+  ['200 g rye', ['200|g|rye']],
+  ['2 eggs\n', ['2||eggs', '||']],
+  ['2 eggs\nsalt', ['2||eggs', '||salt']],
+  ['spelt flour', ['⅓|cup|spelt flour']],
+])('replaces a filled row that %j is pasted over', (text, expected) => {
+  const { rows } = open(stored('rye', 'oats'));
+  type('1 name', text);
+  expect(rows()).toEqual([...expected, '⅓|cup|oats']);
+});
+
+it('adds a heading, moves it, and unmakes it', () => {
+  const { saved } = open(stored('rye'));
+  press('Add heading');
+  typeKeys('2 name', '2 days ahead');
+  expect(screen.queryByLabelText('Ingredient 2 quantity')).toBeNull();
+  press('Move ingredient 2');
+  press('Move to top');
+  expect(saved()[0]).toBe('||2 days ahead:');
+  press('Move ingredient 1');
+  press('Make it an ingredient');
+  expect(saved()[0]).toBe('||2 days ahead');
 });

@@ -42,6 +42,8 @@ test('opening and saving any recipe changes nothing', () => {
 test.each([
   [' 15 ', 15],
   ['１５', 15],
+  ['١٥', 15],
+  ['۱۵', 15],
   ['', null],
 ])('minutes typed as "%s" are %s', (minutes, read) => {
   const steps = [newStepDraft(), { ...newStepDraft(), text: 'Stir', minutes }];

@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { onFirstTap } from '@/ui/double-tap';
-import { Icon, type IconName } from '@/ui/Icon';
-import { Text } from '@/ui/Text';
-import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { onFirstTap } from './double-tap';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { colors, radius, space, TOUCH_TARGET } from './theme';
 
 interface Props {
   label: string;
@@ -13,7 +13,7 @@ interface Props {
   spokenLabel?: string;
 }
 
-export function LabelChip({ label, onPress, selected, icon, spokenLabel }: Props) {
+export function Chip({ label, onPress, selected, icon, spokenLabel }: Props) {
   return (
     <Pressable
       role="button"

@@ -1,0 +1,39 @@
+import upperFirst from 'lodash/upperFirst';
+import { Button } from '@/ui/Button';
+import { MoveDialog } from '@/ui/MoveDialog';
+import type { FormRow, MovableRow } from './form-rows';
+import { hasAmount, isHeadingDraft, withHeadingSwitched } from './ingredient-drafts';
+import type { RowActions } from './use-row-actions';
+
+interface Props {
+  row: MovableRow;
+  rows: FormRow[];
+  actions: RowActions;
+  onMove(row: FormRow, reordered: FormRow[]): void;
+  onDismiss(): void;
+}
+
+/** What a tap on a row's handle offers. */
+export function RowMenu({ row, rows, actions, onMove, onDismiss }: Props) {
+  return (
+    <MoveDialog<FormRow>
+      title={`${upperFirst(row.kind)} ${row.number}`}
+      rows={rows.filter(({ kind }) => kind === row.kind)}
+      row={row}
+      onMove={onMove}
+      onDismiss={onDismiss}
+    >
+      {row.kind === 'ingredient' && !hasAmount(row.draft) && (
+        <Button
+          variant="soft"
+          icon="text"
+          label={isHeadingDraft(row.draft) ? 'Make it an ingredient' : 'Make it a heading'}
+          onPress={() => {
+            onDismiss();
+            actions.changeIngredient(row.draft.id, withHeadingSwitched(row.draft));
+          }}
+        />
+      )}
+    </MoveDialog>
+  );
+}

@@ -1,0 +1,91 @@
+import { LIMITS, LINE_BREAK, parseIngredientLines } from '@shared-recipe-shopping/core';
+import { newId } from '@/device/ids';
+import { deviceLocale } from '@/device/locale';
+import { isBlankDraft } from '@/features/quantities/amount-draft';
+import {
+  hasAmount,
+  newIngredientDraft,
+  readLine,
+  toIngredientDraft,
+  withNameRead,
+  type IngredientDraft,
+} from './ingredient-drafts';
+import { insertedInto, replacing } from './row-edits';
+
+export interface NameEdit {
+  drafts: IngredientDraft[];
+  /** The row that should take the focus. */
+  focusId?: string;
+  /** Pasted lines that the recipe had no room for. */
+  leftOut?: { count: number; first: string };
+}
+
+/** Reads the row's name, and goes on to an empty row under it. */
+export function finishRow(drafts: IngredientDraft[], row: IngredientDraft): NameEdit {
+  const finished = replacing(drafts, withNameRead(row));
+  const below = drafts.findIndex(({ id }) => id === row.id) + 1;
+  const next = drafts[below];
+  if (next && isBlankDraft(next)) return { drafts: finished, focusId: next.id };
+  if (isBlankDraft(row) || drafts.length >= LIMITS.ingredientsPerRecipe) return { drafts: finished };
+  const added = newIngredientDraft();
+  return { drafts: [...finished.slice(0, below), added, ...finished.slice(below)], focusId: added.id };
+}
+
+function pasteRows(
+  drafts: IngredientDraft[],
+  row: IngredientDraft,
+  text: string,
+  keepRow: boolean,
+): NameEdit {
+  const lines = parseIngredientLines(text, deviceLocale());
+  const index = drafts.indexOf(row);
+  const before = drafts.slice(0, keepRow ? index + 1 : index).filter((draft) => !isBlankDraft(draft));
+  const after = drafts.slice(index + 1).filter((draft) => !isBlankDraft(draft));
+  const room = Math.max(0, LIMITS.ingredientsPerRecipe - before.length - after.length);
+  const pasted = lines
+    .slice(0, room)
+    // The field that was pasted into stays, and keeps the focus.
+    .map((line, place) => toIngredientDraft(line, place === 0 && !before.includes(row) ? row.id : newId()));
+  const firstLeftOut = lines[room];
+  return {
+    drafts: [...before, ...pasted, ...after],
+    leftOut: firstLeftOut && { count: lines.length - room, first: firstLeftOut.name },
+  };
+}
+
+function withAmountInName(text: string, id: string) {
+  const read = readLine(text, id);
+  return read && hasAmount(read) ? read : undefined;
+}
+
+/** A whole line that arrives at once brings its own amount, in place of any that the row had. */
+function withName(row: IngredientDraft, name: string, isTyping: boolean): IngredientDraft {
+  const looksLikeAmount = () => Boolean(withAmountInName(row.name, row.id));
+  const typed = { ...row, name, readsName: row.readsName ?? !looksLikeAmount() };
+  const mayRead = !isTyping && !row.heading && (hasAmount(row) || typed.readsName) && !looksLikeAmount();
+  const read = mayRead ? withAmountInName(name, row.id) : undefined;
+  // A line that reads as the row already stands puts a misread number back into the name.
+  const isCorrection = read?.name === row.name && read.quantity === row.quantity && read.unit === row.unit;
+  return read && !isCorrection ? read : typed;
+}
+
+/**
+ * The rows after a name field's text has changed. No platform but the web reports a paste, so it is
+ * told by what arrived: several lines, or several characters at once. Return finishes a row.
+ */
+export function editName(drafts: IngredientDraft[], row: IngredientDraft, text: string): NameEdit {
+  const inserted = insertedInto(row.name, text);
+  const arrived = inserted ?? text;
+  // A stored name may hold a line break of its own, which is no paste.
+  if (!LINE_BREAK.test(arrived) || (inserted === undefined && LINE_BREAK.test(row.name))) {
+    const isTyping = inserted !== undefined && (inserted.length <= 1 || !/\s/.test(inserted.trim()));
+    const isDeleting = insertedInto(text, row.name) !== undefined;
+    return { drafts: replacing(drafts, withName(row, text, isTyping || isDeleting)) };
+  }
+  const lines = arrived.split(LINE_BREAK).filter((line) => line.trim() !== '');
+  if (lines.length === 0) return finishRow(drafts, row);
+  // A keyboard that completes the last word sends it together with the Return.
+  const isOneName = lines.length === 1 && (!inserted || isBlankDraft(row) || /^\S+\s+$/.test(inserted));
+  if (!isOneName) return pasteRows(drafts, row, arrived, Boolean(inserted));
+  return finishRow(drafts, withName(row, text.split(LINE_BREAK).join(' ').trim(), false));
+}
