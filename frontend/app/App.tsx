@@ -1,14 +1,18 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { queryClient } from '@/api/query-client';
 import { watchConnectivity } from '@/device/connectivity';
 import { startCrashReports } from '@/device/crash-reports';
 import { CrashBoundary } from '@/features/crash/CrashBoundary';
 import { useDepartureNotice } from '@/features/households/use-departure-notice';
+import { useFollowLink } from '@/features/links/use-follow-link';
 import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
+import { OtherServerLink } from '@/features/server-choice/OtherServerLink';
+import { ServerGate } from '@/features/server-choice/ServerGate';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
-import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
-import { queryClient } from '@/api/query-client';
+import { restoreOpenedLink } from '@/session/opened-link';
 import { restoreSession, useSession } from '@/session/session';
+import { HouseholdContext, SignedInContext, useActiveHousehold } from '@/sync/hooks';
 import { useSyncedSession } from '@/sync/start-sync';
 import type { SyncClient } from '@/sync/sync-client';
 import { Loading } from '@/ui/EmptyState';
@@ -16,6 +20,7 @@ import { UiProviders } from '@/ui/Providers';
 import { RootStack } from './RootStack';
 
 startCrashReports();
+void restoreOpenedLink();
 
 function useReconnect(sync?: SyncClient) {
   useEffect(() => {
@@ -35,6 +40,7 @@ function SessionScreens() {
   useReconnect(signedIn?.sync);
   useResumePhotoUploads(signedIn?.sync);
   useDepartureNotice(signedIn?.sync);
+  useFollowLink({ isSignedIn: Boolean(signedIn), hasHousehold: Boolean(household) });
   useEffect(() => {
     watchConnectivity();
     void restoreSession();
@@ -46,6 +52,7 @@ function SessionScreens() {
       <HouseholdContext value={household}>
         <RootStack visitor={household ? 'member' : signedIn ? 'user' : 'guest'} />
         <TimerAlerts />
+        <OtherServerLink />
       </HouseholdContext>
     </SignedInContext>
   );
@@ -56,7 +63,9 @@ export function App() {
     <CrashBoundary>
       <QueryClientProvider client={queryClient}>
         <UiProviders>
-          <SessionScreens />
+          <ServerGate>
+            <SessionScreens />
+          </ServerGate>
         </UiProviders>
       </QueryClientProvider>
     </CrashBoundary>

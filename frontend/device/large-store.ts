@@ -1,12 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { keptPerServer } from './chosen-server';
 import type { KeyValueStore } from './key-value-store';
 
 const folder = () => new Directory(Paths.document, 'store');
 // Keys use letters, digits, "-", "_", "." and "/". Paths are URIs, so percent-escapes would not survive.
 const fileOf = (key: string) => new File(folder(), key.replaceAll('/', '~'));
 
-/** For the cache and for photos: one file per key. */
-export const largeStore: KeyValueStore = {
+const files: KeyValueStore = {
   async get(key) {
     const file = fileOf(key);
     return file.exists ? file.text() : null;
@@ -26,3 +26,6 @@ export const largeStore: KeyValueStore = {
           .map((file) => file.name.replaceAll('~', '/'))
       : [],
 };
+
+/** For the cache and for photos: one file per key. */
+export const largeStore = keptPerServer(files);

@@ -1,5 +1,6 @@
 import { SECOND } from '@shared-recipe-shopping/core';
 import * as SecureStore from 'expo-secure-store';
+import { keptPerServer } from './chosen-server';
 import type { KeyValueStore } from './key-value-store';
 
 // Readable when the system starts the app behind the lock screen, and never restored to another phone.
@@ -13,8 +14,8 @@ const inTime = <Result>(call: Promise<Result>) =>
     call.then(resolve, reject).finally(() => clearTimeout(deadline));
   });
 
-export const tokenStore: Omit<KeyValueStore, 'keys'> = {
+export const tokenStore = keptPerServer<Omit<KeyValueStore, 'keys'>>({
   get: (key) => inTime(SecureStore.getItemAsync(key, OPTIONS)),
   set: (key, value) => inTime(SecureStore.setItemAsync(key, value, OPTIONS)),
   remove: (key) => inTime(SecureStore.deleteItemAsync(key, OPTIONS)),
-};
+});

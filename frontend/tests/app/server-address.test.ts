@@ -1,12 +1,12 @@
 import { afterEach, expect, test } from '@jest/globals';
-import Constants from 'expo-constants';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 
 function originOf({ isDevelopment, url = '', hostUri = undefined }) {
   globalThis.__DEV__ = isDevelopment;
   process.env.EXPO_PUBLIC_API_URL = url;
-  Constants.expoConfig = { hostUri, extra: { serverPort: 8080 } };
+  jest.resetModules();
+  jest.requireMock('expo-constants').default.expoConfig = { hostUri, extra: { serverPort: 8080 } };
   return jest.requireActual('@/device/server-address').serverOrigin();
 }
 afterEach(() => void (globalThis.__DEV__ = true));
@@ -22,6 +22,6 @@ test("a development build finds the server on Metro's computer, unless told othe
 test('a release build takes an HTTPS address and nothing else', () => {
   expect(originOf({ isDevelopment: false, url: ' https://kitchen.test/ ' })).toBe('https://kitchen.test');
   for (const url of ['', 'http://kitchen.test', 'kitchen.test', 'https://']) {
-    expect(() => originOf({ isDevelopment: false, url })).toThrow('EXPO_PUBLIC_API_URL');
+    expect(() => originOf({ isDevelopment: false, url })).toThrow('https://');
   }
 });
