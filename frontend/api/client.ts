@@ -1,10 +1,6 @@
 import { API_HEADER, errorReplySchema, SECOND } from '@shared-recipe-shopping/core';
-import {
-  create as createAxios,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-  type CreateAxiosDefaults,
-} from 'axios';
+import { create as createAxios, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import type { Call } from './call';
 
 export const OFFLINE_MESSAGE = "You're offline";
 
@@ -12,7 +8,7 @@ export const OFFLINE_MESSAGE = "You're offline";
 export class RequestFailure extends Error {
   constructor(
     message: string,
-    /** The API's error code, or "offline" when the API did not answer. */
+    /** The API's error code; "offline" when nothing answered, and "proxy" when something else did. */
     readonly code: string,
     readonly status?: number,
     readonly retryAfterMs?: number,
@@ -28,9 +24,29 @@ export class RequestFailure extends Error {
 
 export const offlineFailure = () => new RequestFailure(OFFLINE_MESSAGE, 'offline');
 
+/** An answer from a proxy, a firewall or a Wi-Fi network's sign-in page. Its status says nothing of the API. */
+export class ProxyFailure extends RequestFailure {
+  constructor(readonly proxyStatus: number) {
+    super(describeProxyStatus(proxyStatus), 'proxy');
+  }
+
+  /** Whether it may be this request that is unwelcome, so that others could pass. */
+  get isRefusal() {
+    return this.proxyStatus >= 400 && this.proxyStatus < 500 && ![408, 429].includes(this.proxyStatus);
+  }
+}
+
+function describeProxyStatus(status: number) {
+  if (status < 400 || status === 511)
+    return 'This network does not reach the server. It may want you to sign in';
+  if (status >= 500) return `The server is not answering (error ${status})`;
+  if (status === 413) return 'A proxy in front of the server refused the request as too large (error 413)';
+  return `A proxy or firewall refused the request (error ${status})`;
+}
+
 function failureOf({ data, status, headers }: AxiosResponse) {
   const error = errorReplySchema.safeParse(data).data?.error;
-  if (!error) return offlineFailure();
+  if (!error) return new ProxyFailure(status);
   return new RequestFailure(
     error.message,
     error.code,
@@ -39,7 +55,7 @@ function failureOf({ data, status, headers }: AxiosResponse) {
   );
 }
 
-export type ApiClient = <Reply>(request: AxiosRequestConfig) => Promise<AxiosResponse<Reply>>;
+export type ApiClient = <Reply>(call: Call<Reply>) => Promise<AxiosResponse<Reply>>;
 
 interface Options extends Pick<CreateAxiosDefaults, 'adapter'> {
   origin: string;
@@ -54,15 +70,16 @@ export function createApiClient({ origin, token, adapter, onSessionEnded }: Opti
     headers: token ? { authorization: `Bearer ${token}` } : {},
     timeout: 12 * SECOND,
     validateStatus: null,
-    // A body that was cut short must fail, not arrive as text.
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
+    responseType: 'text',
+    // A body that was cut short throws, and so counts as no answer.
+    transformResponse: (text, headers) => (text && headers.has(API_HEADER) ? JSON.parse(text) : undefined),
     ...(adapter && { adapter }),
   });
 
-  return async (request) => {
-    const response = await http.request(request).catch(() => undefined);
-    if (!response?.headers[API_HEADER]) throw offlineFailure();
+  return async (call) => {
+    const response = await http.request(call).catch(() => undefined);
+    if (!response) throw offlineFailure();
+    if (!response.headers[API_HEADER]) throw new ProxyFailure(response.status);
     if (response.status < 400) return response;
     const failure = failureOf(response);
     if (failure.status === 401) onSessionEnded?.();

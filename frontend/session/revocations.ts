@@ -1,5 +1,6 @@
 import { MINUTE } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
+import { accountCalls } from '@/api/accounts';
 import { serverOrigin } from '@/device/server-address';
 import { recordFormat, storedRecord } from '@/device/stored-record';
 import { tokenStore } from '@/device/token-store';
@@ -25,10 +26,7 @@ export const sendRevocations = oneAtATime(async () => {
   clearTimeout(retry);
   for (const token of await readStored().catch(() => [])) waiting.add(token);
   for (const token of waiting) {
-    const isEnded = await createApiClient({ origin: serverOrigin(), token })({
-      method: 'POST',
-      url: '/auth/sign-out',
-    }).then(
+    const isEnded = await createApiClient({ origin: serverOrigin(), token })(accountCalls.signOut()).then(
       () => true,
       (failure: RequestFailure) => failure.status === 401,
     );

@@ -2,6 +2,7 @@ import type { NewSession, User } from '@shared-recipe-shopping/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
+import { accountCalls } from '@/api/accounts';
 import { reportError } from '@/device/crash-reports';
 import { serverOrigin } from '@/device/server-address';
 import { createLane, oneAtATime } from '@/device/timing';
@@ -74,7 +75,7 @@ export function updateUser(user: User) {
 
 export const refreshUser = oneAtATime(async () => {
   const asking = current();
-  const reply = await asking?.api<User>({ url: '/me' }).catch(() => undefined);
+  const reply = await asking?.api(accountCalls.readUser()).catch(() => undefined);
   // A reply that was on its way during a change would undo it.
   if (reply && current() === asking) updateUser(reply.data);
 });

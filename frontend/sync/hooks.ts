@@ -1,6 +1,7 @@
 import {
   RuleViolation,
   type CollectionName,
+  type CollectionRows,
   type Household,
   type Write,
   writeSchema,
@@ -8,6 +9,8 @@ import {
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
+import type { Call } from '@/api/call';
+import type { QueuedWrite } from './write-queue';
 import type { Snapshot } from './snapshot';
 import type { SyncedSession } from './start-sync';
 import type { SyncClient, SyncState } from './sync-client';
@@ -61,6 +64,45 @@ export function useSubmit() {
       throw error;
     }
   };
+}
+
+/** Sends a call that only the server can answer. Fails at once while the server is known to be out of reach. */
+export function useCall() {
+  const { sync } = useSignedIn();
+  return <Reply>(call: Call<Reply>) => sync.callOnline(call);
+}
+
+/** For after a call that changed a collection of the active household: resolves once the device has the result. */
+export function useReadResult<Name extends CollectionName>(name: Name) {
+  const { sync } = useSignedIn();
+  const { id } = useHousehold();
+  return (isResult: (row: CollectionRows[Name]) => boolean) => sync.readResult(id, name, isResult);
+}
+
+/** Keeps the device's list of households in step with what the user does. */
+export function useHouseholdDirectory() {
+  const { sync } = useSignedIn();
+  return {
+    refresh: sync.directory.refresh,
+    switchTo: (householdId: string) => sync.switchTo(householdId),
+    enter(household: Household) {
+      sync.directory.add(household);
+      sync.switchTo(household.id);
+    },
+    forget: (householdId: string) => sync.directory.remove(householdId),
+  };
+}
+
+/** How many of these writes the server does not have yet. */
+export function useUnsentCount(matches: (queued: QueuedWrite) => boolean) {
+  const { queue } = useSignedIn().sync;
+  return useStore(queue.state, () => queue.unsent.filter(matches).length);
+}
+
+/** Tries the socket, the reads and the queue again without waiting. */
+export function useRetrySync() {
+  const { sync } = useSignedIn();
+  return () => sync.reconnect();
 }
 
 export const useIsOffline = () =>

@@ -1,5 +1,6 @@
 import type { Household, HouseholdList } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { householdCalls } from '@/api/households';
 import type { ApiClient } from '@/api/client';
 import { CachedValue, type CacheHome } from './cached-value';
 import { oneAtATime } from '@/device/timing';
@@ -34,7 +35,7 @@ export class HouseholdDirectory {
     // A list that was read before a join or a leave would undo it.
     do {
       joinsAndLeaves = this.joinsAndLeaves;
-      list = (await this.api<HouseholdList>({ url: '/households' })).data;
+      list = (await this.api(householdCalls.list())).data;
     } while (joinsAndLeaves !== this.joinsAndLeaves);
 
     const sameEpoch = list.epoch === this.cache.value?.epoch;

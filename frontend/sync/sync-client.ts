@@ -3,12 +3,13 @@ import {
   kindOf,
   SECOND,
   type CollectionName,
+  type CollectionRows,
   type Household,
   type Write,
 } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
+import type { Call } from '@/api/call';
 import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
 import { offlineFailure, type ApiClient } from '@/api/client';
 import { cachePrefix, type CacheHome } from './cached-value';
@@ -137,10 +138,21 @@ export class SyncClient {
   }
 
   /** For what only the server can decide. Fails at once while the server is known to be out of reach. */
-  async callOnline<Reply>(request: AxiosRequestConfig) {
+  async callOnline<Reply>(call: Call<Reply>) {
     const { socketDown, readFailed } = this.state.getState();
     if (socketDown && readFailed) throw offlineFailure();
-    return (await this.environment.api<Reply>(request)).data;
+    return (await this.environment.api(call)).data;
+  }
+
+  /** After a call that went round the queue: reads the collection, unless a push has brought the result already. */
+  async readResult<Name extends CollectionName>(
+    householdId: string,
+    name: Name,
+    isResult: (row: CollectionRows[Name]) => boolean,
+  ) {
+    const collection = this.collection(householdId, name);
+    // The call itself has succeeded, and polling makes up for a failed read.
+    if (!collection.rows.some(isResult)) await collection.refresh().catch(() => {});
   }
 
   private get choiceKey() {

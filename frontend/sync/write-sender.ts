@@ -1,5 +1,5 @@
 import { kindOf, lostSchema, requestOf, SECOND } from '@shared-recipe-shopping/core';
-import type { ApiClient, RequestFailure } from './api-client';
+import type { ApiClient, RequestFailure } from '@/api/client';
 import { backoffDelay } from '@/device/timing';
 import { keyOf, type QueuedWrite, type WriteQueue } from './write-queue';
 
@@ -26,7 +26,7 @@ export class WriteSender {
 
   /** Cuts a wait for the network short, but not one that the server asked for or caused. */
   wake() {
-    if (!this.retry || this.retry.cause.code === 'offline') void this.drain();
+    if (!this.retry || this.retry.cause.status === undefined) void this.drain();
   }
 
   stop() {

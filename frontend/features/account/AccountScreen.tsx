@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { refreshUser } from '@/sync/session';
+import { refreshUser } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { MenuButton } from '@/ui/MenuButton';
 import { navigate } from '@/ui/navigation';

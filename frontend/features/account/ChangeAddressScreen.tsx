@@ -1,10 +1,10 @@
-import type { CodeSent, User } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
+import { accountCalls } from '@/api/accounts';
 import { AddressForm } from '@/features/sign-in/AddressForm';
 import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
 import { CodeForm } from '@/features/sign-in/CodeForm';
-import { useSignedIn } from '@/sync/hooks';
-import { updateUser } from '@/sync/session';
+import { useCall, useSignedIn } from '@/sync/hooks';
+import { updateUser } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { backTo } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
@@ -13,26 +13,22 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 export function ChangeAddressScreen() {
-  const { user, sync } = useSignedIn();
+  const { user } = useSignedIn();
+  const call = useCall();
   const [newAddress, setNewAddress] = useState('');
   const [awaited, setAwaited] = useState<{ from: 'current' | 'new'; request: CodeRequest }>();
 
-  const post = <Reply,>(url: string, data: object) => sync.callOnline<Reply>({ method: 'POST', url, data });
   const askCurrent = (email: string) =>
-    requestCode(user.email, () => post<CodeSent>('/me/email/approval-code', { email }));
-  const askNew = () => requestCode(newAddress, () => post<CodeSent>('/me/email/code', { email: newAddress }));
+    requestCode(user.email, () => call(accountCalls.sendApprovalCode(email)));
+  const askNew = () => requestCode(newAddress, () => call(accountCalls.sendAddressCode(newAddress)));
 
   async function approve(code: string) {
-    await post('/me/email/approval', { email: newAddress, code });
+    await call(accountCalls.approveAddress(newAddress, code));
     setAwaited({ from: 'new', request: await askNew() });
   }
 
   async function change(code: string) {
-    const changed = await sync.callOnline<User>({
-      method: 'PUT',
-      url: '/me/email',
-      data: { email: newAddress, code },
-    });
+    const changed = await call(accountCalls.changeAddress(newAddress, code));
     updateUser(changed);
     showToast(`Your address is now ${changed.email}`);
     backTo('Account');

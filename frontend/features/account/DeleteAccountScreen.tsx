@@ -1,10 +1,11 @@
-import { countOf, type CodeSent } from '@shared-recipe-shopping/core';
+import { countOf } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { accountCalls } from '@/api/accounts';
 import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
 import { CodeForm } from '@/features/sign-in/CodeForm';
 import { SendCodeButtons, useFirstCode } from '@/features/sign-in/FirstCode';
-import { useSignedIn } from '@/sync/hooks';
+import { useCall, useHouseholdDirectory, useSignedIn } from '@/sync/hooks';
 import { endSession } from '@/session/session';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
@@ -17,21 +18,22 @@ import { countUnsent } from './unsent';
 
 export function DeleteAccountScreen() {
   const signedIn = useSignedIn();
-  const { user, sync } = signedIn;
+  const { user } = signedIn;
+  const call = useCall();
+  const directory = useHouseholdDirectory();
   const [request, setRequest] = useState<CodeRequest>();
   // Read afresh, since who is in a household decides whether it survives.
   const unsent = useQuery({
     queryKey: ['before deleting the account'],
-    queryFn: () => sync.directory.refresh().then(() => countUnsent(signedIn)),
+    queryFn: () => directory.refresh().then(() => countUnsent(signedIn)),
     gcTime: 0,
   });
 
-  const askForCode = () =>
-    requestCode(user.email, () => sync.callOnline<CodeSent>({ method: 'POST', url: '/me/deletion/code' }));
+  const askForCode = () => requestCode(user.email, () => call(accountCalls.sendDeletionCode()));
   const firstCode = useFirstCode(askForCode, setRequest);
 
   async function deleteAccount(code: string) {
-    await sync.callOnline({ method: 'POST', url: '/me/deletion', data: { code } });
+    await call(accountCalls.deleteAccount(code));
     await endSession({ keepUnsent: false }, signedIn);
     showToast('Your account was deleted');
   }

@@ -1,10 +1,11 @@
-import { DAY, SESSION_IDLE_LIMIT, type Device, type DeviceList } from '@shared-recipe-shopping/core';
+import { DAY, SESSION_IDLE_LIMIT, type Device } from '@shared-recipe-shopping/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { accountCalls } from '@/api/accounts';
 import { describeFailure } from '@/features/sign-in/code-request';
 import type { RequestFailure } from '@/api/client';
-import { useSignedIn } from '@/sync/hooks';
+import { useCall } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { Loading } from '@/ui/EmptyState';
@@ -17,25 +18,25 @@ import { DeviceRow } from './DeviceRow';
 const endingOne = ({ id, name }: Device) => ({
   title: 'Sign out this device?',
   message: `${name} will need a new code to sign in.`,
-  request: { method: 'DELETE', url: `/me/sessions/${id}` },
+  request: accountCalls.endSession(id),
 });
 
 const ENDING_OTHERS = {
   title: 'Sign out all other devices?',
   message: 'Each will need a new code to sign in. This one stays signed in.',
-  request: { method: 'POST', url: '/me/sessions/end-others' },
+  request: accountCalls.endOtherSessions(),
 };
 
 export function DevicesScreen() {
-  const { sync } = useSignedIn();
+  const call = useCall();
   const [asked, setAsked] = useState<typeof ENDING_OTHERS>();
   const devices = useQuery({
     queryKey: ['devices'],
-    queryFn: async () => (await sync.callOnline<DeviceList>({ url: '/me/sessions' })).sessions,
+    queryFn: async () => (await call(accountCalls.listDevices())).sessions,
   });
   const ending = useMutation({
     async mutationFn({ request }: typeof ENDING_OTHERS) {
-      await sync.callOnline(request).catch((failure: RequestFailure) => {
+      await call(request).catch((failure: RequestFailure) => {
         // A device that has signed out by itself meanwhile is just as gone.
         if (failure.status !== 404) throw failure;
       });

@@ -1,8 +1,9 @@
-import { profileSchema, type User } from '@shared-recipe-shopping/core';
+import { profileSchema } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { accountCalls } from '@/api/accounts';
 import { describeFailure } from '@/features/sign-in/code-request';
-import { useSignedIn } from '@/sync/hooks';
+import { useCall, useHouseholdDirectory, useSignedIn } from '@/sync/hooks';
 import { updateUser } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -10,15 +11,17 @@ import { TextField } from '@/ui/TextField';
 
 /** Stays open until the server has the name, so that a failed save loses nothing. */
 export function DisplayNameDialog({ onDismiss }: { onDismiss(): void }) {
-  const { user, sync } = useSignedIn();
+  const { user } = useSignedIn();
+  const call = useCall();
+  const directory = useHouseholdDirectory();
   const [displayName, setDisplayName] = useState(user.displayName);
   const saving = useMutation({
     async mutationFn() {
       const { data, error } = profileSchema.safeParse({ displayName });
       if (error) throw new Error(error.issues[0]?.message);
-      updateUser(await sync.callOnline<User>({ method: 'PATCH', url: '/me', data }));
+      updateUser(await call(accountCalls.changeProfile(data)));
       // Pushes reach only the active household.
-      sync.directory.refresh().catch(() => {});
+      directory.refresh().catch(() => {});
       onDismiss();
     },
   });

@@ -3,8 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { ZodType } from 'zod';
+import type { Call } from '@/api/call';
+import { householdCalls } from '@/api/households';
 import { newId } from '@/device/ids';
-import { HouseholdContext, useSignedIn } from '@/sync/hooks';
+import { HouseholdContext, useCall, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
@@ -13,24 +15,17 @@ import { TextField } from '@/ui/TextField';
 import { layout, space } from '@/ui/theme';
 import { AccountLink } from './AccountLink';
 
-/** One field whose text is posted to `url`; the household in the reply becomes the active one. */
-function useEntryForm(url: string, fieldName: string, rule: ZodType<string>) {
-  const { sync } = useSignedIn();
+/** One field whose text makes a call; the household in the reply becomes the active one. */
+function useEntryForm(callWith: (text: string, key: string) => Call<Household>, rule: ZodType<string>) {
+  const call = useCall();
+  const directory = useHouseholdDirectory();
   // A retry with the same text repeats the key, so a lost reply does not make two households.
   const [typed, setTyped] = useState(() => ({ text: '', key: newId() }));
   const entering = useMutation({
     async mutationFn() {
       const checked = rule.safeParse(typed.text);
       if (!checked.success) throw new Error(checked.error.issues[0]?.message);
-      const headers = { 'idempotency-key': typed.key };
-      const household = await sync.callOnline<Household>({
-        method: 'POST',
-        url,
-        data: { [fieldName]: checked.data },
-        headers,
-      });
-      sync.directory.add(household);
-      sync.switchTo(household.id);
+      directory.enter(await call(callWith(checked.data, typed.key)));
     },
   });
   const submit = () => !entering.isPending && entering.mutate();
@@ -51,8 +46,8 @@ function useEntryForm(url: string, fieldName: string, rule: ZodType<string>) {
 
 export function CreateOrJoinScreen() {
   const hasHousehold = Boolean(use(HouseholdContext));
-  const create = useEntryForm('/households', 'name', householdNameSchema.shape.name);
-  const join = useEntryForm('/households/join', 'code', joinHouseholdSchema.shape.code);
+  const create = useEntryForm(householdCalls.create, householdNameSchema.shape.name);
+  const join = useEntryForm(householdCalls.join, joinHouseholdSchema.shape.code);
   const entered = hasHousehold && (create.entered || join.entered);
 
   useEffect(() => {

@@ -1,19 +1,20 @@
 import { countOf } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
-import { useHousehold, useSignedIn } from '@/sync/hooks';
+import { useCall, useHousehold, useHouseholdDirectory, useUnsentCount } from '@/sync/hooks';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import type { HouseholdAction } from './household-actions';
 
 export function HouseholdActionDialog({ action, onDismiss }: { action: HouseholdAction; onDismiss(): void }) {
-  const { sync } = useSignedIn();
+  const call = useCall();
+  const directory = useHouseholdDirectory();
   const { id } = useHousehold();
-  const unsent = action.exits ? sync.queue.unsent.filter(({ householdId }) => householdId === id).length : 0;
+  const unsent = useUnsentCount(({ householdId }) => Boolean(action.exits) && householdId === id);
   const acting = useMutation({
     async mutationFn() {
-      await sync.callOnline(action.request);
-      if (action.exits) return sync.directory.remove(id);
+      await call(action.request);
+      if (action.exits) return directory.forget(id);
       // It is done either way; a push or the next poll shows it if this read fails.
-      await sync.directory.refresh().catch(() => {});
+      await directory.refresh().catch(() => {});
       onDismiss();
     },
   });

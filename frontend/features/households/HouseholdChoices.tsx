@@ -1,6 +1,6 @@
 import { countOf, type Household } from '@shared-recipe-shopping/core';
 import { use } from 'react';
-import { HouseholdContext, useSignedIn } from '@/sync/hooks';
+import { HouseholdContext, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { MenuButton } from '@/ui/MenuButton';
 import { navigate } from '@/ui/navigation';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function HouseholdChoices({ households, onChosen }: Props) {
-  const { sync } = useSignedIn();
+  const directory = useHouseholdDirectory();
   const active = use(HouseholdContext);
   return (
     <>
@@ -23,7 +23,7 @@ export function HouseholdChoices({ households, onChosen }: Props) {
           detail={countOf(members.length, 'member') + (id === active?.id ? ' · active' : '')}
           selected={id === active?.id}
           onPress={() => {
-            sync.switchTo(id);
+            directory.switchTo(id);
             onChosen?.();
           }}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
-import { useHousehold, useHouseholds, useSignedIn } from '@/sync/hooks';
+import { useHousehold, useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { onFirstTap } from '@/ui/double-tap';
@@ -11,7 +11,7 @@ import { HouseholdChoices } from './HouseholdChoices';
 
 /** The header of every tab: the active household's name, which opens the picker. */
 export function HouseholdMenu() {
-  const { sync } = useSignedIn();
+  const directory = useHouseholdDirectory();
   const { name } = useHousehold();
   const households = useHouseholds() ?? [];
   const { width } = useWindowDimensions();
@@ -26,7 +26,7 @@ export function HouseholdMenu() {
         onPress={onFirstTap(() => {
           setOpen(true);
           // Another device may have joined one. Offline, the stored list serves.
-          sync.directory.refresh().catch(() => {});
+          directory.refresh().catch(() => {});
         })}
         style={({ pressed }) => [
           layout.row,

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useHouseholds, useSignedIn } from '@/sync/hooks';
+import { useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
 import { replaceScreen } from '@/ui/navigation';
@@ -11,11 +11,11 @@ import { HouseholdChoices } from './HouseholdChoices';
 
 /** Shown while no household is active: after signing in, and after leaving one. */
 export function HouseholdPickerScreen() {
-  const { sync } = useSignedIn();
+  const directory = useHouseholdDirectory();
   const households = useHouseholds();
   const reading = useQuery({
     queryKey: ['reading households'],
-    queryFn: () => sync.directory.refresh().then(() => true),
+    queryFn: () => directory.refresh().then(() => true),
   });
 
   const hasNone = households?.length === 0;

@@ -1,11 +1,13 @@
 import { successorOf, type Household, type Member } from '@shared-recipe-shopping/core';
+import type { Call } from '@/api/call';
+import { householdCalls } from '@/api/households';
 
 /** Something that only the server can decide, with the question to ask before it. */
 export interface HouseholdAction {
   title: string;
   message: string;
   confirmLabel: string;
-  request: { method: string; url: string };
+  request: Call<unknown>;
   /** The user is no longer a member afterwards. */
   exits?: boolean;
 }
@@ -16,14 +18,14 @@ export const regenerateCode = ({ id }: Household): HouseholdAction => ({
   title: 'Regenerate the invite code?',
   message: 'The current code stops working. Members stay.',
   confirmLabel: 'Regenerate',
-  request: { method: 'POST', url: `/households/${id}/invite-code` },
+  request: householdCalls.replaceInviteCode(id),
 });
 
 export const removeMember = ({ id, name }: Household, { userId, displayName }: Member): HouseholdAction => ({
   title: 'Remove this member?',
   message: `${displayName} loses access to ${name}, and the invite code is replaced.`,
   confirmLabel: 'Remove',
-  request: { method: 'DELETE', url: `/households/${id}/members/${userId}` },
+  request: householdCalls.removeMember(id, userId),
 });
 
 function whatLeavingMeans({ name, members, creatorId }: Household, userId: string) {
@@ -37,7 +39,7 @@ export const leave = (household: Household, userId: string): HouseholdAction => 
   title: 'Leave this household?',
   message: whatLeavingMeans(household, userId),
   confirmLabel: 'Leave',
-  request: { method: 'DELETE', url: `/households/${household.id}/members/${userId}` },
+  request: householdCalls.removeMember(household.id, userId),
   exits: true,
 });
 
@@ -45,6 +47,6 @@ export const deleteHousehold = ({ id, name }: Household): HouseholdAction => ({
   title: 'Delete this household?',
   message: `${name} and ${CONTENT} are deleted for every member. This cannot be undone.`,
   confirmLabel: 'Delete household',
-  request: { method: 'DELETE', url: `/households/${id}` },
+  request: householdCalls.delete(id),
   exits: true,
 });

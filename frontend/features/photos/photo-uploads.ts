@@ -1,14 +1,14 @@
-import { MINUTE, type Recipe } from '@shared-recipe-shopping/core';
+import { MINUTE } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { recipeCalls } from '@/api/recipes';
 import type { KeyValueStore } from '@/device/key-value-store';
 import { withPhotoForm } from '@/device/photo-form';
 import { recordFormat } from '@/device/stored-record';
 import { RequestFailure } from '@/api/client';
 import type { SyncClient } from '@/sync/sync-client';
-import { catchUp, hasWriteFor } from '@/sync/recipe-sync';
+import { hasWriteFor } from '@/sync/recipe-sync';
 
-const UPLOAD_TIME = 2 * MINUTE;
 const RETRY_INTERVAL = MINUTE;
 
 export const uploadsPrefix = (userId: string) => `photos/${userId}/`;
@@ -102,16 +102,9 @@ export class PhotoUploads {
     let failure: RequestFailure | undefined;
     try {
       const { photoUrl } = await withPhotoForm(jpeg, (data) =>
-        this.sync.callOnline<Recipe>({
-          method: 'POST',
-          url: `/recipes/${recipeId}/photo`,
-          headers: { 'content-type': 'multipart/form-data' },
-          data,
-          timeout: UPLOAD_TIME,
-          signal,
-        }),
+        this.sync.callOnline(recipeCalls.uploadPhoto(recipeId, data, signal)),
       );
-      await catchUp(this.sync, householdId, (recipe) => recipe.photoUrl === photoUrl);
+      await this.sync.readResult(householdId, 'recipes', (recipe) => recipe.photoUrl === photoUrl);
     } catch (error) {
       failure =
         error instanceof RequestFailure ? error : new RequestFailure('This device may be full', 'device');

@@ -1,15 +1,10 @@
-import {
-  normalizeCode,
-  SHARE_CODE_LENGTH,
-  type Recipe,
-  type SharePreview,
-} from '@shared-recipe-shopping/core';
+import { normalizeCode, SHARE_CODE_LENGTH } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { recipeCalls } from '@/api/recipes';
 import { newId } from '@/device/ids';
-import { catchUp } from '@/sync/recipe-sync';
-import { useHousehold, useSignedIn } from '@/sync/hooks';
+import { useCall, useHousehold, useReadResult } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { replaceScreen } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
@@ -20,14 +15,15 @@ import { ImportPreview } from './ImportPreview';
 const WHOLE_CODE = new RegExp(`^[A-Z\\d]{${SHARE_CODE_LENGTH}}$`);
 
 export function ImportScreen() {
-  const { sync } = useSignedIn();
+  const call = useCall();
+  const readResult = useReadResult('recipes');
   const householdId = useHousehold().id;
   const [typed, setTyped] = useState('');
 
   const lookUp = useMutation({
     async mutationFn(code: string) {
       if (!WHOLE_CODE.test(code)) throw new Error(`A share code has ${SHARE_CODE_LENGTH} letters and digits`);
-      const preview = await sync.callOnline<SharePreview>({ url: `/share/${code}` });
+      const preview = await call(recipeCalls.previewShare(code));
       Keyboard.dismiss();
       // Every try at importing this preview has the same key, so a lost reply does not make two copies.
       return { code, preview, key: newId() };
@@ -35,13 +31,8 @@ export function ImportScreen() {
   });
   const importing = useMutation({
     async mutationFn({ code, key }: { code: string; key: string }) {
-      const { id } = await sync.callOnline<Recipe>({
-        method: 'POST',
-        url: `/share/${code}/import`,
-        data: { householdId },
-        headers: { 'idempotency-key': key },
-      });
-      await catchUp(sync, householdId, (recipe) => recipe.id === id);
+      const { id } = await call(recipeCalls.importShare(code, householdId, key));
+      await readResult((recipe) => recipe.id === id);
       return id;
     },
   });

@@ -1,13 +1,13 @@
-import { HOUR, type RetailerRecipe } from '@shared-recipe-shopping/core';
+import { HOUR } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
-import { useSignedIn } from '@/sync/hooks';
+import { recipeCalls } from '@/api/recipes';
+import { useCall } from '@/sync/hooks';
 
 export function useRetailerRecipes() {
-  const { sync } = useSignedIn();
+  const call = useCall();
   return useQuery({
     queryKey: ['retailer-recipes'],
-    queryFn: async () =>
-      (await sync.callOnline<{ recipes: RetailerRecipe[] }>({ url: '/retailer/recipes' })).recipes,
+    queryFn: async () => (await call(recipeCalls.listRetailerRecipes())).recipes,
     staleTime: HOUR,
     gcTime: Infinity,
   });

@@ -1,11 +1,11 @@
-import { SHARE_CODE_DAYS, type ShareCode } from '@shared-recipe-shopping/core';
+import { SHARE_CODE_DAYS } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useStore } from 'zustand';
+import { recipeCalls } from '@/api/recipes';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { hasWriteFor } from '@/sync/recipe-sync';
 import { OFFLINE_MESSAGE } from '@/api/client';
-import { useIsOffline, useSignedIn } from '@/sync/hooks';
+import { useCall, useIsOffline, useRetrySync, useUnsentCount } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { CopyableCode } from '@/ui/CopyableCode';
 import { Dialog } from '@/ui/Dialog';
@@ -19,16 +19,16 @@ interface Props {
 
 /** Makes a new code each time it opens. */
 export function ShareDialog({ recipeId, onDismiss }: Props) {
-  const { sync } = useSignedIn();
+  const call = useCall();
+  const retrySync = useRetrySync();
   const offline = useIsOffline();
   const photo = useWaitingPhoto(recipeId);
   // The code holds what the server has, so this device's changes go first.
   const isSyncing =
-    useStore(sync.queue.state, () => hasWriteFor(sync.queue.unsent, recipeId)) ||
-    Boolean(photo && !photo.failure);
+    useUnsentCount((queued) => hasWriteFor([queued], recipeId)) > 0 || Boolean(photo && !photo.failure);
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['share-code', useId()],
-    queryFn: () => sync.callOnline<ShareCode>({ method: 'POST', url: `/recipes/${recipeId}/share` }),
+    queryFn: () => call(recipeCalls.share(recipeId)),
     enabled: !isSyncing,
     staleTime: Infinity,
     gcTime: 0,
@@ -48,7 +48,7 @@ export function ShareDialog({ recipeId, onDismiss }: Props) {
       ) : problem ? (
         <>
           <ErrorText centred>{problem}</ErrorText>
-          <Button variant="soft" label="Try again" onPress={isSyncing ? () => sync.reconnect() : refetch} />
+          <Button variant="soft" label="Try again" onPress={isSyncing ? retrySync : refetch} />
         </>
       ) : (
         <Loading />

@@ -1,9 +1,6 @@
-import {
-  DEVICE_NAME_LENGTH,
-  signInSchema,
-  type CodeSent,
-  type NewSession,
-} from '@shared-recipe-shopping/core';
+import { DEVICE_NAME_LENGTH, signInSchema } from '@shared-recipe-shopping/core';
+import { accountCalls } from '@/api/accounts';
+import type { Call } from '@/api/call';
 import { deviceName } from '@/device/device-name';
 import { serverOrigin } from '@/device/server-address';
 import { createApiClient } from '@/api/client';
@@ -11,22 +8,18 @@ import { beginSession } from '@/session/session';
 import { requestCode } from './code-request';
 import { forgetKeptRequest } from './use-kept-request';
 
-const postAsGuest = async <Reply>(url: string, data: object) =>
-  (await createApiClient({ origin: serverOrigin() })<Reply>({ method: 'POST', url, data })).data;
+const callAsGuest = async <Reply>(call: Call<Reply>) =>
+  (await createApiClient({ origin: serverOrigin() })(call)).data;
 
 export const requestSignInCode = (email: string) =>
-  requestCode(email, () => postAsGuest<CodeSent>('/auth/code', { email }));
+  requestCode(email, () => callAsGuest(accountCalls.sendSignInCode(email)));
 
 // Whatever a phone's owner has called it must not stand in the way of signing in.
 const acceptedDeviceName = () =>
   signInSchema.shape.deviceName.safeParse([...deviceName()].slice(0, DEVICE_NAME_LENGTH).join('')).data;
 
 export async function signIn(email: string, code: string) {
-  const session = await postAsGuest<NewSession>('/auth/verify', {
-    email,
-    code,
-    deviceName: acceptedDeviceName(),
-  });
+  const session = await callAsGuest(accountCalls.signIn({ email, code, deviceName: acceptedDeviceName() }));
   await forgetKeptRequest();
   await beginSession(session);
 }

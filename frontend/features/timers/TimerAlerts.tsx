@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onSignOut } from '@/sync/session';
+import { onSignOut } from '@/session/lifecycle';
 import { useOpenScreen } from '@/ui/navigation';
 import { layout, space } from '@/ui/theme';
 import { forgetTimers, useTimerStore } from './timer-store';

@@ -4,8 +4,8 @@ import { selectionAsync } from 'expo-haptics';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { App } from '@/app/App';
-import { createApiClient } from '@/sync/api-client';
-import { endSession } from '@/sync/session';
+import { createApiClient } from '@/api/client';
+import { endSession } from '@/session/session';
 
 // Node's HTTP and WebSocket take the place of the phone's.
 jest.mock('axios', () => {

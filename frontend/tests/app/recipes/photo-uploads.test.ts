@@ -38,7 +38,7 @@ function start({ store = memoryStore(), userId = 'cook' } = {}) {
     environment: { userId },
     state: createStore(() => ({ socketDown: false })),
     queue: new WriteQueue(memoryStore(), userId, 'writer'),
-    collection: () => ({ rows: [{ photoUrl: '/new' }] }),
+    readResult: async () => {},
     callOnline({ data, signal }) {
       sent.push(mockFiles.get(data.getAll('photo')[0].uri));
       return answer(signal);
