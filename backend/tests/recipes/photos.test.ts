@@ -8,8 +8,7 @@ async function cake() {
   return {
     ...household,
     recipe: await recipeIn(household.home, household.creator),
-    storedPhotos: () =>
-      household.server.context.database.db.selectFrom('recipePhotos').select('digest').execute(),
+    storedPhotos: () => household.server.context.database.db.selectFrom('photos').select('digest').execute(),
   };
 }
 

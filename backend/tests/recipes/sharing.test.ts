@@ -25,7 +25,7 @@ async function sharedCake() {
     photo: (await readPhoto(creator, photoUrl)).body,
     importing: (code, headers?) => friend.post(`/share/${code}/import`, { householdId: away.id }, headers),
     imported: async () => (await friend.get(`${away.path}/recipes`)).body.recipes,
-    stored: (table) => server.context.database.db.selectFrom(table).select('createdBy').execute(),
+    stored: (table) => server.context.database.db.selectFrom(table).selectAll().execute(),
   };
 }
 
@@ -72,10 +72,12 @@ test('the code holds a snapshot with its photo, and the copy outlives the origin
 });
 
 test('each code lasts 30 days to the millisecond, and the photo goes with the last of them', async () => {
-  const { server, code, expiresAt, friend, share, importing, imported, stored } = await sharedCake();
+  const { server, code, expiresAt, creator, recipe, friend, share, importing, imported, stored } =
+    await sharedCake();
   expect(Date.parse(expiresAt)).toBe(server.clock.now() + 30 * DAY);
   server.clock.advance(30 * DAY - 1);
   const later = await share();
+  await creator.delete(recipe.path);
   expect((await friend.get(`/share/${code}`)).status).toBe(200);
   server.clock.advance(1);
   const replies = [
@@ -88,17 +90,18 @@ test('each code lasts 30 days to the millisecond, and the photo goes with the la
 
   await cleanUp(server.context);
   expect((await friend.get(`/share/${later.code}/photo`)).status).toBe(200);
-  expect(await stored('sharedPhotos')).toHaveLength(1);
+  expect(await stored('photos')).toHaveLength(1);
   server.clock.advance(30 * DAY);
   await cleanUp(server.context);
-  expect([await stored('shareCodes'), await stored('sharedPhotos')]).toEqual([[], []]);
+  for (const table of ['shareCodes', 'sharedRecipes', 'photos']) expect(await stored(table)).toEqual([]);
 });
 
 test('deleting an account ends its codes and frees their photos', async () => {
-  const { server, code, member, importing, stored } = await sharedCake();
+  const { server, code, member, recipe, importing, stored } = await sharedCake();
+  await member.delete(recipe.path);
   await server.context.database.db.deleteFrom('users').where('id', '=', member.user.id).execute();
   expect((await importing(code)).status).toBe(404);
-  expect(await stored('sharedPhotos')).toEqual([]);
+  expect([await stored('sharedRecipes'), await stored('photos')]).toEqual([[], []]);
 });
 
 test('misses on every route that takes a code count toward one limit', async () => {

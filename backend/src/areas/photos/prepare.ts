@@ -1,7 +1,9 @@
 import { LIMITS } from '@shared-recipe-shopping/core';
-import { createHash } from 'node:crypto';
+import type { Sharp } from 'sharp';
+import { digestOf } from '../../platform/digest';
 import { ApiError } from '../../platform/http/errors';
 import type { Photo } from '../../platform/database/tables/photos';
+import { takingTurns } from '../../platform/turns';
 
 // Lists draw it at 100 points, on screens with up to three pixels to the point.
 const THUMBNAIL_EDGE = 300;
@@ -16,20 +18,14 @@ async function loadSharp() {
   return sharp;
 }
 let loading: ReturnType<typeof loadSharp> | undefined;
+const getSharp = () => (loading ??= loadSharp());
 
 function refuseAsUnreadable(): never {
   throw new ApiError(400, 'invalid', 'The photo must be a complete JPEG, PNG or WebP image');
 }
 
-/** Encodes the picture anew, upright and within the size limit, which leaves all metadata behind. */
-export async function preparePhoto(upload: Buffer): Promise<Photo> {
-  const sharp = await (loading ??= loadSharp());
-  if (upload.length === 0) refuseAsUnreadable();
-  const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
-  const { width, height } = await image.metadata().catch(refuseAsUnreadable);
-  if (width * height > LIMITS.photoPixels) {
-    throw new ApiError(413, 'too_large', `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`);
-  }
+async function encode(image: Sharp): Promise<Photo> {
+  const sharp = await getSharp();
   const full = await image
     .resize(LIMITS.photoLongEdge, LIMITS.photoLongEdge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -40,5 +36,24 @@ export async function preparePhoto(upload: Buffer): Promise<Photo> {
     .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, { withoutEnlargement: true })
     .jpeg()
     .toBuffer();
-  return { digest: createHash('sha256').update(full).digest('hex').slice(0, 32), thumbnail, full };
+  return { digest: digestOf(full), thumbnail, full };
+}
+
+const [turnOfHousehold, turnAtDecoder] = [takingTurns(1), takingTurns(1)];
+
+/**
+ * Encodes the picture anew, upright and within the size limit, which leaves all metadata behind.
+ * Decoding can take hundreds of megabytes, so households take turns. Small pictures, which are all
+ * that the app sends, have a line of their own.
+ */
+export async function preparePhoto(upload: Buffer, householdId: string) {
+  const sharp = await getSharp();
+  if (upload.length === 0) refuseAsUnreadable();
+  const image = sharp(upload, { limitInputPixels: false, autoOrient: true, failOn: 'error' });
+  const { width, height } = await image.metadata().catch(refuseAsUnreadable);
+  if (width * height > LIMITS.photoPixels) {
+    throw new ApiError(413, 'too_large', `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels`);
+  }
+  const line = width * height > LIMITS.photoLongEdge ** 2 ? 'large' : 'small';
+  return turnOfHousehold(householdId, () => turnAtDecoder(line, () => encode(image)));
 }

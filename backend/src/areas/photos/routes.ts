@@ -7,10 +7,9 @@ import { updateRecipe } from '../recipes/queries';
 import { loadRecipe } from '../recipes/writes';
 import { writeToHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { preparePhoto } from './prepare';
-import { deletePhoto, photoOfRecipe, setPhoto } from './queries';
+import { deletePhoto, findPhotoOfRecipe, setPhoto } from './queries';
 import { photoSchema, sendPhoto } from './send';
-import { readUploadedPhoto, UPLOAD_LIMITS } from './upload';
+import { receivePhoto, UPLOAD_LIMITS } from './upload';
 
 const response = { 200: recipeSchema };
 
@@ -35,7 +34,7 @@ export async function photoRoutes(api: Api, context: Context) {
         },
       },
       async (request, reply) => {
-        const photo = await preparePhoto(await readUploadedPhoto(request));
+        const photo = await receivePhoto(request);
         return writeToHousehold(context, request, reply, async (write) =>
           savedRecipe(await setPhoto(write, await requireRecipe(write.db, request), photo)),
         );
@@ -64,12 +63,9 @@ export async function photoRoutes(api: Api, context: Context) {
     },
     async (request, reply) => {
       const { db } = context.database;
-      const recipe = await requireRecipe(db, request);
-      const row = await photoOfRecipe(db, recipe.id)
-        .select(`${request.query.size} as jpeg` as const)
-        .where('digest', '=', request.params.digest)
-        .executeTakeFirst();
-      return sendPhoto(reply, row, KEEP_ON_DEVICE);
+      const photo = await findPhotoOfRecipe(db, request.params.recipeId);
+      const digest = photo?.digest === request.params.digest ? photo.digest : null;
+      return sendPhoto(db, reply, { digest, size: request.query.size }, KEEP_ON_DEVICE);
     },
   );
 }

@@ -1,13 +1,15 @@
 import { LIMITS } from '@shared-recipe-shopping/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { ApiError } from '../../platform/http/errors';
+import { takingTurns } from '../../platform/turns';
+import { preparePhoto } from './prepare';
 
 export const UPLOAD_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 };
 
 const noPhoto = () =>
   new ApiError(400, 'invalid', 'Send the picture as multipart/form-data, in the field "photo"');
 
-export async function readUploadedPhoto(request: FastifyRequest) {
+async function readUploadedPhoto(request: FastifyRequest) {
   try {
     const file = await request.file();
     const bytes = await file?.toBuffer();
@@ -19,3 +21,11 @@ export async function readUploadedPhoto(request: FastifyRequest) {
   }
   throw noPhoto();
 }
+
+// An upload that waits for its turn stays unread, and so takes no memory.
+const turnOfUser = takingTurns(2);
+
+export const receivePhoto = (request: FastifyRequest) =>
+  turnOfUser(request.session.userId, async () =>
+    preparePhoto(await readUploadedPhoto(request), request.household.id),
+  );

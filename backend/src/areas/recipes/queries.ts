@@ -2,6 +2,7 @@ import { labelKey, type Recipe } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/errors';
 import type { LockedHousehold } from '../../sync/write';
+import { requireRoom } from './room';
 
 const recipesOf = (db: Db, householdId: string) =>
   db.selectFrom('recipes').where('householdId', '=', householdId);
@@ -57,23 +58,31 @@ async function indexLabels(db: Db, { id: recipeId, householdId, labels }: Recipe
   if (rows.length > 0) await db.insertInto('recipeLabels').values(rows).execute();
 }
 
-export async function insertRecipe({ db }: LockedHousehold, recipe: Recipe) {
+function textOf(recipe: Recipe) {
+  const json = JSON.stringify(recipe);
+  return { json, bytes: Buffer.byteLength(json) };
+}
+
+export async function insertRecipe(locked: LockedHousehold, recipe: Recipe) {
+  const { db } = locked;
   const { id, householdId, externalId } = recipe;
+  const text = textOf(recipe);
+  await requireRoom(locked, 'recipes', text);
   await db
     .insertInto('recipes')
-    .values({ id, householdId, externalId, json: JSON.stringify(recipe) })
+    .values({ id, householdId, externalId, ...text })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError(409, 'id_taken', 'A recipe with this id exists already'));
   await indexLabels(db, recipe);
 }
 
-export async function updateRecipe({ db }: LockedHousehold, recipe: Recipe) {
-  await db
-    .updateTable('recipes')
-    .set({ json: JSON.stringify(recipe) })
-    .where('id', '=', recipe.id)
-    .execute();
+export async function updateRecipe(locked: LockedHousehold, recipe: Recipe) {
+  const { db } = locked;
+  const text = textOf(recipe);
+  const old = await db.selectFrom('recipes').select('bytes').where('id', '=', recipe.id).executeTakeFirst();
+  await requireRoom(locked, 'recipes', { ...text, replaces: old?.bytes });
+  await db.updateTable('recipes').set(text).where('id', '=', recipe.id).execute();
   await indexLabels(db, recipe);
 }
 

@@ -4,7 +4,6 @@ import {
   shareCodeSchema,
   sharePreviewSchema,
   typedCodeField,
-  type RecipeContent,
 } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
@@ -17,18 +16,16 @@ import type { Api } from '../../platform/http/api';
 import { notAMember, notFound } from '../../platform/http/errors';
 import { requireMember } from '../../platform/access/guard';
 import { tryCode } from '../../platform/http/typed-codes';
-import { setPhoto } from '../photos/queries';
+import { setStoredPhoto } from '../photos/queries';
 import { photoSchema, sendPhoto } from '../photos/send';
 import { forMembersOfRecipe, RECIPE, recipeParams, requireRecipe } from '../recipes/access';
 import { addRecipe } from '../recipes/writes';
 import { writeToHousehold } from '../../sync/write';
-import { createShare, findLiveShare, photoOfShare, type Share } from './queries';
+import { createShare, findLiveShare } from './queries';
 
 const SHARE = '/share/:code';
 const params = z.object({ code: typedCodeField });
 const config = { access: 'user' } as const;
-
-const contentOfShare = (share: Share): RecipeContent => JSON.parse(share.recipeSnapshot);
 
 export function sharingRoutes(api: Api, context: Context) {
   const { database } = context;
@@ -59,7 +56,7 @@ export function sharingRoutes(api: Api, context: Context) {
           context.now(),
         );
         return { code, expiresAt: new Date(expiresAt).toISOString() };
-      }),
+      }, request.household.id),
   );
 
   api.get(
@@ -68,7 +65,7 @@ export function sharingRoutes(api: Api, context: Context) {
     async (request) => {
       const share = await requireShare(request);
       return {
-        ...contentOfShare(share),
+        ...share.content,
         photoUrl: share.photoDigest && `/api/share/${share.code}/photo`,
         expiresAt: new Date(share.expiresAt).toISOString(),
       };
@@ -79,11 +76,8 @@ export function sharingRoutes(api: Api, context: Context) {
     `${SHARE}/photo`,
     { config, schema: { summary: "Read a shared recipe's photo", params, ...photoSchema } },
     async (request, reply) => {
-      const photo = photoOfShare(database.db, await requireShare(request));
-      return sendPhoto(
-        reply,
-        await photo.select(`${request.query.size} as jpeg` as const).executeTakeFirst(),
-      );
+      const { photoDigest } = await requireShare(request);
+      return sendPhoto(database.db, reply, { digest: photoDigest, size: request.query.size });
     },
   );
 
@@ -101,20 +95,19 @@ export function sharingRoutes(api: Api, context: Context) {
     async (request, reply) => {
       const household = await requireMember(database.db, request.body.householdId, request.session.userId);
       const share = await requireShare(request);
-      const photo = await photoOfShare(database.db, share)
-        .select(['digest', 'thumbnail', 'full'])
-        .executeTakeFirst();
       return writeToHousehold(
         context,
         request,
         reply,
         async (write) => {
           const recipe = await addRecipe(write, {
-            ...contentOfShare(share),
+            ...share.content,
             id: randomUUID(),
             origin: 'imported',
           });
-          return savedRecipe(photo ? await setPhoto(write, recipe, photo) : recipe);
+          return savedRecipe(
+            share.photoDigest ? await setStoredPhoto(write, recipe, share.photoDigest) : recipe,
+          );
         },
         household.id,
       );

@@ -5,7 +5,7 @@ import { firstRelease } from './migrations/001-first-release';
 import { secondRelease } from './migrations/002-second-release';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS: ((db: Db) => Promise<void>)[] = [firstRelease, secondRelease];
+const MIGRATIONS: ((db: Db, engine: Database['engine']) => Promise<void>)[] = [firstRelease, secondRelease];
 const MIGRATION_LOCK = 7_274_601;
 
 // Kysely's own migrator takes no lock and opens no transaction on SQLite.
@@ -26,7 +26,7 @@ export function migrate(database: Pick<Database, 'engine' | 'transact'>) {
       );
     }
     for (const [index, migration] of MIGRATIONS.slice(applied).entries()) {
-      await migration(db);
+      await migration(db, database.engine);
       await db
         .insertInto('schemaVersions')
         .values({ version: applied + index + 1 })

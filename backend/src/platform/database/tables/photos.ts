@@ -6,5 +6,7 @@ export interface Photo {
 }
 
 export interface PhotoTables {
-  recipePhotos: Photo & { recipeId: string };
+  /** Each picture once, however many recipes and share codes show it. A trigger deletes it with the last. */
+  photos: Photo & { bytes: number };
+  recipePhotos: { recipeId: string; householdId: string; digest: string; bytes: number };
 }

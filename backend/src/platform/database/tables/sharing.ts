@@ -1,15 +1,12 @@
-import type { Photo } from './photos';
-
 export interface SharingTables {
-  /** `recipeSnapshot` is the recipe's content as JSON. */
   shareCodes: {
     code: string;
     createdBy: string;
     createdAt: number;
     expiresAt: number;
     photoDigest: string | null;
-    recipeSnapshot: string;
+    recipeDigest: string;
   };
-  /** One copy of a picture for all of a user's codes that show it. It expires with the last of them. */
-  sharedPhotos: Photo & { createdBy: string; expiresAt: number };
+  /** One copy of a recipe's content for all of a user's codes that hold it. It expires with the last of them. */
+  sharedRecipes: { createdBy: string; digest: string; expiresAt: number; json: string };
 }

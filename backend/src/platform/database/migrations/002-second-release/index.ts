@@ -1,6 +1,8 @@
-import type { Db } from '../../database';
+import type { Database, Db } from '../../database';
 import { extendAccountTables } from './accounts';
+import { storeEqualThingsOnce } from './stored-once';
 
-export async function secondRelease(db: Db) {
+export async function secondRelease(db: Db, engine: Database['engine']) {
   await extendAccountTables(db);
+  await storeEqualThingsOnce(db, engine);
 }
