@@ -6,6 +6,7 @@ import { ROUTE_GROUPS } from './routes';
 import { API_REPLY_HEADERS, type Api } from './platform/http/api';
 import { drainOnClose } from './platform/http/draining';
 import { sendError } from './platform/http/errors';
+import { reportIgnoredForwarding } from './platform/http/forwarded-headers';
 import { guardRoutes } from './platform/access/guard';
 import { readRequestsStrictly } from './platform/http/reading-requests';
 import { SECURITY_HEADERS } from './platform/http/security-headers';
@@ -38,6 +39,7 @@ export async function buildApp(context: Context, { trustedProxies, webRoot, befo
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(sendError);
   drainOnClose(app);
+  reportIgnoredForwarding(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(SECURITY_HEADERS);

@@ -17,7 +17,9 @@ Settings, from the environment:
   SMTP_URL         An smtp:// or smtps:// address. Unset: sign-in codes appear in the terminal
   MAIL_FROM        The sender of sign-in mail; required with SMTP_URL
   TERMINAL_CODES   true allows codes in the terminal when HOST is open to other machines
-  TRUST_PROXY      The IP addresses or CIDR ranges of your proxies
+  MAILS_PER_HOUR   200. Past so many codes in an hour, only accounts are mailed one
+  SIGN_UP          open, or invited: a new account needs a household's invite code
+  TRUST_PROXY      The IP addresses or CIDR ranges of your proxies, or none. Unset: this machine
 
 To restore a backup, stop the server, move DATA_DIR aside, and copy the file
 into a new, empty DATA_DIR as database.sqlite.`;

@@ -1,11 +1,16 @@
-import { HOUR } from '@shared-recipe-shopping/core';
+import { HOUR, SECOND } from '@shared-recipe-shopping/core';
+import { setTimeout } from 'node:timers/promises';
 import { cleanUp } from './clean-up';
+import { believedTime } from './platform/clock';
 import type { Context } from './platform/context';
 import { openDatabase } from './platform/database/open';
 import { buildApp } from './app';
+import { backgroundWork } from './platform/http/background';
 import { createMailer } from './platform/mail/create-mailer';
 import { keptSecretKey } from './platform/secret-key';
 import { StartupError, type Settings } from './platform/settings';
+
+const LAST_MAILS_TIME = 2 * SECOND;
 
 function explainListenFailure({ code, message }: NodeJS.ErrnoException, { HOST, PORT }: Settings) {
   if (code === 'EADDRINUSE')
@@ -20,17 +25,23 @@ export async function startServer(settings: Settings, webRoot?: string) {
     mailer: await createMailer(settings),
     secretKey: settings.SECRET_KEY ?? keptSecretKey(settings.DATA_DIR),
     now: Date.now,
+    signUp: settings.SIGN_UP,
+    mailsPerHour: settings.MAILS_PER_HOUR,
   };
   const app = await buildApp(context, { trustedProxies: settings.TRUST_PROXY, webRoot });
 
   database.feed.on('lost', () => app.log.error('Live updates are paused until the database is back'));
 
-  const runCleanUp = () => cleanUp(context).catch(({ stack }) => app.log.error({ stack }, 'Clean-up failed'));
+  const runCleanUp = () =>
+    believedTime(database.db, context.now())
+      .then((time) => cleanUp({ ...context, now: () => time }))
+      .catch(({ stack }) => app.log.error({ stack }, 'Clean-up failed'));
   const cleaning = setInterval(runCleanUp, HOUR);
 
   async function stop() {
     clearInterval(cleaning);
     await app.close();
+    await Promise.race([backgroundWork(), setTimeout(LAST_MAILS_TIME, undefined, { ref: false })]);
     await database.close();
   }
 

@@ -7,4 +7,8 @@ export interface Context {
   mailer: Mailer;
   secretKey: string;
   now(): number;
+  /** Open unless it says otherwise. */
+  signUp?: 'open' | 'invited';
+  /** Replaces the default for how many codes an hour are mailed before only accounts get one. */
+  mailsPerHour?: number;
 }

@@ -1,3 +1,4 @@
+import { ACCOUNT_RATES } from '@shared-recipe-shopping/core';
 import envPaths from 'env-paths';
 import ipaddr from 'ipaddr.js';
 import { resolve } from 'node:path';
@@ -12,8 +13,10 @@ export const DEFAULT_DATA_DIR = envPaths('shared-recipe-shopping', { suffix: '' 
 export const SECRET_KEY_LENGTH = 32;
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const MAILS_RULE = 'must be a whole number from 1 to 10000';
+const THIS_MACHINE = ['127.0.0.0/8', '::1'];
 
-const isLoopback = (host: string) =>
+export const isLoopback = (host: string) =>
   host.toLowerCase() === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
 
 // A range of /0 would let every client choose the address that it is counted under.
@@ -51,14 +54,25 @@ const environmentSchema = z
       .regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/, 'must be one e-mail address')
       .optional(),
     TERMINAL_CODES: z.stringbool('must be true or false').default(false),
+    MAILS_PER_HOUR: z.coerce
+      .number(MAILS_RULE)
+      .int(MAILS_RULE)
+      .min(1, MAILS_RULE)
+      .max(10_000, MAILS_RULE)
+      .default(ACCOUNT_RATES.mailsFromServer.limit),
+    SIGN_UP: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'invited'], 'must be open or invited'))
+      .default('open'),
     TRUST_PROXY: z
       .string()
-      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+      .transform((list) => (list.toLowerCase() === 'none' ? [] : list.split(/[\s,]+/).filter(Boolean)))
       .refine(
         (proxies) => proxies.every(isProxyAddress),
-        "must list the proxies' IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8",
+        "must list the proxies' IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8, or be none",
       )
-      .optional(),
+      .default(THIS_MACHINE),
   })
   .refine((env) => !env.DATABASE_URL || env.SECRET_KEY, {
     path: ['SECRET_KEY'],

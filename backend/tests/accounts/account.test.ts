@@ -1,26 +1,16 @@
 import { MINUTE, SOCKET_CLOSE } from '@shared-recipe-shopping/core';
 import { describe, expect, test } from 'vitest';
 import { householdOf, newItem, withKey } from '../support/client';
-import { accountServer, ADDRESS, otherThan, outcomeOf } from './support';
-
-const NEW_ADDRESS = 'anna@new.example';
-
-async function approve(server, client, email = NEW_ADDRESS) {
-  await client.post('/me/email/approval-code', { email });
-  const code = server.lastCode(client.user.email);
-  expect((await client.post('/me/email/approval', { email, code })).status).toBe(204);
-}
-
-async function changeAddress(server, client, email = NEW_ADDRESS) {
-  await approve(server, client, email);
-  await client.post('/me/email/code', { email });
-  return client.put('/me/email', { email, code: server.lastCode(email) });
-}
-
-async function deleteAccount(server, client) {
-  await client.post('/me/deletion/code');
-  return client.post('/me/deletion', { code: server.mails.at(-1).subject.slice(0, 6) });
-}
+import {
+  accountServer,
+  ADDRESS,
+  approve,
+  changeAddress,
+  deleteAccount,
+  NEW_ADDRESS,
+  otherThan,
+  outcomeOf,
+} from './support';
 
 test("a new display name is saved and pushed to the user's households, and nothing else can be set with it", async () => {
   const server = await accountServer();
@@ -42,7 +32,10 @@ describe('changing the address', () => {
     const { closed } = await tablet.listen(home.id);
 
     expect((await changeAddress(server, phone)).body).toEqual({ ...phone.user, email: NEW_ADDRESS });
-    expect(server.mails.at(-2)).toMatchObject({ to: ADDRESS, text: expect.stringContaining(NEW_ADDRESS) });
+    expect(server.mailsTo(ADDRESS).slice(-2)).toMatchObject([
+      { subject: expect.stringMatching(/change your address/), text: expect.stringContaining(NEW_ADDRESS) },
+      { subject: expect.stringMatching(/has a new address/), text: expect.stringContaining(NEW_ADDRESS) },
+    ]);
     expect(await closed).toBe(SOCKET_CLOSE.signedOut);
     expect((await tablet.get('/me')).status).toBe(401);
     expect((await phone.get(home.path)).status).toBe(200);
@@ -113,6 +106,15 @@ describe('changing the address', () => {
     );
     expect(outcomeOf(await phone.put('/me/email', { email: NEW_ADDRESS, code }))).toBe('409 address_taken');
     expect((await tablet.get('/me')).body.email).toBe(ADDRESS);
+  });
+
+  test('can be repeated after a lost reply, which changes and mails nothing more', async () => {
+    const server = await accountServer();
+    const anna = await server.signIn();
+    const { body } = await changeAddress(server, anna);
+    const mails = server.mails.length;
+    const again = await anna.put('/me/email', { email: NEW_ADDRESS, code: server.lastCode(NEW_ADDRESS) });
+    expect([again.status, again.body, server.mails.length]).toEqual([200, body, mails]);
   });
 
   test('to the same address is refused', async () => {

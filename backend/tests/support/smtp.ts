@@ -10,12 +10,14 @@ export async function startSmtpServer(options = {}) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
+    async onData(stream, { envelope, secure, user }, done) {
       const raw = await text(stream);
       mails.push({
         to: envelope.rcptTo.map(({ address }) => address),
         subject: /^Subject: (.*)/m.exec(raw)[1],
         raw,
+        secure,
+        user,
       });
       done();
     },
@@ -31,6 +33,7 @@ export async function startSmtpServer(options = {}) {
       MAIL_FROM: 'Recipes <recipes@example.com>',
     },
     lastCode: (email) => mails.findLast(({ to }) => to.includes(email))?.subject.match(/\d{6}/)[0],
+    hangUp: () => server.connections.forEach((connection) => connection.close()),
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

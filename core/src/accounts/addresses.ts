@@ -31,3 +31,9 @@ export function isOneAddress(address: string) {
     /^[a-z]./.test(labels.at(-1) ?? '')
   );
 }
+
+/** The address without its plus tag. Most providers deliver every tag to this one mailbox. */
+export const mailboxOf = (address: string) => address.replace(/\+[^@]*/, '');
+
+/** a…@example.com: enough to remind its owner, and of no use to someone who holds a lost phone. */
+export const maskAddress = (address: string) => address.replace(/^(.)[^@]*/u, '$1…');

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { isOneAddress, normalizeAddress } from '../accounts/addresses';
-import { DEVICE_NAME_LENGTH, DISPLAY_NAME_LENGTH, ONE_TIME_CODE } from '../accounts/rules';
+import { DEVICE_NAME_LENGTH, DISPLAY_NAME_LENGTH, LONG_CODE, ONE_TIME_CODE } from '../accounts/rules';
+import { isLongCode } from '../accounts/typed-code';
 import { normalizeCode } from '../codes';
-import { boundedText, requiredText, timeField } from './fields';
+import { LIMITS } from '../limits';
+import { boundedText, idField, requiredText, timeField } from './fields';
+import { householdExitSchema, typedCodeField } from './households';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -14,15 +17,21 @@ export type User = z.infer<typeof userSchema>;
 
 export const NOT_AN_ADDRESS = 'Enter one e-mail address, such as name@example.com';
 const NOT_A_CODE = `The code has ${ONE_TIME_CODE.length} digits`;
+const NOT_A_LONG_CODE = `The long code has ${LONG_CODE.length} letters and digits, and no I, O, 0 or 1`;
 const LONGEST_TYPED = 1000;
 
 export const emailField = boundedText(LONGEST_TYPED, NOT_AN_ADDRESS)
   .overwrite(normalizeAddress)
   .refine(isOneAddress, NOT_AN_ADDRESS);
 
+const SHORT_CODE = new RegExp(`^\\d{${ONE_TIME_CODE.length}}$`);
+
 const codeField = boundedText(LONGEST_TYPED, NOT_A_CODE)
   .overwrite(normalizeCode)
-  .regex(new RegExp(`^\\d{${ONE_TIME_CODE.length}}$`), NOT_A_CODE);
+  .refine((code) => SHORT_CODE.test(code) || isLongCode(code), {
+    error: ({ input }) => (String(input).length > LONG_CODE.length / 2 ? NOT_A_LONG_CODE : NOT_A_CODE),
+  })
+  .meta({ description: `The mail's ${ONE_TIME_CODE.length} digits, or its long code` });
 
 const oneLineOfText = (subject: string, maxLength: number) =>
   requiredText(subject, maxLength)
@@ -35,17 +44,46 @@ export const codeSchema = z.object({ code: codeField }, NOT_A_CODE);
 export const addressAndCodeSchema = z.object({ email: emailField, code: codeField }, NOT_AN_ADDRESS);
 export const signInSchema = addressAndCodeSchema.extend({
   deviceName: oneLineOfText('The device name', DEVICE_NAME_LENGTH).optional(),
+  /** Lets a new address in where sign-up is by invitation. It does not join the household. */
+  inviteCode: typedCodeField.optional(),
 });
+export const deletionSchema = codeSchema.extend({
+  /** What the user was told will happen, for each of their households. */
+  agreed: z
+    .array(householdExitSchema.extend({ householdId: idField }))
+    .max(LIMITS.householdsPerUser)
+    .optional(),
+});
+export type AgreedExits = NonNullable<z.infer<typeof deletionSchema>['agreed']>;
 export const profileSchema = z.object({ displayName: oneLineOfText('The name', DISPLAY_NAME_LENGTH) });
 
 export const codeSentSchema = z.object({
-  /** Where the person finds the code. */
-  delivery: z.enum(['mail', 'terminal']),
+  /**
+   * Where the person finds the code. `unconfirmed`: the mail server has not yet said that it took the mail.
+   * `limited`: a cap on mail is reached, so an address without an account may get none.
+   */
+  delivery: z.enum(['mail', 'terminal', 'unconfirmed', 'limited']),
 });
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
-export const newSessionSchema = z.object({ token: z.string(), user: userSchema });
+/** `databaseId` lasts as long as the server's data, through restarts and backups. */
+export const sessionCheckSchema = z.object({ user: userSchema, databaseId: z.string() });
+export type SessionCheck = z.infer<typeof sessionCheckSchema>;
+
+export const newSessionSchema = sessionCheckSchema.extend({ token: z.string() });
 export type NewSession = z.infer<typeof newSessionSchema>;
+
+export const sessionEndSchema = z.object({
+  reason: z.enum(['signedOut', 'endedElsewhere', 'addressChanged', 'accountDeleted', 'idle']),
+  endedAt: timeField,
+  /** With `addressChanged`: the account's address, masked. */
+  newAddress: z.string().optional(),
+});
+export type SessionEnding = z.infer<typeof sessionEndSchema>;
+
+/** Beside `error` in the 401 for a token. Without `ended`, the database has no record of that token. */
+export const tokenRefusalSchema = z.object({ databaseId: z.string(), ended: sessionEndSchema.optional() });
+export type TokenRefusal = z.infer<typeof tokenRefusalSchema>;
 
 export const deviceSchema = z.object({
   id: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { normalizeCode } from '../codes';
 import { LIMITS } from '../limits';
-import { optionalText, requiredText, timeField } from './fields';
+import { idField, optionalText, requiredText, timeField } from './fields';
 
 export const memberSchema = z.object({
   userId: z.string(),
@@ -37,3 +37,17 @@ export const FORMER_MEMBER = 'Former member';
 /** Who becomes the creator when this user goes; nobody when they are the last member. */
 export const successorOf = (members: Member[], leavingUserId: string) =>
   members.find((member) => member.userId !== leavingUserId);
+
+/** What a member's going does to a household. A request carries the one that its user was shown. */
+export const householdExitSchema = z.object({
+  outcome: z.enum(['stays', 'deleted']),
+  /** Only when the creator goes and the household stays. */
+  newCreatorId: idField.optional(),
+});
+export type HouseholdExit = z.infer<typeof householdExitSchema>;
+
+export function exitOf({ members, creatorId }: Household, leavingUserId: string): HouseholdExit {
+  const successor = successorOf(members, leavingUserId);
+  if (!successor) return { outcome: 'deleted' };
+  return { outcome: 'stays', ...(creatorId === leavingUserId && { newCreatorId: successor.userId }) };
+}

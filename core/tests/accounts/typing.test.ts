@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { codeDigitsIn, emailField } from '../../src';
+import { codeAfterEdit, codeDigitsIn, codeSchema, emailField } from '../../src';
 
 test.each([
   [' Anna.Berg+Shop@Example.COM ', 'anna.berg+shop@example.com'],
@@ -71,3 +71,40 @@ test.each([
   ['14:05  004217 is your code to sign in', '004217'],
   ['abc', ''],
 ])('a code field keeps of %j the digits %j', (text, digits) => expect(codeDigitsIn(text)).toBe(digits));
+
+const LONG = 'AB2D-EF3H-JK4M-NP5R';
+
+test.each([
+  ['12', '123', 'short', '123'],
+  ['123456', '12345', 'short', '12345'],
+  ['123456', '1234567', 'short', '123456'],
+  ['123456', '9', 'short', '9'],
+  ['123456', '123999', 'short', '123999'],
+  ['12', '12654 321', 'short', '654321'],
+  ['12', `12${LONG}`, 'short', LONG],
+  ['', `Enter this code:\n\n123456\n\nor this one:\n\n${LONG}\n\nIt works once`, 'short', LONG],
+  ['ab2d', 'ab2d-e', 'long', 'ab2d-e'],
+  ['ab2d ef3h jk4m np5', 'ab2d ef3h jk4m np5r', 'long', LONG],
+  ['ZZZZ-ZZZZ-ZZZZ-ZZZZ', `ZZZZ-ZZZZ-ZZZZ-ZZZZ${LONG}`, 'long', LONG],
+] as const)('a field that goes from %j to %j, for a %s code, shows %j', (before, after, kind, shown) =>
+  expect(codeAfterEdit(before, after, kind)).toBe(shown),
+);
+
+test('a pasted code replaces what was typed, wherever the cursor is', () => {
+  const digits = (minLength, maxLength) =>
+    fc.stringMatching(new RegExp(`^[0-9]{${minLength},${maxLength}}$`));
+  fc.assert(
+    fc.property(digits(0, 6), fc.nat(6), digits(6, 6), (typed, cursor, code) => {
+      const after = typed.slice(0, cursor) + code + typed.slice(cursor);
+      expect(codeAfterEdit(typed, after, 'short', Math.min(cursor, typed.length))).toBe(code);
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+test('a long code is taken in any case and spacing, and a misread one is told from a short one', () => {
+  expect(codeSchema.parse({ code: ' ab2d ef3h-jk4m np5r\n' }).code).toBe('AB2DEF3HJK4MNP5R');
+  const faultOf = (code) => codeSchema.safeParse({ code }).error?.issues[0]?.message;
+  expect(faultOf('AB2D-EF3H-JK4M-NP0R')).toMatch(/long code has 16/);
+  expect(faultOf('12345')).toBe('The code has 6 digits');
+});

@@ -1,22 +1,23 @@
 import {
+  ADDRESS_APPROVAL_LIFETIME,
   addressAndCodeSchema,
   addressSchema,
   codeSentSchema,
-  MINUTE,
   userSchema,
 } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
 import { lockUser } from '../households/queries';
 import { noContent, type Api } from '../../platform/http/api';
+import { inBackground } from '../../platform/http/background';
 import { ApiError, notSignedIn } from '../../platform/http/errors';
 import { addressKeyOf, canonicalAddress } from './addresses';
+import { addressChangedMail } from './mails';
 import { redeemCode } from './redeem-code';
 import { sendCode } from './send-code';
 import { endOtherSessions, type Session } from '../../platform/access/sessions';
-import { readUser, updateUser } from './users';
+import { hasAccount, readUser, updateUser } from './users';
 
-const APPROVAL_LIFETIME = 30 * MINUTE;
 const config = { access: 'user' } as const;
 const codeSent = { 200: codeSentSchema };
 
@@ -81,7 +82,7 @@ export function addressChangeRoutes(api: Api, context: Context) {
           .executeTakeFirstOrThrow(notSignedIn);
         const approval = {
           addressKey: addressKeyOf(context, challenge.newAddress),
-          expiresAt: context.now() + APPROVAL_LIFETIME,
+          expiresAt: context.now() + ADDRESS_APPROVAL_LIFETIME,
         };
         await db
           .insertInto('addressApprovals')
@@ -120,23 +121,28 @@ export function addressChangeRoutes(api: Api, context: Context) {
       const { session, body } = request;
       const challenge = confirmationOf(session, body.email);
       const email = challenge.address;
+      const before = await readUser(database.db, session.userId);
+      // A repeat, after a reply that was lost.
+      if (before.email === email) return before;
       // Before any guess is counted, so that an unapproved session cannot use up another address's tries.
       await requireApproval(database.db, session, email);
-      return redeemCode(context, request, challenge, body.code, async (transaction) => {
+      const changed = await redeemCode(context, request, challenge, body.code, async (transaction) => {
         const { db } = transaction;
         await lockUser(db, session.userId);
         await requireApproval(db, session, email);
         // Only now, to someone who has shown that the address is theirs.
-        if (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
+        if (await hasAccount(db, email))
           throw new ApiError(
             409,
             'address_taken',
             'That address has an account of its own. Delete that one first, or use another address',
           );
         await db.deleteFrom('addressApprovals').where('sessionId', '=', session.id).execute();
-        await endOtherSessions(transaction, session);
+        await endOtherSessions(transaction, session, { reason: 'addressChanged', endedAt: context.now() });
         return updateUser(db, session.userId, { email });
       });
+      inBackground(request, context.mailer.send(addressChangedMail(before.email, email)));
+      return changed;
     },
   );
 }

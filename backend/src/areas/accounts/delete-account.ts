@@ -1,4 +1,4 @@
-import { FORMER_MEMBER, householdSchema } from '@shared-recipe-shopping/core';
+import { FORMER_MEMBER, householdSchema, type AgreedExits } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Db, Transaction } from '../../platform/database/database';
 import { leaveAllHouseholds } from '../households/changes';
@@ -26,12 +26,20 @@ async function eraseNameFromStoredReplies(db: Db, userId: string) {
 }
 
 /** Shared content keeps the user's id, which then belongs to nobody and is shown as a former member. */
-export async function deleteAccount(context: Context, transaction: Transaction, userId: string) {
+export async function deleteAccount(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  agreed?: AgreedExits,
+) {
   const { db } = transaction;
   await lockUser(db, userId);
   // First, so that the user's sockets close as signed out rather than as no longer a member.
-  await endSessions(transaction, (session) => session('userId', '=', userId));
-  await leaveAllHouseholds(context, transaction, userId);
+  await endSessions(transaction, (session) => session('userId', '=', userId), {
+    reason: 'accountDeleted',
+    endedAt: context.now(),
+  });
+  await leaveAllHouseholds(context, transaction, userId, agreed);
   await db.deleteFrom('users').where('id', '=', userId).execute();
   await eraseNameFromStoredReplies(db, userId);
 }

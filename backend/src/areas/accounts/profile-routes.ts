@@ -1,4 +1,4 @@
-import { codeSchema, codeSentSchema, profileSchema, userSchema } from '@shared-recipe-shopping/core';
+import { codeSentSchema, deletionSchema, profileSchema, userSchema } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import { publishMemberChange } from '../households/changes';
 import { noContent, type Api } from '../../platform/http/api';
@@ -50,11 +50,11 @@ export function profileRoutes(api: Api, context: Context) {
 
   api.post(
     '/me/deletion',
-    { config, schema: { summary: 'Delete the account', body: codeSchema, response: noContent } },
+    { config, schema: { summary: 'Delete the account', body: deletionSchema, response: noContent } },
     async (request, reply) => {
       const { userId } = request.session;
       await redeemCode(context, request, await deletionOf(userId), request.body.code, (transaction) =>
-        deleteAccount(context, transaction, userId),
+        deleteAccount(context, transaction, userId, request.body.agreed),
       );
       return reply.code(204).send(null);
     },

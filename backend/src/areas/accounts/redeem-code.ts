@@ -1,15 +1,17 @@
-import { ACCOUNT_RATES } from '@shared-recipe-shopping/core';
+import { ACCOUNT_RATES, isLongCode } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../platform/context';
-import type { Transaction } from '../../platform/database/database';
+import type { Db, Transaction } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/errors';
 import { checkRateLimit } from '../../platform/http/rate-limits';
-import { keysOf, type Challenge } from './challenge';
+import { keysOf, type Challenge, type ChallengeKeys } from './challenge';
 import { isBurnt, lockLedger, saveLedger, standingOf, type SentCode } from './code-ledger';
 
 const { guessesByClient, hourlyGuessesAtAddress, dailyGuessesAtAddress } = ACCOUNT_RATES;
 const TOO_MANY_AT_ADDRESS = 'Too many wrong codes were tried for this address';
+const NOT_RIGHT = 'That code is not right. Check it and try again';
+const EXPIRED = 'That code has expired. Send a new code';
 
 function explainMiss(live: SentCode[], wasOnceRight: boolean) {
   if (live.length > 0 && live.every(isBurnt))
@@ -18,9 +20,60 @@ function explainMiss(live: SentCode[], wasOnceRight: boolean) {
       'wrong_code',
       'That code is not right, and it was the last try. Send a new code',
     );
-  if (live.length === 0) return new ApiError(400, 'code_expired', 'That code has expired. Send a new code');
+  if (live.length === 0) return new ApiError(400, 'code_expired', EXPIRED);
   if (wasOnceRight) return new ApiError(400, 'code_expired', 'That code has expired. Use the newest one');
-  return new ApiError(400, 'wrong_code', 'That code is not right. Check it and try again');
+  return new ApiError(400, 'wrong_code', NOT_RIGHT);
+}
+
+interface Guess {
+  keys: ChallengeKeys;
+  matches(hash: string | undefined): boolean;
+  now(): number;
+}
+
+/** Spends the series, or gives the refusal, which must be thrown after the commit for the miss to count. */
+async function tryDigits(db: Db, { keys, matches, now }: Guess) {
+  const { addressKey, series, asker, target } = keys;
+  const check = (rate: { limit: number; windowMs: number }, bucket: string, message: string) =>
+    checkRateLimit(db, { ...rate, bucket, message }, now());
+
+  const ofAsker = await check(
+    guessesByClient,
+    `guesses:${asker}`,
+    'Too many wrong codes were tried from here',
+  );
+  const ledger = await lockLedger(db, addressKey, now);
+  const ofAddress = [
+    await check(dailyGuessesAtAddress, `daily-guesses:${target}`, TOO_MANY_AT_ADDRESS),
+    await check(hourlyGuessesAtAddress, `hourly-guesses:${target}`, TOO_MANY_AT_ADDRESS),
+  ];
+  const { unspent, live, burnt, cooldownMs } = standingOf(ledger, series, now());
+  if (burnt) throw new ApiError(429, 'codes_burnt', 'Too many wrong tries. Send a new code', cooldownMs);
+
+  const isRight = live.some(({ hash }) => matches(hash));
+  if (isRight) for (const sent of unspent) sent.spent = true;
+  else for (const sent of live) sent.wrongGuesses++;
+  await saveLedger(db, addressKey, ledger, now());
+  if (isRight) return;
+
+  for (const allowance of [ofAsker, ...(live.length > 0 ? ofAddress : [])]) await allowance.spend();
+  return explainMiss(
+    live,
+    ledger.some(({ hash }) => matches(hash)),
+  );
+}
+
+/** Spends the series. A miss counts against nothing, and tells nothing of what the address was sent. */
+async function tryLongCode(db: Db, { keys: { addressKey, series }, matches, now }: Guess) {
+  const ledger = await lockLedger(db, addressKey, now);
+  const { unspent, usable } = standingOf(ledger, series, now());
+  if (!usable.some(({ longHash }) => matches(longHash))) {
+    throw ledger.some(({ longHash }) => matches(longHash))
+      ? new ApiError(400, 'code_expired', EXPIRED)
+      : new ApiError(400, 'wrong_code', NOT_RIGHT);
+  }
+  for (const sent of unspent) sent.spent = true;
+  await saveLedger(db, addressKey, ledger, now());
 }
 
 /** Spends the code and runs `act` in one transaction: if `act` throws, the code is still good. */
@@ -31,38 +84,17 @@ export async function redeemCode<Result>(
   code: string,
   act: (transaction: Transaction) => Promise<Result>,
 ) {
-  const { addressKey, series, asker, target, hashOf } = keysOf(context, request, challenge);
-  const guess = Buffer.from(hashOf(code));
-  const matches = ({ hash }: SentCode) => timingSafeEqual(Buffer.from(hash), guess);
+  const keys = keysOf(context, request, challenge);
+  const guessed = Buffer.from(keys.hashOf(code));
+  const guess: Guess = {
+    keys,
+    matches: (hash) => hash !== undefined && timingSafeEqual(Buffer.from(hash), guessed),
+    now: context.now,
+  };
 
   const outcome = await context.database.transact(async (transaction) => {
-    const { db } = transaction;
-    const check = (rate: { limit: number; windowMs: number }, bucket: string, message: string) =>
-      checkRateLimit(db, { ...rate, bucket, message }, context.now());
-
-    const ofAsker = await check(
-      guessesByClient,
-      `guesses:${asker}`,
-      'Too many wrong codes were tried from here',
-    );
-    const ledger = await lockLedger(db, addressKey);
-    const ofAddress = [
-      await check(dailyGuessesAtAddress, `daily-guesses:${target}`, TOO_MANY_AT_ADDRESS),
-      await check(hourlyGuessesAtAddress, `hourly-guesses:${target}`, TOO_MANY_AT_ADDRESS),
-    ];
-    const now = context.now();
-    const { unspent, live, burnt, cooldownMs } = standingOf(ledger, series, now);
-    if (burnt) throw new ApiError(429, 'codes_burnt', 'Too many wrong tries. Send a new code', cooldownMs);
-
-    const isRight = live.some(matches);
-    if (isRight) for (const sent of unspent) sent.spent = true;
-    else for (const sent of live) sent.wrongGuesses++;
-    await saveLedger(db, addressKey, ledger, now);
-    if (isRight) return { result: await act(transaction) };
-
-    for (const allowance of [ofAsker, ...(live.length > 0 ? ofAddress : [])]) await allowance.spend();
-    // Thrown only after the commit, or the miss would not be counted.
-    return explainMiss(live, ledger.some(matches));
+    const miss = await (isLongCode(code) ? tryLongCode : tryDigits)(transaction.db, guess);
+    return miss ?? { result: await act(transaction) };
   });
   if (outcome instanceof ApiError) throw outcome;
   return outcome.result;

@@ -1,75 +1,65 @@
-import { ACCOUNT_RATES, ONE_TIME_CODE, type CodeSent } from '@shared-recipe-shopping/core';
+import { LONG_CODE, ONE_TIME_CODE, SECOND, type CodeSent } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
 import { randomInt } from 'node:crypto';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import type { Context } from '../../platform/context';
+import { inBackground } from '../../platform/http/background';
 import { ApiError } from '../../platform/http/errors';
-import { checkRateLimit } from '../../platform/http/rate-limits';
+import { randomCode } from '../../platform/http/typed-codes';
 import { MailFailure } from '../../platform/mail/mailer';
+import { bookCode, bookLongCodeAlone, cancelBooking, type Order } from './book-code';
 import { keysOf, type Challenge } from './challenge';
-import { lockLedger, saveLedger, standingOf, type SentCode } from './code-ledger';
-import { codeMail } from './code-mail';
+import { codeMail } from './mails';
 
-const { mailsToAddress, requestsByClient } = ACCOUNT_RATES;
+// Below the app's own time limit, so that the app hears how things stand. The send itself goes on.
+const WAIT_FOR_MAIL_SERVER = 7 * SECOND;
 
 export const randomDigits = () =>
   String(randomInt(10 ** ONE_TIME_CODE.length)).padStart(ONE_TIME_CODE.length, '0');
 
-function refuseTooManyMails(ledger: SentCode[], series: string, now: number) {
-  const oldestThatCounts = ledger.at(-mailsToAddress.limit);
-  const wait = oldestThatCounts ? oldestThatCounts.sentAt + mailsToAddress.windowMs - now : 0;
-  const { cooldownMs } = standingOf(ledger, series, now);
-  if (wait > 0) {
-    const message = `This address has had ${mailsToAddress.limit} codes within an hour`;
-    throw new ApiError(429, 'too_many_mails', message, Math.max(wait, cooldownMs));
-  }
-  if (cooldownMs > 0) throw new ApiError(429, 'resend_too_soon', 'A code was sent a moment ago', cooldownMs);
-}
-
-function explainFailure(failure: unknown) {
-  return failure instanceof MailFailure && failure.addressRefused
-    ? new ApiError(400, 'address_refused', 'The mail server refused this address. Check its spelling')
-    : new ApiError(503, 'mail_failed', 'The mail could not be sent. Try again in a moment');
-}
-
-/** Never looks at accounts, so that neither the reply nor its timing can tell whether the address has one. */
+/** The code is booked first and mailed outside the transaction: a slow mail server must hold no lock. */
 export async function sendCode(
   context: Context,
   request: FastifyRequest,
   challenge: Challenge,
 ): Promise<CodeSent> {
-  const { database, mailer } = context;
-  const { addressKey, series, asker, hashOf } = keysOf(context, request, challenge);
-  const code = randomDigits();
+  const { mailer } = context;
+  const keys = keysOf(context, request, challenge);
+  const [digits, longCode] = [randomDigits(), randomCode(LONG_CODE.length)];
+  const hashes = { hash: keys.hashOf(digits), longHash: keys.hashOf(longCode) };
+  const order: Order = { context, challenge, keys, hashes };
+  // What depends on having an account is done after the reply, so that neither it nor its timing tells.
+  const afterReply = (work: () => Promise<unknown>) => inBackground(request, setImmediate().then(work));
 
-  // The code is booked first and mailed outside the transaction: a slow mail server must hold no lock.
-  const booked = await database.transact(async ({ db }) => {
-    const allowance = await checkRateLimit(
-      db,
-      {
-        ...requestsByClient,
-        bucket: `code-requests:${asker}`,
-        message: 'Too many codes were asked for from here',
-      },
-      context.now(),
-    );
-    const ledger = await lockLedger(db, addressKey);
-    const now = context.now();
-    refuseTooManyMails(ledger, series, now);
-    const entry = { series, hash: hashOf(code), sentAt: now, wrongGuesses: 0, spent: false };
-    await saveLedger(db, addressKey, [...ledger, entry], now);
-    await allowance.spend();
-    return entry;
+  const { askedAt, limited, withheld } = await bookCode(order).catch((refusal) => {
+    if (refusal instanceof ApiError)
+      afterReply(
+        async () => (await bookLongCodeAlone(order)) && mailer.send(codeMail(challenge, { longCode })),
+      );
+    throw refusal;
   });
-
-  try {
-    await mailer.send(codeMail(challenge, code));
-  } catch (failure) {
-    request.log.error(failure instanceof MailFailure ? failure.message : 'A mail could not be sent');
-    await database.transact(async ({ db }) => {
-      const others = (await lockLedger(db, addressKey)).filter(({ hash }) => hash !== booked.hash);
-      await saveLedger(db, addressKey, others, context.now());
-    });
-    throw explainFailure(failure);
+  const mail = codeMail(challenge, { digits, longCode });
+  if (limited) {
+    if (!withheld) afterReply(() => mailer.send(mail));
+    return { delivery: 'limited' };
   }
-  return { delivery: mailer.delivery };
+
+  async function explainFailure(failure: unknown) {
+    request.log.error(failure instanceof MailFailure ? failure.message : 'A mail could not be sent');
+    const outcome = failure instanceof MailFailure && failure.outcome;
+    if (outcome === 'unknown') return 'unconfirmed';
+    await cancelBooking(order, askedAt);
+    return outcome === 'addressRefused'
+      ? new ApiError(400, 'address_refused', 'The mail server refused this address. Check its spelling')
+      : new ApiError(503, 'mail_failed', 'The mail could not be sent. Try again in a moment');
+  }
+
+  const sending = mailer.send(mail).then(() => mailer.delivery, explainFailure);
+  inBackground(request, sending);
+  const delivery = await Promise.race([
+    sending,
+    setTimeout(WAIT_FOR_MAIL_SERVER, 'unconfirmed' as const, { ref: false }),
+  ]);
+  if (delivery instanceof ApiError) throw delivery;
+  return { delivery };
 }

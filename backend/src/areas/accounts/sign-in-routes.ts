@@ -5,7 +5,9 @@ import { canonicalAddress } from './addresses';
 import { redeemCode } from './redeem-code';
 import { sendCode } from './send-code';
 import { createSession } from '../../platform/access/sessions';
-import { createUser, lockUserAt } from './users';
+import { readDatabaseId } from '../../platform/database/identity';
+import { prepareSignUp } from './sign-up';
+import { lockUserAt } from './users';
 
 const config = { access: 'guest' } as const;
 
@@ -31,14 +33,14 @@ export function signInRoutes(api: Api, context: Context) {
         response: { 200: newSessionSchema },
       },
     },
-    (request) => {
-      const { email, code, deviceName } = request.body;
+    async (request) => {
+      const { email, code, deviceName, inviteCode } = request.body;
       const challenge = signInTo(email);
+      const signUp = await prepareSignUp(context, request, inviteCode);
       return redeemCode(context, request, challenge, code, async ({ db }) => {
-        const user =
-          (await lockUserAt(db, challenge.address)) ??
-          (await createUser(db, challenge.address, context.now()));
-        return { token: await createSession(db, user.id, context.now(), deviceName), user };
+        const user = (await lockUserAt(db, challenge.address)) ?? (await signUp(db, challenge.address));
+        const token = await createSession(db, user.id, context.now(), deviceName);
+        return { token, user, databaseId: await readDatabaseId(db) };
       });
     },
   );

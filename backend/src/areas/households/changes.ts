@@ -1,8 +1,14 @@
-import { INVITE_CODE_LENGTH, successorOf, type Household } from '@shared-recipe-shopping/core';
+import {
+  INVITE_CODE_LENGTH,
+  successorOf,
+  type AgreedExits,
+  type Household,
+} from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Db, Transaction } from '../../platform/database/database';
 import { randomCode } from '../../platform/http/typed-codes';
 import { nextRevision, publishChange } from '../../sync/revisions';
+import { requireAgreedExit } from './agreed-exit';
 import { lockHouseholdsOf, withMembers } from './queries';
 import type { HouseholdRow } from '../../platform/database/tables/households';
 
@@ -59,8 +65,15 @@ export async function endMembership(
 }
 
 /** For deleting an account. Lock the user first. */
-export async function leaveAllHouseholds(context: Context, transaction: Transaction, userId: string) {
+export async function leaveAllHouseholds(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  agreed?: AgreedExits,
+) {
   for (const locked of await lockHouseholdsOf(transaction.db, userId)) {
+    const agreedHere = agreed?.find(({ householdId }) => householdId === locked.id);
+    if (agreed) await requireAgreedExit(transaction.db, locked, userId, agreedHere);
     const household = await endMembership(transaction, locked, userId);
     if (household) await publishChange(context, transaction, locked, { household });
   }

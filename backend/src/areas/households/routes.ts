@@ -1,4 +1,5 @@
 import {
+  householdExitSchema,
   householdListSchema,
   householdNameSchema,
   householdSchema,
@@ -13,6 +14,7 @@ import { ApiError } from '../../platform/http/errors';
 import { requireMember } from '../../platform/access/guard';
 import { writeToHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
+import { requireAgreedExit } from './agreed-exit';
 import { changeHousehold, deleteHousehold, endMembership, saveDetails, unusedInviteCode } from './changes';
 import { createHousehold, joinHousehold } from './joining';
 import { findHouseholdOfMember } from '../../platform/access/membership';
@@ -91,6 +93,7 @@ export function householdRoutes(api: Api, context: Context) {
       schema: {
         summary: "Remove a member, or leave with one's own id",
         params: params.extend({ userId: idField }),
+        querystring: householdExitSchema.partial(),
         response: noContent,
       },
     },
@@ -98,8 +101,10 @@ export function householdRoutes(api: Api, context: Context) {
       writeToHousehold(context, request, reply, async (write) => {
         const { db, household } = write;
         const { userId } = request.params;
-        if (userId === write.stamp.userId)
+        if (userId === write.stamp.userId) {
+          if (request.query.outcome) await requireAgreedExit(db, household, userId, request.query);
           return { household: await endMembership(write, household, userId) };
+        }
 
         requireCreator(write.household, write.stamp.userId, 'remove members');
         if (!(await findHouseholdOfMember(db, household.id, userId))) {

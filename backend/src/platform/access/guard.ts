@@ -1,11 +1,12 @@
 import { idField } from '@shared-recipe-shopping/core';
 import { resumeSession, type Session } from './sessions';
+import { explainRefusal } from './token-refusal';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
 import { findHouseholdOfMember } from './membership';
 import type { HouseholdRow } from '../database/tables/households';
 import type { Api } from '../http/api';
-import { notAMember, notSignedIn } from '../http/errors';
+import { notAMember, notSignedIn, refusedToken } from '../http/errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -23,8 +24,9 @@ declare module 'fastify' {
 }
 
 export async function requireSession(context: Context, token: string | undefined) {
-  const session = token && (await resumeSession(context, token));
-  if (!session) throw notSignedIn();
+  if (!token) throw notSignedIn();
+  const session = await resumeSession(context, token);
+  if (!session) throw refusedToken(await explainRefusal(context.database.db, token));
   return session;
 }
 

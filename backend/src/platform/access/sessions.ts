@@ -1,4 +1,4 @@
-import { MINUTE, SESSION_IDLE_LIMIT, type Device } from '@shared-recipe-shopping/core';
+import { MINUTE, SESSION_IDLE_LIMIT, type Device, type SessionEnding } from '@shared-recipe-shopping/core';
 import type { ExpressionBuilder, Expression, SqlBool } from 'kysely';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Context } from '../context';
@@ -14,7 +14,7 @@ export interface Session {
   userId: string;
 }
 
-const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
 
 export async function createSession(db: Db, userId: string, now: number, deviceName = 'Unnamed device') {
   const token = randomBytes(32).toString('base64url');
@@ -71,14 +71,28 @@ export async function listDevices({ database, now }: Context, asking: Session): 
   }));
 }
 
+export interface Ending {
+  reason: SessionEnding['reason'];
+  endedAt: number;
+}
+
 type SessionFilter = (session: ExpressionBuilder<Tables, 'sessions'>) => Expression<SqlBool>;
 
 /** The one way that sessions end, so that their sockets always close. Returns how many there were. */
-export async function endSessions({ db, announce }: Transaction, which: SessionFilter) {
-  const ended = await db.deleteFrom('sessions').where(which).returning('id').execute();
+export async function endSessions({ db, announce }: Transaction, which: SessionFilter, ending: Ending) {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where(which)
+    .returning(['id', 'tokenHash', 'userId'])
+    .execute();
+  for (const { tokenHash, userId } of ended)
+    await db
+      .insertInto('endedSessions')
+      .values({ tokenHash, userId, ...ending })
+      .execute();
   if (ended.length > 0) announce({ type: 'sessionsEnded', sessionIds: ended.map(({ id }) => id) });
   return ended.length;
 }
 
-export const endOtherSessions = (transaction: Transaction, { id, userId }: Session) =>
-  endSessions(transaction, (session) => session('userId', '=', userId).and('id', '!=', id));
+export const endOtherSessions = (transaction: Transaction, { id, userId }: Session, ending: Ending) =>
+  endSessions(transaction, (session) => session('userId', '=', userId).and('id', '!=', id), ending);

@@ -1,4 +1,11 @@
-import { LIMITS, Refusal, RuleViolation, SECOND, type ErrorReply } from '@shared-recipe-shopping/core';
+import {
+  LIMITS,
+  Refusal,
+  RuleViolation,
+  SECOND,
+  type ErrorReply,
+  type TokenRefusal,
+} from '@shared-recipe-shopping/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { DatabaseUnavailable } from '../database/database';
@@ -10,12 +17,16 @@ export class ApiError extends Error {
     readonly code: string,
     message: string,
     readonly retryAfterMs?: number,
+    /** Goes into the reply beside `error`. */
+    readonly details?: object,
   ) {
     super(message);
   }
 }
 
-export const notSignedIn = () => new ApiError(401, 'not_signed_in', 'Sign in to continue');
+export const refusedToken = (why?: TokenRefusal) =>
+  new ApiError(401, 'not_signed_in', 'Sign in to continue', undefined, why);
+export const notSignedIn = () => refusedToken();
 export const notAMember = () => new ApiError(403, 'not_a_member', 'You are not a member of this household');
 export const notFound = (message: string) => new ApiError(404, 'not_found', message);
 
@@ -59,11 +70,11 @@ export function logFailure({ message, stack }: Error, request: FastifyRequest) {
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, retryAfterMs } = explain(error as FastifyError);
+  const { status, code, message, retryAfterMs, details } = explain(error as FastifyError);
   if (status >= 500 && !(error instanceof ApiError)) logFailure(error, request);
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
   return reply
     .code(status)
     .headers(API_REPLY_HEADERS)
-    .send({ error: { code, message } } satisfies ErrorReply);
+    .send({ error: { code, message }, ...details } satisfies ErrorReply);
 }

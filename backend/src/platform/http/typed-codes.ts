@@ -15,17 +15,19 @@ const unknownCodeLimit = (who: string, limit: number) => ({
   message: `Too many unknown codes (the limit is ${limit} in 10 minutes). Try again later`,
 });
 
-/** Looks up an invite or share code. A miss counts against the user and their client address. */
+/** Looks up an invite or share code. A miss counts against the client address, and the user if there is one. */
 export function tryCode<Found>(
   context: Context,
   request: FastifyRequest,
   find: (db: Db) => Promise<Found | undefined>,
 ) {
+  const limits = [
+    ...(request.session ? [unknownCodeLimit(`user:${request.session.userId}`, 10)] : []),
+    unknownCodeLimit(`client:${clientAddress(request)}`, 50),
+  ];
   return context.database.transact(async ({ db }) => {
-    const allowances = [
-      await checkRateLimit(db, unknownCodeLimit(`user:${request.session.userId}`, 10), context.now()),
-      await checkRateLimit(db, unknownCodeLimit(`client:${clientAddress(request)}`, 50), context.now()),
-    ];
+    const allowances = [];
+    for (const limit of limits) allowances.push(await checkRateLimit(db, limit, context.now()));
     const found = await find(db);
     if (!found) for (const allowance of allowances) await allowance.spend();
     return found;

@@ -3,7 +3,8 @@ import type { Mailer } from './mailer';
 
 const terminalMailer: Mailer = {
   delivery: 'terminal',
-  send: async ({ to, subject }) => console.log(`${subject}, for ${to}`),
+  send: async ({ to, subject, longCode }) =>
+    console.log(`${subject}, for ${to}${longCode ? `\n${longCode}` : ''}`),
 };
 
 export const createMailer = async ({ SMTP_URL, MAIL_FROM }: Settings) =>

@@ -1,15 +1,15 @@
-import type { CodeSent } from '@shared-recipe-shopping/core';
-
 export interface Mail {
   to: string;
   subject: string;
   text: string;
   html: string;
+  /** What a terminal shows beside the subject, in place of the text. */
+  longCode?: string;
 }
 
 export interface Mailer {
   /** Where a person finds what was sent. */
-  delivery: CodeSent['delivery'];
+  delivery: 'mail' | 'terminal';
   send(mail: Mail): Promise<void>;
 }
 
@@ -17,7 +17,8 @@ export interface Mailer {
 export class MailFailure extends Error {
   constructor(
     message: string,
-    readonly addressRefused: boolean,
+    /** After `unknown` the mail may arrive all the same. */
+    readonly outcome: 'notSent' | 'addressRefused' | 'unknown',
   ) {
     super(message);
   }

@@ -1,4 +1,4 @@
-import type { User } from '@shared-recipe-shopping/core';
+import type { SessionEnding, User } from '@shared-recipe-shopping/core';
 
 export interface AccountTables {
   users: User;
@@ -11,7 +11,7 @@ export interface AccountTables {
     lastUsedAt: number;
   };
   /** Lets a device learn why its token stopped working. The user may be gone. */
-  endedSessions: { tokenHash: string; userId: string; reason: string; endedAt: number };
+  endedSessions: { tokenHash: string; userId: string; reason: SessionEnding['reason']; endedAt: number };
   /** One row: which database this is, and the last time that the server's clock was believed. */
   installation: { databaseId: string; believedTime: number; doubtedSince: number | null };
   /** One row for each address that was sent a code lately. `codes` is a JSON list of SentCode. */
