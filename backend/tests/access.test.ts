@@ -13,6 +13,7 @@ const OPEN_TO_GUESTS = [
 
 const OPEN_TO_NON_MEMBERS = [
   'POST /auth/sign-out',
+  'GET /auth/session',
   'GET /me',
   'PATCH /me',
   'GET /me/sessions',

@@ -70,8 +70,9 @@ export type CodeSent = z.infer<typeof codeSentSchema>;
 export const sessionCheckSchema = z.object({ user: userSchema, databaseId: z.string() });
 export type SessionCheck = z.infer<typeof sessionCheckSchema>;
 
-export const newSessionSchema = sessionCheckSchema.extend({ token: z.string() });
-export type NewSession = z.infer<typeof newSessionSchema>;
+export const signInReplySchema = sessionCheckSchema.extend({ token: z.string() });
+export type SignInReply = z.infer<typeof signInReplySchema>;
+export type NewSession = Pick<SignInReply, 'token' | 'user'>;
 
 export const sessionEndSchema = z.object({
   reason: z.enum(['signedOut', 'endedElsewhere', 'addressChanged', 'accountDeleted', 'idle']),

@@ -1,4 +1,4 @@
-import { addressSchema, codeSentSchema, newSessionSchema, signInSchema } from '@shared-recipe-shopping/core';
+import { addressSchema, codeSentSchema, signInReplySchema, signInSchema } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { canonicalAddress } from './addresses';
@@ -30,7 +30,7 @@ export function signInRoutes(api: Api, context: Context) {
       schema: {
         summary: 'Sign in with a code; the first time makes the account',
         body: signInSchema,
-        response: { 200: newSessionSchema },
+        response: { 200: signInReplySchema },
       },
     },
     async (request) => {
