@@ -9,7 +9,7 @@ test('acceptance check 4: 200 g of flour for 4 is 300 g for 6', async ({ family,
   await button(page, 'More servings').click();
   await button(page, 'More servings').click();
   await expect(rowsOf(page, 'Ingredients')).toHaveText(['Flour300 g', 'Cocoa½ cup', 'Salt']);
-  await expect(shown(page, 'Times and step text are not scaled')).toBeVisible();
+  await expect(shown(page, 'Times, heat and tin sizes are not scaled')).toBeVisible();
   await button(page, 'Reset to 4 servings').click();
   await expect(rowsOf(page, 'Ingredients')).toHaveText(['Flour200 g', 'Cocoa⅓ cup', 'Salt']);
 });
@@ -20,7 +20,7 @@ test('acceptance check 5: the ingredients are added, once per double tap, each m
 }) => {
   const { page } = await onRecipe({ family, phoneOf });
   await button(page, 'Add ingredients to shopping').dblclick();
-  await expect(shown(page, '3 items added to shopping')).toBeVisible();
+  await expect(shown(page, '3 items added to shopping for 4 servings')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Shopping');
   await expect(toBuy(page)).toHaveText([/Flour.*200 g/, /Cocoa.*⅓ cup/, /Salt/]);

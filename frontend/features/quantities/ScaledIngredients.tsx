@@ -1,108 +1,88 @@
-import {
-  amountHint,
-  formatAmount,
-  scaleAmount,
-  speakAmount,
-  speakHint,
-  type Amount,
-  type Ingredient,
-} from '@shared-recipe-shopping/core';
+import { showIngredient, type Ingredient } from '@shared-recipe-shopping/core';
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { deviceLocale } from '@/device/locale';
 import { Text } from '@/ui/Text';
-import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
-import { ServingsStepper } from './ServingsStepper';
+import { colors, space } from '@/ui/theme';
+import { IngredientLine } from './IngredientLine';
+import { ScaleControls } from './ScaleControls';
+import { useUnitSystem } from './unit-system';
+import { UnitChoice } from './UnitChoice';
 
 // More than fit on a screen with the stepper. Those further down follow a step one frame later.
-const ROWS_IN_SIGHT = 25;
+const ROWS_IN_SIGHT = 20;
 
-interface Props {
+interface ListProps {
   ingredients: Ingredient[];
   baseServings: number;
   servings: number;
-  onServingsChange(servings: number): void;
+  /** The rows that the cook has struck, on a page that can add to the shopping list. */
+  atHome?: { ids: ReadonlySet<string>; toggle(id: string): void };
 }
 
-export function ScaledIngredients({ ingredients, baseServings, servings, onServingsChange }: Props) {
+export function ScaledIngredients({
+  onServingsChange,
+  ...list
+}: ListProps & { onServingsChange(servings: number): void }) {
+  const { ingredients, baseServings, servings, atHome } = list;
   const laterServings = useDeferredValue(servings);
-  const hasNumberInName = ingredients.some(({ name }) => /[\d¼-¾⅐-⅞]/.test(name));
   return (
     <View style={styles.section}>
-      <ServingsStepper servings={servings} baseServings={baseServings} onChange={onServingsChange} />
+      <ScaleControls
+        ingredients={ingredients}
+        baseServings={baseServings}
+        servings={servings}
+        onChange={onServingsChange}
+      />
       {ingredients.length > 0 && (
-        <View role="list" aria-label="Ingredients" style={styles.list}>
-          <Rows
-            ingredients={ingredients}
-            end={ROWS_IN_SIGHT}
-            baseServings={baseServings}
-            servings={servings}
-          />
-          <Rows
-            ingredients={ingredients}
-            start={ROWS_IN_SIGHT}
-            baseServings={baseServings}
-            servings={laterServings}
-          />
-        </View>
-      )}
-      {servings !== baseServings && (
-        <Text variant="secondary">
-          Times and step text are not scaled{hasNumberInName && ', nor are numbers within names'}.
-        </Text>
+        <>
+          <View role="list" aria-label="Ingredients" style={styles.list}>
+            <Rows
+              ingredients={ingredients}
+              baseServings={baseServings}
+              atHome={atHome}
+              end={ROWS_IN_SIGHT}
+              servings={servings}
+            />
+            <Rows
+              ingredients={ingredients}
+              baseServings={baseServings}
+              atHome={atHome}
+              start={ROWS_IN_SIGHT}
+              servings={laterServings}
+            />
+          </View>
+          {atHome && <Text variant="secondary">Tap what you have at home to leave it off the list.</Text>}
+          <UnitChoice />
+        </>
       )}
     </View>
   );
 }
 
-interface RowsProps extends Omit<Props, 'onServingsChange'> {
-  start?: number;
-  end?: number;
-}
-
-function Rows({ ingredients, start, end, baseServings, servings }: RowsProps) {
+function Rows({
+  ingredients,
+  start,
+  end,
+  baseServings,
+  servings,
+  atHome,
+}: ListProps & { start?: number; end?: number }) {
+  const units = useUnitSystem();
+  const locale = deviceLocale();
   return ingredients
     .slice(start, end)
-    .map((ingredient) => (
-      <Row
-        key={ingredient.id}
-        name={ingredient.name}
-        amount={scaleAmount(ingredient, baseServings, servings)}
+    .map((row) => (
+      <IngredientLine
+        key={row.id}
+        shown={showIngredient(row, baseServings, servings, locale, units, ingredients)}
+        atHome={atHome?.ids.has(row.id)}
+        onToggleAtHome={atHome && (() => atHome.toggle(row.id))}
       />
     ));
-}
-
-function Row({ name, amount }: { name: string; amount: Amount }) {
-  const hint = amountHint(amount);
-  const spoken = [name, speakAmount(amount), hint && `that is ${speakHint(hint)}`].filter(Boolean).join(', ');
-  return (
-    <View role="listitem" accessible aria-label={spoken} style={styles.row}>
-      <Text style={layout.grow}>{name}</Text>
-      <View style={styles.amount}>
-        <Text variant="name" style={styles.right}>
-          {formatAmount(amount)}
-        </Text>
-        {hint ? (
-          <Text variant="secondary" style={styles.right}>
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.s },
   list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.m,
-    minHeight: TOUCH_TARGET,
-    paddingVertical: space.m,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.outline,
-  },
-  amount: { maxWidth: '55%' },
-  right: { textAlign: 'right' },
 });

@@ -1,43 +1,36 @@
-import { countOf, LIMITS, parseQuantity, recipeContentSchema } from '@shared-recipe-shopping/core';
+import { LIMITS, parseWholeNumber, recipeContentSchema } from '@shared-recipe-shopping/core';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { deviceLocale } from '@/device/locale';
-import { Button } from '@/ui/Button';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
-import { layout, space, TOUCH_TARGET, typography } from '@/ui/theme';
+import { layout, space, typography } from '@/ui/theme';
+import { servingsFigure } from './servings-text';
 
 const REPEAT_MS = 90;
 const HOLD_MS = 350;
-const servingsField = recipeContentSchema.shape.servings;
 
-function readServings(text: string) {
-  const parsed = parseQuantity(text, deviceLocale());
-  return servingsField.safeParse(parsed.ok && !parsed.quantityMax ? parsed.quantity : null);
-}
+const readServings = (text: string) => recipeContentSchema.shape.servings.safeParse(parseWholeNumber(text));
+
+/** From a fraction, or from a multiple beyond the stepper's range, a step goes to the nearest whole number in it. */
+const stepFrom = (servings: number, step: number) =>
+  step > 0 ? Math.floor(servings) + 1 : Math.min(Math.ceil(servings) - 1, LIMITS.servings);
 
 interface Props {
   servings: number;
-  baseServings: number;
   onChange(servings: number): void;
 }
 
-export function ServingsStepper({ servings, baseServings, onChange }: Props) {
-  /** The field's text while it is being typed in. */
+export function ServingsStepper({ servings, onChange }: Props) {
+  /** The field's text while it is being typed in. It gives way when something else sets the servings. */
   const [typed, setTyped] = useState<{ text: string; servingsBefore: number } | null>(null);
   /** The step of the button that is held down. */
   const [held, setHeld] = useState(0);
+  if (typed && (readServings(typed.text).data ?? typed.servingsBefore) !== servings) setTyped(null);
 
-  function change(next: number) {
-    onChange(next);
-    // Android and browsers read the live region below; iOS has none.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(countOf(next, 'serving'));
-  }
-
-  function jumpTo(next: number) {
-    setTyped(null);
-    if (servingsField.safeParse(next).success) change(next);
+  function takeStep(step: number) {
+    const next = stepFrom(servings, step);
+    if (next >= 1 && next <= LIMITS.servings) onChange(next);
     else setHeld(0);
   }
 
@@ -46,45 +39,39 @@ export function ServingsStepper({ servings, baseServings, onChange }: Props) {
     setTyped({ text, servingsBefore });
     // A refused "120" must not leave the 12 that was typed on the way.
     const next = readServings(text).data ?? servingsBefore;
-    if (next !== servings) change(next);
+    if (next !== servings) onChange(next);
   }
 
   // Each step draws again, and so starts the wait for the next.
   useEffect(() => {
     if (!held) return;
-    const timer = setTimeout(() => jumpTo(servings + held), REPEAT_MS);
+    const timer = setTimeout(() => takeStep(held), REPEAT_MS);
     return () => clearTimeout(timer);
   });
 
   const stepping = (step: number) => ({
     outlined: true,
+    repeatable: true,
     delayLongPress: HOLD_MS,
-    onPress: () => jumpTo(servings + step),
+    onPress: () => takeStep(step),
     onLongPress: () => {
-      jumpTo(servings + step);
+      takeStep(step);
       setHeld(step);
     },
     onPressOut: () => setHeld(0),
   });
 
-  const isScaled = servings !== baseServings;
   return (
     <View style={styles.stepper}>
       <View style={layout.row}>
         <Text variant="name" aria-hidden style={layout.grow}>
           Servings
         </Text>
-        <IconButton
-          icon="remove"
-          label="Fewer servings"
-          repeatable
-          disabled={servings <= 1}
-          {...stepping(-1)}
-        />
+        <IconButton icon="remove" label="Fewer servings" disabled={servings <= 1} {...stepping(-1)} />
         <TextField
           label="Servings"
           hideLabel
-          value={typed?.text ?? String(servings)}
+          value={typed?.text ?? servingsFigure(servings)}
           onChangeText={type}
           onBlur={() => setTyped(null)}
           inputMode="numeric"
@@ -97,33 +84,17 @@ export function ServingsStepper({ servings, baseServings, onChange }: Props) {
         <IconButton
           icon="add"
           label="More servings"
-          repeatable
           disabled={servings >= LIMITS.servings}
           {...stepping(1)}
         />
       </View>
       <ErrorText>{typed?.text ? readServings(typed.text).error?.issues[0]?.message : null}</ErrorText>
-      <View style={[layout.row, styles.base]}>
-        <Text variant="secondary" role="status" accessibilityLiveRegion="polite" style={layout.grow}>
-          {isScaled ? `Scaled to ${servings} from ` : 'Written for '}
-          {countOf(baseServings, 'serving')}
-        </Text>
-        {isScaled && (
-          <Button
-            label="Reset"
-            spokenLabel={`Reset to ${countOf(baseServings, 'serving')}`}
-            variant="link"
-            onPress={() => jumpTo(baseServings)}
-          />
-        )}
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { gap: space.xs },
-  field: { width: 64 },
+  field: { width: 72 },
   number: { textAlign: 'center', paddingHorizontal: 0, paddingVertical: space.s },
-  base: { minHeight: TOUCH_TARGET + space.xs },
 });

@@ -1,7 +1,8 @@
 import type { SharePreview } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
-import { RecipeHeading, RecipeSteps } from '@/features/recipes/RecipeParts';
+import { RecipeHeading } from '@/features/recipes/RecipeParts';
+import { RecipeSteps } from '@/features/recipes/RecipeSteps';
 
 export function ImportPreview({ preview }: { preview: SharePreview }) {
   const [servings, setServings] = useState(preview.servings);
@@ -14,7 +15,7 @@ export function ImportPreview({ preview }: { preview: SharePreview }) {
         servings={servings}
         onServingsChange={setServings}
       />
-      <RecipeSteps steps={preview.steps} />
+      <RecipeSteps recipe={preview} servings={servings} />
     </>
   );
 }

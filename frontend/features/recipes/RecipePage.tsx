@@ -1,14 +1,18 @@
 import { scaledShoppingItems, type RecipeContent } from '@shared-recipe-shopping/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { newId } from '@/device/ids';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
+import { useServings } from '@/features/quantities/recipe-scales';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
+import { servingsText } from '@/features/quantities/servings-text';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
 import { StartTimerButton } from '@/features/timers/StartTimerButton';
 import { Button } from '@/ui/Button';
 import { ScrollScreen } from '@/ui/Screen';
-import { RecipeHeading, RecipeSteps } from './RecipeParts';
+import { RecipeHeading } from './RecipeParts';
+import { RecipeSteps } from './RecipeSteps';
+import { useAtHome } from './use-at-home';
 
 interface Props {
   recipe: RecipeContent & { id: string };
@@ -19,10 +23,14 @@ interface Props {
 
 /** A recipe to cook and shop from, the household's or the retailer's. */
 export function RecipePage({ recipe, photo, children }: Props) {
-  // Until the cook chooses, the page follows the base servings, also when an edit changes them.
-  const [chosenServings, setChosenServings] = useState<number>();
-  const servings = chosenServings ?? recipe.servings;
-  const addToShopping = useAddToShopping(() => scaledShoppingItems(recipe, servings, newId));
+  const [servings, setServings] = useServings(recipe);
+  const atHome = useAtHome(recipe.id);
+  const toBuy = recipe.ingredients.filter(({ id }) => !atHome.ids.has(id));
+  const leftOut = recipe.ingredients.length - toBuy.length;
+  const addToShopping = useAddToShopping(
+    () => scaledShoppingItems({ ...recipe, ingredients: toBuy }, servings, newId),
+    `for ${servingsText(servings)}${leftOut > 0 ? `, without the ${leftOut} at home` : ''}`,
+  );
 
   return (
     <ScrollScreen
@@ -42,10 +50,12 @@ export function RecipePage({ recipe, photo, children }: Props) {
         ingredients={recipe.ingredients}
         baseServings={recipe.servings}
         servings={servings}
-        onServingsChange={(next) => setChosenServings(next === recipe.servings ? undefined : next)}
+        onServingsChange={setServings}
+        atHome={atHome}
       />
       <RecipeSteps
-        steps={recipe.steps}
+        recipe={recipe}
+        servings={servings}
         renderTimer={(number, minutes) => (
           <StartTimerButton
             label={`Step ${number}, ${recipe.title}`}

@@ -44,13 +44,7 @@ afterEach(() => {
 it('scales by tap, with hints and words, and resets', () => {
   fireEvent.press(button('More servings'));
   fireEvent.press(button('More servings'));
-  for (const text of [
-    '300 g',
-    '1.13 cups',
-    '1 cup + 2 tbsp',
-    '3–4½',
-    'Times and step text are not scaled.',
-  ]) {
+  for (const text of ['300 g', '1.13 cups', '1 cup + 2 tbsp', '3–4½']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText('Eggs, 3 to 4 and one half')).toBeOnTheScreen();
@@ -61,7 +55,7 @@ it('scales by tap, with hints and words, and resets', () => {
 
   fireEvent.press(button('Reset to 4 servings'));
   expect(screen.getByText('200 g')).toBeOnTheScreen();
-  expect(screen.queryByText(/not scaled/)).toBeNull();
+  expect(screen.getByRole('status')).toHaveTextContent('Written for 4 servings');
 });
 
 it('repeats while held, and stops on release', () => {

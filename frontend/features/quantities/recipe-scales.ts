@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { remembered } from '@/device/remembered';
+import { onSignOut } from '@/session/lifecycle';
+
+const NONE: Record<string, number> = {};
+
+/** The chosen servings by recipe id. A recipe without an entry follows its base servings, also after an edit. */
+const { useChoice, set } = remembered('recipe-scales', z.record(z.string(), z.number().positive()), NONE);
+
+onSignOut(({ keepUnsent }) => keepUnsent || set(NONE));
+
+/** The servings that this device shows a recipe for, until they are set back to its own. */
+export function useServings(recipe: { id: string; servings: number }) {
+  const chosen = useChoice(({ value }) => (Object.hasOwn(value, recipe.id) ? value[recipe.id] : undefined));
+  function choose(servings: number) {
+    const { [recipe.id]: _, ...others } = useChoice.getState().value;
+    set(servings === recipe.servings ? others : { ...others, [recipe.id]: servings });
+  }
+  return [chosen ?? recipe.servings, choose] as const;
+}
