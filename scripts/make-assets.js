@@ -21,12 +21,12 @@ const pot = ({ pot, lid, steam }) => `
   <path d="M35 29c-7-7 6-9 0-16M50 29c-7-8 6-12 0-20M65 29c-7-7 6-9 0-16"
     fill="none" stroke="${steam}" stroke-width="5"/>`;
 
-async function drawIcon(name, { pixels, share, palette = COLOUR, opaque = false }) {
+async function drawIcon(path, { pixels, share, palette = COLOUR, opaque = false }) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${pixels}" height="${pixels}"
     stroke-linecap="round" stroke-linejoin="round">
     <g transform="translate(50 50) scale(${share}) translate(-50 -49)">${pot(palette)}</g></svg>`;
   const image = sharp(Buffer.from(svg));
-  await (opaque ? image.flatten({ background: PALE_GREEN }) : image).toFile(asset(`images/${name}.png`));
+  await (opaque ? image.flatten({ background: PALE_GREEN }) : image).toFile(asset(`${path}.png`));
 }
 
 /** The beeps that the web app synthesises, as an 8-bit mono WAV. */
@@ -56,10 +56,13 @@ async function writeSound() {
   await writeFile(asset('sounds/timer.wav'), wave);
 }
 
-await drawIcon('icon', { pixels: 1024, share: 0.74, opaque: true });
+await drawIcon('images/icon', { pixels: 1024, share: 0.74, opaque: true });
 // Launchers may cut away all but the middle 61% of an adaptive icon.
-await drawIcon('adaptive-icon', { pixels: 1024, share: 0.56 });
-await drawIcon('adaptive-icon-monochrome', { pixels: 1024, share: 0.56, palette: WHITE });
-await drawIcon('notification-icon', { pixels: 96, share: 1, palette: WHITE });
-await drawIcon('favicon', { pixels: 48, share: 1.08 });
+await drawIcon('images/adaptive-icon', { pixels: 1024, share: 0.56 });
+await drawIcon('images/adaptive-icon-monochrome', { pixels: 1024, share: 0.56, palette: WHITE });
+await drawIcon('images/notification-icon', { pixels: 96, share: 1, palette: WHITE });
+await drawIcon('images/favicon', { pixels: 48, share: 1.08 });
+await drawIcon('../public/icons/192', { pixels: 192, share: 0.74, opaque: true });
+await drawIcon('../public/icons/512', { pixels: 512, share: 0.74, opaque: true });
+await drawIcon('../public/icons/maskable', { pixels: 512, share: 0.62, opaque: true });
 await writeSound();

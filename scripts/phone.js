@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { join } from 'node:path';
 import { buildServer } from './lib/build-server.js';
 import { installWhatIsMissing } from './lib/install.js';
-import { ROOT } from './lib/run.js';
+import { ROOT, toolSettings } from './lib/run.js';
 
 await installWhatIsMissing();
 await buildServer();
@@ -18,7 +18,7 @@ await import('../dist/server/cli.js');
 const expo = join(ROOT, 'node_modules/expo/bin/cli');
 const metro = spawn(process.execPath, [expo, 'start', '--dev-client', ...expoArguments], {
   cwd: join(ROOT, 'frontend'),
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  env: toolSettings(),
   stdio: 'inherit',
 });
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { HttpsNotice } from './HttpsNotice';
 import { Profile } from '@/features/account/Profile';
 import { SignOutButton } from '@/features/account/SignOutButton';
 import { useHousehold } from '@/sync/hooks';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
           onPress={() => navigate('Account')}
         />
       </View>
+      <HttpsNotice />
       <SignOutButton />
     </ScrollScreen>
   );

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { reportError } from './crash-reports';
+
+/** Over plain HTTP a browser withholds service workers, notifications and the wake lock. */
+export const LACKS_HTTPS = !isSecureContext;
+
+let isOutdated = false;
+
+/** Installs the service worker, and looks for a new version whenever the page comes back into view. */
+export function keepAppInBrowser() {
+  const workers = navigator.serviceWorker;
+  if (__DEV__ || !workers) return;
+
+  // The first worker holds the version that is running; only a later one is news.
+  let hadWorker = Boolean(workers.controller);
+  workers.addEventListener('controllerchange', () => {
+    isOutdated = hadWorker;
+    hadWorker = true;
+  });
+  workers.register('/service-worker.js').catch(reportError);
+  document.addEventListener('visibilitychange', () => {
+    // With the server out of reach it fails, and the next return tries again.
+    if (!document.hidden) workers.ready.then((worker) => worker.update()).catch(() => {});
+  });
+}
+
+const holdsInput = () =>
+  document.querySelector('[aria-modal]') ||
+  [...document.querySelectorAll<HTMLInputElement>('input, textarea')].some(({ value }) => value);
+
+/** Moves to a new version as the page goes out of view, unless that would interrupt something. */
+export function useReloadForUpdate(isIdle: () => boolean) {
+  useEffect(() => {
+    const reloadIfFree = () => {
+      if (isOutdated && document.hidden && isIdle() && !holdsInput()) location.reload();
+    };
+    document.addEventListener('visibilitychange', reloadIfFree);
+    return () => document.removeEventListener('visibilitychange', reloadIfFree);
+  }, [isIdle]);
+}
