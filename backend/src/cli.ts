@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { SECOND } from '@shared-recipe-shopping/core';
+import { emailField, SECOND } from '@shared-recipe-shopping/core';
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -51,6 +51,16 @@ async function backUpTo([file, ...others]: string[]) {
   console.log(`Saved ${resolve(file)}`);
 }
 
+async function testMail([typed, ...others]: string[]) {
+  const to = emailField.safeParse(typed).data;
+  if (!to || others.length > 0) throw misuse('test-mail takes one e-mail address');
+  const { sendTestMail } = await import('./test-mail');
+  await sendTestMail(readSettings(process.env), to);
+  console.log(
+    `The mail server has accepted a mail for ${to}. If it does not arrive, look in the spam folder.`,
+  );
+}
+
 // A log that cannot be written, as on a full disk, is no reason to stop serving.
 for (const output of [process.stdout, process.stderr]) output.on('error', () => {});
 
@@ -61,6 +71,7 @@ try {
   else if (values.version) console.log(JSON.parse(readFileSync(fromRoot('package.json'), 'utf8')).version);
   else if (command === undefined) await serve();
   else if (command === 'backup') await backUpTo(operands);
+  else if (command === 'test-mail') await testMail(operands);
   else throw misuse(`Unknown command '${command}'`);
 } catch (error) {
   if (!(error instanceof StartupError)) throw error;

@@ -3,8 +3,10 @@ import { DEFAULT_DATA_DIR } from './platform/settings';
 export const HELP = `A household's recipes and one live shopping list: the server and its web app.
 
 Usage:
-  shared-recipe-shopping               Serve the API and the web app
-  shared-recipe-shopping backup FILE   Copy the SQLite database, even while it is in use
+  shared-recipe-shopping                     Serve the API and the web app
+  shared-recipe-shopping --lan               Serve phones on a network that you trust, over plain HTTP
+  shared-recipe-shopping backup FILE         Copy the SQLite database, even while it is in use
+  shared-recipe-shopping test-mail ADDRESS   Send one mail through SMTP_URL, or say what is wrong
   shared-recipe-shopping --help
   shared-recipe-shopping --version
 

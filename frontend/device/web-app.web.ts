@@ -26,7 +26,7 @@ export function keepAppInBrowser() {
 
 const holdsInput = () =>
   document.querySelector('[aria-modal]') ||
-  [...document.querySelectorAll<HTMLInputElement>('input, textarea')].some(({ value }) => value);
+  Array.from(document.querySelectorAll<HTMLInputElement>('input, textarea')).some(({ value }) => value);
 
 /** Moves to a new version as the page goes out of view, unless that would interrupt something. */
 export function useReloadForUpdate(isIdle: () => boolean) {

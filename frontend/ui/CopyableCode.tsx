@@ -1,7 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
-import { useState } from 'react';
-import { Button } from './Button';
+import { CopyButton } from './CopyButton';
 import { Text } from './Text';
 import { colors, radius, space } from './theme';
 
@@ -12,22 +10,12 @@ interface Props {
 }
 
 export function CopyableCode({ code, kind }: Props) {
-  const [copiedCode, setCopiedCode] = useState<string>();
-  const copied = copiedCode === code;
   return (
     <View style={styles.box}>
       <Text variant="title" selectable testID="code" style={styles.code}>
         {code}
       </Text>
-      <Button
-        variant="link"
-        icon={copied ? 'checkmark' : 'copy-outline'}
-        label={copied ? 'Copied' : 'Copy'}
-        spokenLabel={copied ? 'Copied' : `Copy ${kind}`}
-        onPress={async () => {
-          if (await setStringAsync(code)) setCopiedCode(code);
-        }}
-      />
+      <CopyButton text={code} kind={kind} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { ZodType } from 'zod';
 import type { Call } from '@/api/call';
 import { householdCalls } from '@/api/households';
 import { newId } from '@/device/ids';
+import { forgetLink, useLinkedCode } from '@/session/opened-link';
 import { HouseholdContext, useCall, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab } from '@/ui/navigation';
@@ -16,11 +17,15 @@ import { layout, space } from '@/ui/theme';
 import { AccountLink } from './AccountLink';
 
 /** One field whose text makes a call; the household in the reply becomes the active one. */
-function useEntryForm(callWith: (text: string, key: string) => Call<Household>, rule: ZodType<string>) {
+function useEntryForm(
+  callWith: (text: string, key: string) => Call<Household>,
+  rule: ZodType<string>,
+  initialText = '',
+) {
   const call = useCall();
   const directory = useHouseholdDirectory();
   // A retry with the same text repeats the key, so a lost reply does not make two households.
-  const [typed, setTyped] = useState(() => ({ text: '', key: newId() }));
+  const [typed, setTyped] = useState(() => ({ text: initialText, key: newId() }));
   const entering = useMutation({
     async mutationFn() {
       const checked = rule.safeParse(typed.text);
@@ -44,10 +49,11 @@ function useEntryForm(callWith: (text: string, key: string) => Call<Household>, 
   };
 }
 
-export function CreateOrJoinScreen() {
+/** With the code of an invite link, it offers only to join. */
+function CreateOrJoin({ linkedCode }: { linkedCode?: string }) {
   const hasHousehold = Boolean(use(HouseholdContext));
   const create = useEntryForm(householdCalls.create, householdNameSchema.shape.name);
-  const join = useEntryForm(householdCalls.join, joinHouseholdSchema.shape.code);
+  const join = useEntryForm(householdCalls.join, joinHouseholdSchema.shape.code, linkedCode);
   const entered = hasHousehold && (create.entered || join.entered);
 
   useEffect(() => {
@@ -56,25 +62,35 @@ export function CreateOrJoinScreen() {
 
   return (
     <ScrollScreen>
+      {!linkedCode && (
+        <View style={[layout.stack, { marginBottom: space.l }]}>
+          <SectionHeading>Start a household</SectionHeading>
+          <TextField label="Household name" placeholder="Home" returnKeyType="done" {...create.field} />
+          <Button label="Create household" {...create.button} />
+        </View>
+      )}
       <View style={layout.stack}>
-        <SectionHeading>Start a household</SectionHeading>
-        <TextField label="Household name" placeholder="Home" returnKeyType="done" {...create.field} />
-        <Button label="Create household" {...create.button} />
-      </View>
-      <View style={[layout.stack, { marginTop: space.l }]}>
         <SectionHeading>Join a household</SectionHeading>
         <TextField
           label="Invite code"
-          hint="8 characters. Any member finds it in Household settings."
+          hint={
+            linkedCode ? 'From your invite link.' : '8 characters. Any member finds it in Household settings.'
+          }
           autoCapitalize="characters"
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="done"
           {...join.field}
         />
-        <Button variant="soft" label="Join household" {...join.button} />
+        <Button variant={linkedCode ? 'main' : 'soft'} label="Join household" {...join.button} />
+        {linkedCode && <Button variant="link" label="Start a household instead" onPress={forgetLink} />}
       </View>
       {!hasHousehold && <AccountLink />}
     </ScrollScreen>
   );
+}
+
+export function CreateOrJoinScreen() {
+  const linkedCode = useLinkedCode('invite');
+  return <CreateOrJoin key={linkedCode} linkedCode={linkedCode} />;
 }

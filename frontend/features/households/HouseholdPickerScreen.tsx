@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
@@ -19,9 +20,10 @@ export function HouseholdPickerScreen() {
   });
 
   const hasNone = households?.length === 0;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (hasNone) replaceScreen('CreateOrJoin');
-  }, [hasNone]);
+    if (hasNone && isFocused) replaceScreen('CreateOrJoin');
+  }, [hasNone, isFocused]);
 
   if (hasNone) return null;
   return (

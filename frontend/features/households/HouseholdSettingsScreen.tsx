@@ -1,6 +1,7 @@
 import { householdNameSchema } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { InviteButton } from '@/features/links/InviteButton';
 import { useHousehold, useSignedIn, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { CopyableCode } from '@/ui/CopyableCode';
@@ -48,6 +49,7 @@ export function HouseholdSettingsScreen() {
         Anyone who enters this code joins the household.
       </Text>
       <CopyableCode code={household.inviteCode} kind="invite code" />
+      <InviteButton />
       <Button
         variant="soft"
         icon="refresh"

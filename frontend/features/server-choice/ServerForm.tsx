@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { createApiClient, type RequestFailure } from '@/api/client';
+import { serverCalls } from '@/api/server';
 import { chooseServer } from '@/device/chosen-server';
 import { forgetLink, openLink, useOpenedLink } from '@/session/opened-link';
 import { Button } from '@/ui/Button';
@@ -12,7 +13,7 @@ import { hostOf, originOf } from './typed-server';
 
 async function connect(typed: string) {
   const origin = originOf(typed);
-  await createApiClient({ origin })({ url: '/health' }).catch((failure: RequestFailure) => {
+  await createApiClient({ origin })(serverCalls.health()).catch((failure: RequestFailure) => {
     if (failure.status) throw failure;
     throw new Error(
       `No Shared Recipe Shopping server answers at ${hostOf(origin)}. Check the address, its certificate and your connection.`,

@@ -2,6 +2,7 @@ import { SHARE_CODE_DAYS } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { recipeCalls } from '@/api/recipes';
+import { LinkOffer } from '@/features/links/LinkOffer';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { hasWriteFor } from '@/sync/recipe-sync';
 import { OFFLINE_MESSAGE } from '@/api/client';
@@ -40,8 +41,10 @@ export function ShareDialog({ recipeId, onDismiss }: Props) {
       {data ? (
         <>
           <CopyableCode code={data.code} kind="share code" />
+          <LinkOffer kind="share" code={data.code} invitation="A recipe for you on Shared Recipe Shopping:" />
           <Text variant="secondary" centred>
-            For {SHARE_CODE_DAYS} days, anyone with this code can import a copy of the recipe as it is now
+            For {SHARE_CODE_DAYS} days, anyone with the code or the link can import a copy of the recipe as it
+            is now
             {photo && ', without the photo that was not saved'}.
           </Text>
         </>

@@ -1,6 +1,8 @@
 import { countOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LinkNotice } from '@/features/links/LinkNotice';
+import { ServerButton } from '@/features/server-choice/ServerButton';
 import { useSession } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { Loading } from '@/ui/EmptyState';
@@ -69,6 +71,7 @@ export function SignInScreen() {
           <Welcome />
           <SectionHeading>Sign in</SectionHeading>
           <SignedOutNotice />
+          <LinkNotice />
           <AddressForm
             label="E-mail address"
             hint="No password needed. If you are new here, this makes your account."
@@ -76,6 +79,7 @@ export function SignInScreen() {
             request={requestSignInCode}
             onRequested={setRequest}
           />
+          <ServerButton />
         </View>
       )}
     </ScrollScreen>

@@ -1,0 +1,27 @@
+import { Platform, Share } from 'react-native';
+import { serverOrigin } from '@/device/server-address';
+import { webLink, type CodeLink } from '@/session/code-links';
+import { Button } from '@/ui/Button';
+import { CopyButton } from '@/ui/CopyButton';
+import { Notice } from '@/ui/Notice';
+
+// Browsers have a share sheet only over HTTPS, and many desktop ones have none.
+const hasShareSheet = () => Platform.OS !== 'web' || 'share' in navigator;
+const THIS_COMPUTER = /\/\/(localhost|127(\.\d+){3}|\[::1\])(:|$)/;
+
+/** A code as a link to scan, send or copy. `invitation` goes before the link in a message. */
+export function LinkOffer({ kind, code, invitation }: Omit<CodeLink, 'server'> & { invitation: string }) {
+  const server = serverOrigin();
+  const link = webLink({ kind, server, code });
+  // A browser rejects when its sheet is closed without a choice.
+  const send = () => Share.share({ message: `${invitation} ${link}` }).catch(() => {});
+  return (
+    <>
+      {THIS_COMPUTER.test(server) && (
+        <Notice message="This link works on this computer only. For phones, start the server with --lan and open the address that it prints." />
+      )}
+      {hasShareSheet() && <Button icon="share-outline" label="Send link" onPress={send} />}
+      <CopyButton variant="soft" text={link} kind="link" label="Copy link" />
+    </>
+  );
+}
