@@ -1,39 +1,19 @@
-import { scratchStorage } from '../backend/tests/support/databases';
-import { BUILT, startServerProcess } from '../backend/tests/support/server-process';
-import { expect, openTab, test } from './support/fixtures';
+import { test } from './support/built-server';
+import { expect, openTab } from './support/fixtures';
 import { button, field } from './support/locators';
 import { rowsOf } from './support/recipes';
 import { bought, itemRow, offlineBanner, toBuy } from './support/shopping';
 import { signInThroughScreen } from './support/sign-in';
 
-let storage, server;
-
-test.beforeEach(async () => {
-  storage = await scratchStorage();
-  server = await startServerProcess(storage.env, BUILT);
-});
-
-test.afterEach(async () => {
-  await server.stop();
-  await storage.remove();
-});
-
-async function codeInTerminal(email) {
-  await expect.poll(server.output).toContain(email);
-  return server
-    .output()
-    .split('\n')
-    .findLast((line) => line.includes(email))
-    .match(/\d{6}/)[0];
-}
-
 test('the main job on the built server: two people, a scaled recipe, one live list, a restart', async ({
+  built,
   newPhone,
 }) => {
+  await built.start();
   async function signedIn(email) {
     const page = await newPhone();
-    await page.goto(server.origin);
-    await signInThroughScreen(page, email, codeInTerminal);
+    await page.goto(built.origin);
+    await signInThroughScreen(page, email, built.codeInTerminal);
     return page;
   }
 
@@ -78,9 +58,9 @@ test('the main job on the built server: two people, a scaled recipe, one live li
   await itemRow(b, 'Flour').click();
   for (const page of [a, b]) await expect(bought(page)).toHaveText(/Flour300 g.*BS$/);
 
-  await server.stop();
+  await built.stop();
   await expect(offlineBanner(a)).toBeVisible();
-  server = await startServerProcess({ ...storage.env, PORT: new URL(server.origin).port }, BUILT);
+  await built.start();
   await expect(offlineBanner(a)).toBeHidden();
 
   // A new browser has no copy, so all that it shows comes from the restarted server.

@@ -13,5 +13,13 @@ export const findChromium = () =>
 
 export const launchOptions = () => ({
   executablePath: findChromium(),
-  args: ['--disable-background-networking', '--disable-component-update', '--disable-quic', '--disable-sync'],
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-quic',
+    '--disable-sync',
+    // Made-up hosts stand for addresses on a home network.
+    '--host-resolver-rules=MAP *.test 127.0.0.1',
+    '--no-proxy-server',
+  ],
 });

@@ -30,7 +30,8 @@ test('test-mail sends one mail to the address', async () => {
 test.each([
   ['SMTP_URL is not set', {}, () => ({})],
   ['ECONNREFUSED', {}, withUrl(() => 'smtp://127.0.0.1:1')],
-  ['wrong version number', {}, withUrl((url) => url.replace('smtp:', 'smtps:'))],
+  ['Use smtp://', {}, withUrl((url) => url.replace('smtp:', 'smtps:'))],
+  ['use smtps://', { secure: true }, withUrl((url) => `${url}?greetingTimeout=500`)],
   ['offers no TLS', {}, withLogin('')],
   ['the user name or password', { onAuth: refuse(535) }, withLogin('?requireTLS=false')],
   ['MAIL_FROM', { onMailFrom: refuse(550) }, (env) => env],

@@ -8,6 +8,12 @@ const SEND_TIME = MINUTE;
 const TLS_ADVICE =
   'it offers no TLS, which a login or another machine needs. Use smtps://, or add ?requireTLS=false to send in the clear';
 
+// The two ways to mix up smtp:// and smtps://, as OpenSSL and Nodemailer report them.
+const CONNECTION_ADVICE = [
+  ['wrong version number', 'its port does not start with TLS. Use smtp://, or port 465'],
+  ['Greeting never received', 'it sent no greeting. If its port starts with TLS, as 465 does, use smtps://'],
+] as const;
+
 const REFUSED: Record<string, string> = {
   AUTH: 'the user name or password',
   'MAIL FROM': 'the sender, MAIL_FROM',
@@ -26,7 +32,7 @@ function causeOf({ code, command, responseCode, message }: SmtpError) {
   if (command === 'STARTTLS') return responseCode ? TLS_ADVICE : message;
   // A mail server's own words may quote the subject or the address, so of a refusal only the codes are kept.
   const isAboutConnection = !responseCode && command === 'CONN' && code !== 'EPROTOCOL';
-  if (isAboutConnection) return message;
+  if (isAboutConnection) return CONNECTION_ADVICE.find(([sign]) => message.includes(sign))?.[1] ?? message;
   const refused = REFUSED[code === 'EAUTH' ? 'AUTH' : String(command)];
   return [code, command, responseCode, refused && `(it refused ${refused})`].filter(Boolean).join(' ');
 }
