@@ -1,6 +1,7 @@
 import type { RecipeContent } from '../api/recipes';
 import { compareText, foldForSearch } from '../text';
 import { labelKey, uniqueLabels } from './labels';
+import { toSearchable, wordPatterns } from './search-words';
 
 /** Works a recipe's value out once: a changed recipe is a new object. */
 function perRecipe<Value>(compute: (recipe: RecipeContent) => Value) {
@@ -11,35 +12,40 @@ function perRecipe<Value>(compute: (recipe: RecipeContent) => Value) {
   };
 }
 
-// Phone keyboards type a curly apostrophe.
-const fold = (text: string) => foldForSearch(text).replace(/[‘’]/g, "'");
+// Numbers are made equally long, so that "Week 2" comes before "Week 10".
+const toSortKey = (text: string) => foldForSearch(text).replace(/\d+/g, (digits) => digits.padStart(20, '0'));
 
-const titleOf = perRecipe(({ title }) => fold(title));
-const ingredientsOf = perRecipe(({ ingredients }) => fold(ingredients.map(({ name }) => name).join(' ')));
+const sortKeyOf = perRecipe(({ title }) => toSortKey(title));
+const titleOf = perRecipe(({ title }) => toSearchable(title));
+const detailsOf = perRecipe(({ labels, ingredients }) =>
+  toSearchable([...labels, ...ingredients.map(({ name }) => name)].join(' ')),
+);
 const labelKeysOf = perRecipe(({ labels }) => labels.map(labelKey));
 
 export const sortByTitle = <Row extends RecipeContent>(recipes: Row[]) =>
-  [...recipes].sort((a, b) => compareText(titleOf(a), titleOf(b)));
+  [...recipes].sort((a, b) => compareText(sortKeyOf(a), sortKeyOf(b)));
 
 /** Every label in use, alphabetically. */
 export const labelsInUse = (recipes: RecipeContent[]) =>
   uniqueLabels(recipes.flatMap(({ labels }) => labels))
-    .map((label) => ({ label, key: fold(label) }))
+    .map((label) => ({ label, key: toSortKey(label) }))
     .sort((a, b) => compareText(a.key, b.key))
     .map(({ label }) => label);
 
-/** Recipes with all of the labels, and each typed word in the title or an ingredient. Title matches come first. */
+/**
+ * Recipes with all of the labels, and each typed word in the title, a label or an ingredient.
+ * Title matches come first.
+ */
 export function searchRecipes<Row extends RecipeContent>(recipes: Row[], query: string, labels: string[]) {
-  const words = [...new Set(fold(query).split(/[\s,]+/))].filter(Boolean);
+  const words = wordPatterns(query);
   const keys = labels.map(labelKey);
   const byTitle: Row[] = [];
-  const byIngredient: Row[] = [];
+  const byDetails: Row[] = [];
   for (const recipe of recipes) {
     if (!keys.every((key) => labelKeysOf(recipe).includes(key))) continue;
-    const inTitle = (word: string) => titleOf(recipe).includes(word);
+    const inTitle = (word: RegExp) => word.test(titleOf(recipe));
     if (words.every(inTitle)) byTitle.push(recipe);
-    else if (words.every((word) => inTitle(word) || ingredientsOf(recipe).includes(word)))
-      byIngredient.push(recipe);
+    else if (words.every((word) => inTitle(word) || word.test(detailsOf(recipe)))) byDetails.push(recipe);
   }
-  return [...byTitle, ...byIngredient];
+  return [...byTitle, ...byDetails];
 }

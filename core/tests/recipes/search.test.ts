@@ -38,7 +38,53 @@ test.each([
   ['shepherd’s', ["Shepherd's"]],
   ['(big', ["Shepherd's"]],
   ['.*', []],
+  ['veget', ['Éclairs', 'Zucchini']],
+  ['dinner rice', ['Egg']],
 ])('searching for "%s"', (query, titles) => expect(found(query)).toEqual(titles));
+
+const finds = (typed, title) => searchRecipes([recipe(title)], typed, []).length === 1;
+
+test.each([
+  ['kaese', 'Käsespätzle'],
+  ['kase', 'Käsespätzle'],
+  ['Käse', 'Kaesekuchen'],
+  ['smoerrebroed', 'Smørrebrød'],
+  ['farmers', 'Farmer’s pie'],
+  ["farmer's", 'Farmers pie'],
+  ['tomatoes', 'Tomato soup'],
+  ['tomatoe', 'Tomato soup'],
+  ['tomato', 'Stuffed tomatoes'],
+  ['cherries', 'Cherry pie'],
+  ['cherry', 'Duck with cherries'],
+  ['chillies', 'Chilli oil'],
+  ['loaves', 'Banana loaf'],
+  ['peas', 'Pea soup'],
+  ['rice and peas', 'Rice & peas'],
+  ['rice&peas', 'Rice and peas'],
+  ['stir-fry', 'Beef stir fry'],
+])('"%s" finds %s', (typed, title) => expect(finds(typed, title)).toBe(true));
+
+test.each([
+  ['peas', 'Peach and peanut crumble'],
+  ['pies', 'Crispy duck'],
+  ['pol', 'Poele de legumes'],
+])('"%s" does not find %s', (typed, title) => expect(finds(typed, title)).toBe(false));
+
+test('any title is found by typing it', () => {
+  fc.assert(fc.property(fc.string({ unit: 'grapheme' }), (title) => finds(title, title)));
+  fc.assert(fc.property(fc.string(), (title) => finds(title, title)));
+});
+
+test('numbers in titles and labels sort by their value', () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.nat()), (numbers) => {
+      const recipes = numbers.map((number) => recipe(`Week ${number}`, [], [`Week ${number}`]));
+      const inOrder = numbers.sort((a, b) => a - b).map((number) => `Week ${number}`);
+      expect(sortByTitle(recipes).map(({ title }) => title)).toEqual(inOrder);
+      expect(labelsInUse(recipes)).toEqual(inOrder);
+    }),
+  );
+});
 
 test('labels combine with AND, and with the search, whatever their case', () => {
   expect(found('', ['VEGETARIAN'])).toEqual(['Éclairs', 'Zucchini']);
