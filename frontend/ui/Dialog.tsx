@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import { Surface } from 'react-native-paper';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DialogShownContext } from './auto-focus';
 import { onFirstTap } from './double-tap';
 import { SectionHeading } from './SectionHeading';
 import { colors, radius, space } from './theme';
@@ -14,9 +14,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. The platform's modal holds the focus and handles Back and Escape. */
+/**
+ * Open for as long as it is mounted. The platform's modal holds the focus and handles Back and Escape.
+ * iOS shows one dialog at a time, and lets one take another's place only because neither is animated.
+ */
 export function Dialog({ title, onDismiss, keepOnOutsideTap, children }: Props) {
   const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
@@ -24,6 +28,7 @@ export function Dialog({ title, onDismiss, keepOnOutsideTap, children }: Props) 
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onDismiss}
+      onShow={() => setIsShown(true)}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
@@ -33,13 +38,17 @@ export function Dialog({ title, onDismiss, keepOnOutsideTap, children }: Props) 
             { paddingTop: insets.top + space.l, paddingBottom: insets.bottom + space.l },
           ]}
         >
-          <Surface elevation={0} style={styles.dialog}>
+          <View onAccessibilityEscape={onDismiss} style={styles.dialog}>
             <SectionHeading>{title}</SectionHeading>
-            {children}
-          </Surface>
+            <DialogShownContext value={Platform.OS === 'android' ? isShown : undefined}>
+              {children}
+            </DialogShownContext>
+          </View>
+          {/* It comes last, since a browser focuses a dialog's first element. The zIndex keeps it behind. */}
           {!keepOnOutsideTap && (
             <Pressable
               aria-hidden
+              testID="backdrop"
               tabIndex={-1}
               onPress={onFirstTap(onDismiss)}
               style={StyleSheet.absoluteFill}

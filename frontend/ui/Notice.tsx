@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, useSpokenOnIos } from './Text';
 import { colors, layout, radius, space } from './theme';
 
 interface Props {
@@ -14,6 +14,7 @@ interface Props {
 
 export function Notice({ message, icon = 'information-circle-outline', danger, children }: Props) {
   const color = danger ? colors.danger : colors.title;
+  useSpokenOnIos(message);
   return (
     <View style={[layout.row, styles.notice, danger && styles.danger]}>
       <Icon name={icon} size={20} color={color} />

@@ -1,4 +1,5 @@
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { typography } from './theme';
 
 interface Props extends TextProps {
@@ -10,8 +11,17 @@ export function Text({ variant = 'body', centred, style, ...props }: Props) {
   return <NativeText style={[typography[variant], centred && styles.centred, style]} {...props} />;
 }
 
+/** For text in a live region, which iOS does not have. */
+export function useSpokenOnIos(message: ReactNode) {
+  useEffect(() => {
+    if (Platform.OS === 'ios' && message && typeof message === 'string')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
 /** An inline error that screen readers announce. Draws nothing without a message. */
 export function ErrorText({ children, ...props }: Props) {
+  useSpokenOnIos(children);
   return children ? (
     <Text variant="error" role="alert" accessibilityLiveRegion="polite" {...props}>
       {children}

@@ -1,4 +1,4 @@
-import { useId, useState, type Ref } from 'react';
+import { useId, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -7,6 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { useAutoFocus } from './auto-focus';
 import { ErrorText, Text } from './Text';
 import { colors, radius, space, typography } from './theme';
 
@@ -31,10 +32,15 @@ export function TextField({
   round,
   containerStyle,
   style,
+  autoFocus,
+  ref,
   ...input
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const noteId = useId();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
+  const focusesAtOnce = useAutoFocus(field, autoFocus);
   return (
     <View style={[styles.field, containerStyle]}>
       {!hideLabel && (
@@ -48,6 +54,8 @@ export function TextField({
         aria-describedby={error || hint ? noteId : undefined}
         placeholderTextColor={colors.secondary}
         {...input}
+        ref={field}
+        autoFocus={focusesAtOnce}
         onFocus={(event) => {
           setFocused(true);
           input.onFocus?.(event);
