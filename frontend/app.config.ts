@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { readBuildSettings } from './build-settings';
 import unusedPermissions from './plugins/unused-android-permissions.json';
 
-const appId = process.env.APP_ID || 'app.sharedrecipeshopping';
+const settings = readBuildSettings(process.env);
 
 // The theme's `fill`, `outline` and `background`. It imports React Native, so a build cannot load it.
 const PALE_GREEN = '#E6F4EA';
@@ -11,21 +12,23 @@ const WHITE = '#FFFFFF';
 const config: ExpoConfig = {
   name: 'Shared Recipe Shopping',
   slug: 'shared-recipe-shopping',
-  version: '1.0.0',
+  version: settings.version,
   scheme: 'sharedrecipeshopping',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/images/icon.png',
   ios: {
-    bundleIdentifier: appId,
-    appleTeamId: process.env.APPLE_TEAM_ID,
+    bundleIdentifier: settings.APP_ID,
+    buildNumber: String(settings.BUILD_NUMBER),
+    appleTeamId: settings.APPLE_TEAM_ID,
     infoPlist: {
       NSSupportsLiveActivities: true,
       NSLocalNetworkUsageDescription: "The local network is used when your household's server is on it.",
     },
   },
   android: {
-    package: appId,
+    package: settings.APP_ID,
+    versionCode: settings.BUILD_NUMBER,
     adaptiveIcon: {
       backgroundColor: PALE_GREEN,
       foregroundImage: './assets/images/adaptive-icon.png',
@@ -42,6 +45,8 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins change the native projects in reverse order, so this one has the last word.
     './plugins/without-push',
+    // Without scenes, an app built with Xcode 27 does not launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/images/adaptive-icon.png', imageWidth: 240, backgroundColor: WHITE },
@@ -65,7 +70,7 @@ const config: ExpoConfig = {
     // It uploads source maps, and fails a release build that has no token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],
-  extra: { sentryDsn: process.env.SENTRY_DSN, serverPort: Number(process.env.PORT || 8080) },
+  extra: { sentryDsn: settings.SENTRY_DSN, serverPort: Number(process.env.PORT || 8080) },
   experiments: { reactCompiler: true },
 };
 

@@ -3,5 +3,5 @@ module.exports = (config) => ({
   type: 'widget',
   name: 'TimerWidget',
   displayName: config.name,
-  deploymentTarget: '16.2',
+  deploymentTarget: '16.4',
 });

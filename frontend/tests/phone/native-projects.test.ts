@@ -17,8 +17,13 @@ beforeAll(async () => {
     filter: (path) => !NOT_COPIED.includes(relative(FRONTEND, path)),
   });
   await symlink(join(FRONTEND, '../node_modules'), join(workspace, 'node_modules'), 'junction');
-  await run('cli', ['prebuild', '--no-install'], { cwd: project, env: { APP_ID: 'test.kitchen' } });
+  await run('cli', ['prebuild', '--no-install'], {
+    cwd: project,
+    env: { APP_ID: 'test.kitchen', BUILD_NUMBER: '42' },
+  });
 });
+
+const read = (path) => readFile(join(project, path), 'utf8');
 
 async function linkedModules(platform) {
   const resolved = await run('autolinking', ['resolve', '--platform', platform, '--json'], { cwd: project });
@@ -26,8 +31,29 @@ async function linkedModules(platform) {
 }
 
 describe('iOS', () => {
-  const readPlist = async (path) =>
-    (plist.default ?? plist).parse(await readFile(join(project, path), 'utf8'));
+  const readPlist = async (path) => (plist.default ?? plist).parse(await read(path));
+
+  test('the app starts in a scene, and has its build number', async () => {
+    const info = await readPlist('ios/SharedRecipeShopping/Info.plist');
+    expect(info.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    expect(await read('ios/SharedRecipeShopping/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+    expect(info.CFBundleVersion).toBe('42');
+  });
+
+  // Xcode 27 refuses targets below iOS 15. React Native raises each pod, and Expo each pod's resource bundles.
+  test('every pod target is raised to a version that Xcode accepts', async () => {
+    const podfile = await read('ios/Podfile');
+    expect(podfile).toMatch(/^platform :ios, .*'16\.4'$/m);
+    expect(podfile).toContain('react_native_post_install(');
+    expect(await read('modules/live-timer/ios/LiveTimer.podspec')).toContain(":ios => '16.4'");
+    expect(await read('../node_modules/expo-modules-autolinking/scripts/ios/cocoapods/installer.rb')).toMatch(
+      /^ +reconcile_resource_bundle_deployment_targets/m,
+    );
+  });
 
   test('the widget extension is a target, embedded in the app', async () => {
     const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
@@ -37,7 +63,8 @@ describe('iOS', () => {
     expect(builds).toHaveLength(2);
     for (const [, { buildSettings }] of builds) {
       expect(buildSettings.PRODUCT_BUNDLE_IDENTIFIER).toContain('test.kitchen.widget');
-      expect(String(buildSettings.IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.2');
+      expect(String(buildSettings.IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.4');
+      expect(String(buildSettings.CURRENT_PROJECT_VERSION)).toBe('42');
       expect(buildSettings.INFOPLIST_FILE).toContain('targets/timer-widget/Info.plist');
     }
     expect(xcode.writeSync()).toContain('TimerWidget.appex in Embed Foundation Extensions');
@@ -80,6 +107,10 @@ describe('Android', () => {
       isBlocked: $['tools:node'] === 'remove',
     }));
   }
+
+  test('the app has its build number', async () => {
+    expect(await read('android/app/build.gradle')).toMatch(/versionCode 42$/m);
+  });
 
   test('the app and its Expo modules ask only for what the app uses', async () => {
     const libraries = (await linkedModules('android')).flatMap(({ projects }) => projects);
