@@ -6,6 +6,8 @@ const platform = (name) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Phones load these from their sources.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
