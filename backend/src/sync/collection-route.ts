@@ -6,21 +6,18 @@ import {
   type CollectionName,
   type CollectionRows,
 } from '@shared-recipe-shopping/core';
-import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { z } from 'zod';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
 import { householdParams } from '../platform/access/household-params';
 import type { HouseholdRow } from '../platform/database/tables/households';
-import { JSON_TYPE, type Api } from '../platform/http/api';
+import type { Api } from '../platform/http/api';
 import { requireMember } from '../platform/access/guard';
+import { CACHED_BYTES, sendRendering, splitIntoPages, type Rendering, type RowSize } from './renderings';
 import { latestWriteKeys } from './stored-writes';
 
-const CACHED_BYTES = 24 * 1024 * 1024;
-const COMPRESS_FROM_BYTES = 8 * 1024;
+const BYTES_PER_ID = 100;
 
 const querystring = z.object({
   writers: z
@@ -32,20 +29,6 @@ const querystring = z.object({
     .optional(),
 });
 
-interface Rendering {
-  tag: string;
-  json: Buffer;
-  gzipped?: Promise<Buffer>;
-}
-
-async function sendRendering(reply: FastifyReply, rendering: Rendering) {
-  reply.type(JSON_TYPE).header('vary', 'accept-encoding');
-  const takesGzip = /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(reply.request.headers['accept-encoding'] ?? '');
-  if (!takesGzip || rendering.json.length < COMPRESS_FROM_BYTES) return reply.send(rendering.json);
-  rendering.gzipped ??= promisify(gzip)(rendering.json, { level: 1 });
-  return reply.header('content-encoding', 'gzip').send(await rendering.gzipped);
-}
-
 /** Adds the GET route of one collection. Each revision is rendered once, and answers 304 to those who hold it. */
 export function collectionRoute<Name extends CollectionName>(
   api: Api,
@@ -54,14 +37,16 @@ export function collectionRoute<Name extends CollectionName>(
     name: Name;
     summary: string;
     rowSchema: z.ZodType;
-    /** The rows, or their JSON array as text. */
-    load(db: Db, householdId: string): Promise<CollectionRows[Name][] | string>;
+    /** The rows, or their JSON array as text. With `ids`, only those. */
+    load(db: Db, householdId: string, ids?: string[]): Promise<CollectionRows[Name][] | string>;
+    /** For a collection that can be too large to hold in memory. */
+    sizes?(db: Db, householdId: string): Promise<RowSize[]>;
   },
 ) {
-  const { name, summary, rowSchema, load } = collection;
+  const { name, summary, rowSchema, load, sizes } = collection;
   const renderings = new LRUCache<string, Rendering>({
     maxSize: CACHED_BYTES,
-    sizeCalculation: ({ json }) => json.length,
+    sizeCalculation: ({ bytes }) => bytes,
   });
   const revisionOf = (household: HouseholdRow) => household[`${name}Revision` as const];
   const tagOf = (household: HouseholdRow) => toEntityTag(database.epoch(), revisionOf(household));
@@ -71,11 +56,23 @@ export function collectionRoute<Name extends CollectionName>(
     return rendering?.tag === tagOf(household) ? rendering : undefined;
   }
 
-  async function render(db: Db, household: HouseholdRow): Promise<Rendering> {
-    const rows = await load(db, household.id);
-    const rowsJson = typeof rows === 'string' ? rows : JSON.stringify(rows);
-    const json = `{"epoch":"${database.epoch()}","revision":${revisionOf(household)},"${name}":${rowsJson}}`;
-    const rendering = { tag: tagOf(household), json: Buffer.from(json) };
+  async function loadJson(db: Db, householdId: string, ids?: string[]) {
+    const rows = await load(db, householdId, ids);
+    return typeof rows === 'string' ? rows : JSON.stringify(rows);
+  }
+
+  async function renderAnew(db: Db, household: HouseholdRow): Promise<Rendering> {
+    const tag = tagOf(household);
+    const head = `{"epoch":"${database.epoch()}","revision":${revisionOf(household)},"${name}":`;
+    const rowSizes = (await sizes?.(db, household.id)) ?? [];
+    const paged = splitIntoPages(rowSizes);
+    if (paged) return { tag, head: `${head}[`, ...paged, bytes: rowSizes.length * BYTES_PER_ID };
+    const json = Buffer.from(`${head}${await loadJson(db, household.id)}}`);
+    return { tag, json, bytes: json.length };
+  }
+
+  async function render(db: Db, household: HouseholdRow) {
+    const rendering = await renderAnew(db, household);
     renderings.set(household.id, rendering);
     return rendering;
   }
@@ -107,7 +104,13 @@ export function collectionRoute<Name extends CollectionName>(
         });
       }
       reply.header('etag', tag);
-      return rendering && tag !== heldTag ? sendRendering(reply, rendering) : reply.code(304).send();
+      if (!rendering || tag === heldTag) return reply.code(304).send();
+      return sendRendering(reply, rendering, async (ids) => {
+        // A slow reader must get nothing that was written after their removal.
+        const json = await loadJson(database.db, request.household.id, ids);
+        await requireMember(database.db, request.household.id, userId);
+        return json.slice(1, -1);
+      });
     },
   );
 }

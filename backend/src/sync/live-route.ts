@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { Context } from '../platform/context';
 import { householdParams } from '../platform/access/household-params';
 import type { Api } from '../platform/http/api';
-import { ApiError, logFailure, notSignedIn } from '../platform/http/errors';
-import { requireMember, requireSession } from '../platform/access/guard';
+import { ApiError, logFailure, notAMember, notSignedIn } from '../platform/http/errors';
+import { requireSession } from '../platform/access/guard';
 import { watchForMissedChanges } from './missed-changes';
 import { SocketHub } from './socket-hub';
 
@@ -33,16 +33,16 @@ export function liveRoutes(api: Api, context: Context) {
   });
 
   async function admit(socket: WebSocket, householdId: string, token: string) {
-    const session = await requireSession(context, token);
+    const { session } = await requireSession(context, token);
     if (!feed.connected) socket.close(SOCKET_CLOSE.tryAgain);
     if (hub.countSocketsOf(session.userId) >= LIMITS.socketsPerUser)
       socket.close(SOCKET_CLOSE.tooMany, `A user can have at most ${LIMITS.socketsPerUser} open sockets`);
     if (socket.readyState !== socket.OPEN) return;
     // Watching first, then checking, leaves no moment in which a sign-out or a removal goes unnoticed.
     const listener = hub.watch(householdId, session, socket);
-    await requireSession(context, token);
-    const { revision } = await requireMember(db, householdId, session.userId);
-    listener.admit(revision);
+    const { household } = await requireSession(context, token, householdId);
+    if (!household) throw notAMember();
+    listener.admit(household.revision);
   }
 
   api.get(

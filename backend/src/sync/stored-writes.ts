@@ -33,8 +33,10 @@ export async function findEarlierWrite(db: Db, request: FastifyRequest) {
 }
 
 export const storeWrite = compiledOnce(
-  (db, { userId, writer, sequence, householdId, target, reply, madeAt }: StoredWrite) =>
-    db.insertInto('writes').values({ userId, writer, sequence, householdId, target, reply, madeAt }),
+  (db, { userId, writer, sequence, householdId, revision, target, reply, madeAt }: StoredWrite) =>
+    db
+      .insertInto('writes')
+      .values({ userId, writer, sequence, householdId, revision, target, reply, madeAt }),
 );
 
 const selectLatestWrite = compiledOnce((db, { userId, writer }: Pick<StoredWrite, 'userId' | 'writer'>) =>

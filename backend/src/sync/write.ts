@@ -5,8 +5,9 @@ import type { Transaction } from '../platform/database/database';
 import { lockHouseholdOfMember } from '../platform/access/membership';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import { JSON_TYPE } from '../platform/http/api';
-import { ApiError, notAMember } from '../platform/http/errors';
-import { publishChange, type HouseholdChange } from './revisions';
+import { ApiError, notAMember, storageFull } from '../platform/http/errors';
+import { nextRevision, publishChange, type HouseholdChange } from './revisions';
+import { trimRepliesNowAndThen } from './stored-replies';
 import { findEarlierWrite, idempotencyKeyOf, storeWrite } from './stored-writes';
 
 /** The transaction of one write. */
@@ -25,12 +26,19 @@ export const targetOf = (request: FastifyRequest) => `${request.method} ${reques
 export const keyReused = () =>
   new ApiError(409, 'key_reused', 'This Idempotency-Key was used for another request');
 
+/** Anything else must still work on a nearly full disk, where it is the way to make room. */
+function addsData({ method }: FastifyRequest, { changes = {} }: HouseholdChange) {
+  const has = (part: 'upserted' | 'removed') => Object.values(changes).some((rows) => rows[part]?.length);
+  return method !== 'DELETE' && has('upserted') && !has('removed');
+}
+
 /** Keeps the reply under the request's key, if it has one. */
 export async function rememberReply(
   context: Context,
   { db }: Transaction,
   request: FastifyRequest,
-  { householdId, reply }: { householdId: string; reply: string | null },
+  locked: HouseholdRow,
+  reply: string | null,
 ) {
   const key = idempotencyKeyOf(request);
   if (!key) return;
@@ -38,11 +46,13 @@ export async function rememberReply(
   await storeWrite(db, {
     userId,
     ...parseWriteKey(key),
-    householdId,
+    householdId: locked.id,
+    revision: nextRevision(locked),
     target: targetOf(request),
     reply,
     madeAt: context.now(),
   });
+  if (reply) await trimRepliesNowAndThen(db, locked.id, reply);
 }
 
 /**
@@ -61,10 +71,12 @@ export async function writeToHousehold<Reply extends FastifyReply>(
   const key = idempotencyKeyOf(request);
 
   const json = await context.database.transact(async (transaction) => {
-    const household = await lockHouseholdOfMember(transaction.db, householdId, userId);
+    // They run in this order, so the second sees whatever the first has waited for.
+    const [household, earlier] = await Promise.all([
+      lockHouseholdOfMember(transaction.db, householdId, userId),
+      findEarlierWrite(transaction.db, request),
+    ]);
     if (!household) throw notAMember();
-
-    const earlier = await findEarlierWrite(transaction.db, request);
     if (earlier) {
       if (earlier.householdId !== householdId || earlier.target !== targetOf(request)) throw keyReused();
       return earlier.reply;
@@ -72,13 +84,14 @@ export async function writeToHousehold<Reply extends FastifyReply>(
 
     const stamp = { householdId, userId, at: new Date(context.now()).toISOString() };
     const outcome = await work({ ...transaction, household, stamp });
+    if (addsData(request, outcome) && !context.database.hasRoom()) throw storageFull();
     await publishChange(context, transaction, household, {
       ...outcome,
       write: key ? { userId, key } : undefined,
     });
     const json = outcome.reply === undefined ? null : JSON.stringify(outcome.reply);
-    await rememberReply(context, transaction, request, { householdId, reply: json });
+    await rememberReply(context, transaction, request, household, json);
     return json;
-  });
+  }, householdId);
   return json === null ? reply.code(204).send() : reply.type(JSON_TYPE).send(json);
 }

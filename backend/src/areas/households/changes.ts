@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Db, Transaction } from '../../platform/database/database';
 import { randomCode } from '../../platform/http/typed-codes';
 import { nextRevision, publishChange } from '../../sync/revisions';
+import { deleteReplies, eraseNameFromReplies } from '../../sync/stored-replies';
 import { requireAgreedExit } from './agreed-exit';
 import { lockHouseholdsOf, withMembers } from './queries';
 import type { HouseholdRow } from '../../platform/database/tables/households';
@@ -36,8 +37,7 @@ export async function changeHousehold(db: Db, locked: HouseholdRow, details: Det
 
 export async function deleteHousehold({ db, announce }: Transaction, householdId: string) {
   await db.deleteFrom('households').where('id', '=', householdId).execute();
-  // Stored replies hold the household's content. Their keys stay, since a writer's order spans households.
-  await db.updateTable('writes').set({ reply: null }).where('householdId', '=', householdId).execute();
+  await deleteReplies(db, householdId);
   announce({ type: 'membershipEnded', householdId });
 }
 
@@ -57,6 +57,7 @@ export async function endMembership(
     .where('householdId', '=', locked.id)
     .where('userId', '=', userId)
     .execute();
+  await eraseNameFromReplies(db, locked.id, userId);
   announce({ type: 'membershipEnded', householdId: locked.id, userId });
   return changeHousehold(db, locked, {
     ...details,

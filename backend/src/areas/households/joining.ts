@@ -54,7 +54,7 @@ export function createHousehold(context: Context, request: FastifyRequest, name:
     await addMember(db, row, userId, context.now());
     const household = await changeHousehold(db, row);
     await publishChange(context, transaction, row, { household });
-    await rememberReply(context, transaction, request, { householdId: row.id, reply: null });
+    await rememberReply(context, transaction, request, row, null);
     return household;
   });
 }

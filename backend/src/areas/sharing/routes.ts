@@ -13,7 +13,7 @@ import { householdParams } from '../../platform/access/household-params';
 import { lockHouseholdOfMember } from '../../platform/access/membership';
 import { lockUser } from '../households/queries';
 import type { Api } from '../../platform/http/api';
-import { notAMember, notFound } from '../../platform/http/errors';
+import { notAMember, notFound, storageFull } from '../../platform/http/errors';
 import { requireMember } from '../../platform/access/guard';
 import { tryCode } from '../../platform/http/typed-codes';
 import { setStoredPhoto } from '../photos/queries';
@@ -47,6 +47,7 @@ export function sharingRoutes(api: Api, context: Context) {
     (request) =>
       database.transact(async ({ db }) => {
         const { userId } = request.session;
+        if (!database.hasRoom()) throw storageFull();
         await lockUser(db, userId);
         if (!(await lockHouseholdOfMember(db, request.household.id, userId))) throw notAMember();
         const { code, expiresAt } = await createShare(

@@ -23,11 +23,11 @@ declare module 'fastify' {
   }
 }
 
-export async function requireSession(context: Context, token: string | undefined) {
+export async function requireSession(context: Context, token: string | undefined, householdId?: string) {
   if (!token) throw notSignedIn();
-  const session = await resumeSession(context, token);
-  if (!session) throw refusedToken(await explainRefusal(context.database.db, token));
-  return session;
+  const resumed = await resumeSession(context, token, householdId);
+  if (!resumed) throw refusedToken(await explainRefusal(context.database.db, token));
+  return resumed;
 }
 
 /** Answers alike for a household that does not exist, so ids cannot be probed. */
@@ -45,14 +45,21 @@ export function guardRoutes(api: Api, context: Context) {
   api.addHook('onRequest', async (request) => {
     const { access = 'member', householdOf } = request.routeOptions.config;
     if (access === 'guest') return;
-    request.session = await requireSession(
+    const { householdId } = request.params as { householdId?: string };
+    const { session, household } = await requireSession(
       context,
       /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
+      householdId && idField.safeParse(householdId).data,
     );
+    request.session = session;
     if (access === 'user') return;
-    const householdId = householdOf
-      ? await householdOf(request)
-      : (request.params as { householdId?: string }).householdId;
-    request.household = await requireMember(context.database.db, householdId, request.session.userId);
+    if (householdOf)
+      request.household = await requireMember(
+        context.database.db,
+        await householdOf(request),
+        session.userId,
+      );
+    else if (household) request.household = household;
+    else throw notAMember();
   });
 }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { compiledOnce } from '../database/compiled-once';
 import type { Db, Transaction } from '../database/database';
 import type { Tables } from '../database/tables';
+import type { HouseholdRow } from '../database/tables/households';
 
 // Renewing on every request would turn each read into a write.
 const RENEWAL_INTERVAL = 5 * MINUTE;
@@ -32,24 +33,37 @@ export async function createSession(db: Db, userId: string, now: number, deviceN
   return token;
 }
 
-const selectSession = compiledOnce((db, { tokenHash }: { tokenHash: string }) =>
-  db.selectFrom('sessions').select(['id', 'userId', 'lastUsedAt']).where('tokenHash', '=', tokenHash),
+const selectSession = compiledOnce(
+  (db, { tokenHash, householdId }: Record<'tokenHash' | 'householdId', string>) =>
+    db
+      .selectFrom('sessions')
+      .leftJoin('memberships', (join) =>
+        join
+          .onRef('memberships.userId', '=', 'sessions.userId')
+          .on('memberships.householdId', '=', householdId),
+      )
+      .leftJoin('households', 'households.id', 'memberships.householdId')
+      .selectAll('households')
+      .select(['sessions.id as sessionId', 'sessions.userId', 'lastUsedAt'])
+      .where('tokenHash', '=', tokenHash),
 );
 
-/** Finds the token's live session and renews it. */
-export async function resumeSession({ database, now }: Context, token: string): Promise<Session | undefined> {
-  const [session] = await selectSession(database.db, { tokenHash: hashToken(token) });
-  if (!session || now() - session.lastUsedAt >= SESSION_IDLE_LIMIT) return undefined;
-  if (now() - session.lastUsedAt >= RENEWAL_INTERVAL) {
+/** Finds the token's live session and renews it. The same read gives the household, if the user is a member. */
+export async function resumeSession({ database, now }: Context, token: string, householdId = '') {
+  const [found] = await selectSession(database.db, { tokenHash: hashToken(token), householdId });
+  if (!found) return undefined;
+  const { sessionId: id, userId, lastUsedAt, ...household } = found;
+  if (now() - lastUsedAt >= SESSION_IDLE_LIMIT) return undefined;
+  if (now() - lastUsedAt >= RENEWAL_INTERVAL) {
     await database.db
       .updateTable('sessions')
       .set({ lastUsedAt: now() })
-      .where('id', '=', session.id)
+      .where('id', '=', id)
       .execute()
       // On a full disk, reading must go on; the next request tries again.
       .catch(() => {});
   }
-  return session;
+  return { session: { id, userId }, household: household.id ? (household as HouseholdRow) : undefined };
 }
 
 /** The asking device first, then by last use. */

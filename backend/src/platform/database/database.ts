@@ -28,6 +28,8 @@ export interface Database {
   ): Promise<Result>;
   /** Several reads of one moment. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** False when the disk is so full that nothing more should be stored. PostgreSQL's disk cannot be seen. */
+  hasRoom(): boolean;
   close(): Promise<void>;
 }
 
@@ -38,3 +40,8 @@ export class DatabaseUnavailable extends Error {
     super(cause.message || cause.code, { cause });
   }
 }
+
+// SQLite's and PostgreSQL's codes for a write that found no room.
+const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100']);
+
+export const isFullDisk = (error: unknown) => NO_ROOM.has((error as NodeJS.ErrnoException).code ?? '');

@@ -1,6 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import type { LiveEvent, LiveFeed } from './feed';
-import type { Database, Db, Transaction } from './database';
+import { isFullDisk, type Database, type Db, type Transaction } from './database';
+import type { DiskRoom } from './disk-room';
 
 const [SAVEPOINT, RELEASE, ROLL_BACK] = ['savepoint job', 'release job', 'rollback to job'].map((sql) =>
   CompiledQuery.raw(sql),
@@ -16,7 +17,7 @@ interface Job {
  * SQLite has one writer, and a synced commit is its largest cost. So transactions that arrive together
  * share one commit, each inside a savepoint of its own. None is answered or announced before that commit.
  */
-export function groupCommits(connection: Db, feed: LiveFeed): Database['transact'] {
+export function groupCommits(connection: Db, feed: LiveFeed, disk: DiskRoom): Database['transact'] {
   let waiting: Job[] = [];
 
   /** Returns what to do for the job once the commit has succeeded. */
@@ -31,7 +32,8 @@ export function groupCommits(connection: Db, feed: LiveFeed): Database['transact
         resolve(result);
       };
     } catch (error) {
-      // Some faults, such as a full disk, end the whole transaction and leave no savepoint.
+      if (isFullDisk(error)) throw error;
+      // Some faults end the whole transaction and leave no savepoint.
       await db.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
       settle = () => reject(error);
     }
@@ -43,6 +45,7 @@ export function groupCommits(connection: Db, feed: LiveFeed): Database['transact
     const jobs = waiting;
     waiting = [];
     try {
+      disk.beforeCommit();
       const settlements = await connection.transaction().execute(async (db) => {
         const settlements = [];
         for (const job of jobs) settlements.push(await runInSavepoint(db, job));
@@ -50,6 +53,7 @@ export function groupCommits(connection: Db, feed: LiveFeed): Database['transact
       });
       for (const settle of settlements) settle();
     } catch (error) {
+      if (isFullDisk(error)) disk.afterFullDisk();
       for (const { reject } of jobs) reject(error);
     }
   }

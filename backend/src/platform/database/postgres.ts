@@ -83,6 +83,7 @@ export async function openPostgres(url: string, prepare: Preparation): Promise<D
     epoch: () => epoch,
     transact: takingFairTurns(transact),
     snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
+    hasRoom: () => true,
     close: async () => void (await Promise.all([stopListening(), notices.allSent.then(pool.end)])),
   };
 }

@@ -15,6 +15,7 @@ import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
 import { LiveFeed } from './feed';
 import type { Database } from './database';
+import { DiskRoom } from './disk-room';
 import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 
@@ -68,12 +69,15 @@ export function openSqlite(path: string): Database {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  // Without it the log stays as large as the largest commit.
+  connection.pragma(`journal_size_limit = ${8 * 1024 * 1024}`);
   // Savepoints keep their journal here.
   connection.pragma('temp_store = MEMORY');
 
   const db = new Kysely<Tables>({ dialect: createDialect(connection) });
   const feed = new LiveFeed();
   feed.setConnected(true);
+  const disk = new DiskRoom(connection);
   // The file can be swapped for an older one only while the server is stopped.
   const epoch = randomBytes(6).toString('hex');
 
@@ -82,8 +86,9 @@ export function openSqlite(path: string): Database {
     db,
     feed,
     epoch: () => epoch,
-    transact: groupCommits(db, feed),
+    transact: groupCommits(db, feed, disk),
     snapshot: (work) => db.transaction().setAccessMode('read only').execute(work),
-    close: () => db.destroy(),
+    hasRoom: () => disk.hasRoom(),
+    close: () => db.destroy().finally(() => disk.close()),
   };
 }

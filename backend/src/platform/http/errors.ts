@@ -8,7 +8,7 @@ import {
 } from '@shared-recipe-shopping/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { DatabaseUnavailable } from '../database/database';
+import { DatabaseUnavailable, isFullDisk } from '../database/database';
 import { API_REPLY_HEADERS } from './api';
 
 export class ApiError extends Error {
@@ -29,6 +29,8 @@ export const refusedToken = (why?: TokenRefusal) =>
 export const notSignedIn = () => refusedToken();
 export const notAMember = () => new ApiError(403, 'not_a_member', 'You are not a member of this household');
 export const notFound = (message: string) => new ApiError(404, 'not_found', message);
+export const storageFull = (message = "The server's disk is full, so nothing was saved") =>
+  new ApiError(507, 'storage_full', message);
 
 const REQUEST_FAULTS: Record<string, string> = {
   FST_ERR_BAD_URL: 'The address is not valid',
@@ -37,8 +39,6 @@ const REQUEST_FAULTS: Record<string, string> = {
   FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as application/json',
 };
-// SQLite's and PostgreSQL's codes for a write that found no room.
-const NO_ROOM = new Set(['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', '53100']);
 
 function explain(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
@@ -53,8 +53,7 @@ function explain(error: FastifyError): ApiError {
   }
   if (error instanceof DatabaseUnavailable)
     return new ApiError(503, 'database_unavailable', 'The database does not answer. Try again in a moment');
-  if (NO_ROOM.has(error.code))
-    return new ApiError(507, 'storage_full', "The server's disk is full, so nothing was saved");
+  if (isFullDisk(error)) return storageFull();
   return new ApiError(500, 'server_error', 'The server had a problem. Try again in a moment');
 }
 
@@ -71,7 +70,7 @@ export function logFailure({ message, stack }: Error, request: FastifyRequest) {
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, retryAfterMs, details } = explain(error as FastifyError);
-  if (status >= 500 && !(error instanceof ApiError)) logFailure(error, request);
+  if (status === 507 || (status >= 500 && !(error instanceof ApiError))) logFailure(error, request);
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
   return reply
     .code(status)

@@ -1,8 +1,10 @@
 import type { Database, Db } from '../../database';
 import { extendAccountTables } from './accounts';
 import { storeEqualThingsOnce } from './stored-once';
+import { indexStoredWrites } from './stored-writes';
 
 export async function secondRelease(db: Db, engine: Database['engine']) {
   await extendAccountTables(db);
   await storeEqualThingsOnce(db, engine);
+  await indexStoredWrites(db);
 }

@@ -1,0 +1,91 @@
+import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { pipeline, Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { createGzip, gzip } from 'node:zlib';
+import { JSON_TYPE } from '../platform/http/api';
+import { takingTurns } from '../platform/turns';
+
+export const CACHED_BYTES = 24 * 1024 * 1024;
+const COMPRESS_FROM_BYTES = 8 * 1024;
+const FAST = { level: 1 };
+const WHOLE_UP_TO_BYTES = 2 * 1024 * 1024;
+const PAGE_BYTES = 256 * 1024;
+
+export interface RowSize {
+  id: string;
+  bytes: number;
+}
+
+/** A collection at one revision, as its JSON. */
+interface Whole {
+  json: Buffer;
+  gzipped?: Promise<Buffer>;
+}
+
+/** A collection that is too large to hold: the JSON before its rows, and their ids, page by page. */
+interface Paged {
+  head: string;
+  pages: string[][];
+  rowBytes: number;
+}
+
+export type Rendering = { tag: string; bytes: number } & (Whole | Paged);
+
+/** Gives nothing for a collection that is small enough to render whole. */
+export function splitIntoPages(sizes: RowSize[]) {
+  const pages: string[][] = [];
+  let [rowBytes, pageEnd] = [0, 0];
+  for (const { id, bytes } of sizes) {
+    if (rowBytes >= pageEnd) {
+      pages.push([]);
+      pageEnd = rowBytes + PAGE_BYTES;
+    }
+    pages.at(-1)!.push(id);
+    rowBytes += bytes;
+  }
+  return rowBytes > WHOLE_UP_TO_BYTES ? { pages, rowBytes } : undefined;
+}
+
+// By the page's own list of ids, which belongs to one rendering.
+const loadedPages = new LRUCache<string[], Buffer>({
+  maxSize: CACHED_BYTES,
+  sizeCalculation: (page) => page.length + 1,
+});
+const turnToLoad = takingTurns(1);
+
+/** Gives the JSON of those rows that still exist, joined by commas. */
+type LoadPage = (ids: string[]) => Promise<string>;
+
+/** A page is loaded only once the client has taken the one before, and other requests get a turn in between. */
+async function* piecesOf({ head, pages, rowBytes }: Paged, loadPage: LoadPage) {
+  yield head;
+  let separator = '';
+  for (const ids of pages) {
+    const page = await turnToLoad('', async () => {
+      await setImmediate();
+      return loadedPages.get(ids) ?? Buffer.from(await loadPage(ids));
+    });
+    if (rowBytes <= CACHED_BYTES) loadedPages.set(ids, page);
+    if (page.length === 0) continue;
+    yield separator;
+    yield page;
+    separator = ',';
+  }
+  yield ']}';
+}
+
+export async function sendRendering(reply: FastifyReply, rendering: Rendering, loadPage: LoadPage) {
+  reply.type(JSON_TYPE).header('vary', 'accept-encoding');
+  const takesGzip = /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(reply.request.headers['accept-encoding'] ?? '');
+  if ('pages' in rendering) {
+    const json = Readable.from(piecesOf(rendering, loadPage), { objectMode: false });
+    if (!takesGzip) return reply.send(json);
+    // A failure reaches Fastify through the last stream.
+    return reply.header('content-encoding', 'gzip').send(pipeline(json, createGzip(FAST), () => {}));
+  }
+  if (!takesGzip || rendering.json.length < COMPRESS_FROM_BYTES) return reply.send(rendering.json);
+  rendering.gzipped ??= promisify(gzip)(rendering.json, FAST);
+  return reply.header('content-encoding', 'gzip').send(await rendering.gzipped);
+}
