@@ -9,6 +9,7 @@ const onBuiltServer = { globalSetup: 'backend/tests/support/build-first.js', tes
 
 const core = project('core', 'core/tests/**/*.test.ts');
 const sync = project('sync', 'frontend/tests/sync/**/*.test.ts');
+const scripts = project('scripts', 'scripts/tests/*.test.js');
 const api = project('api', 'backend/tests/**/*.test.ts', {
   exclude: ['backend/tests/{faults,operations,postgres,package}/**'],
 });
@@ -18,7 +19,7 @@ const packed = project('package', 'backend/tests/package/**/*.test.ts', { hookTi
 
 /** `npm run test:postgres` and `npm run test:package` name their mode. */
 const PROJECTS_BY_MODE = {
-  test: [core, api, server, sync],
+  test: [core, api, server, sync, scripts],
   postgres: [api, server, postgres],
   package: [packed],
 };

@@ -5,6 +5,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { HELP } from './help';
+import { lanEnvironment, lanGreeting, lanHosts } from './lan';
 import { readSettings, reasonOf, StartupError } from './platform/settings';
 
 // Two levels below the root, both as source and as the built file.
@@ -18,15 +19,20 @@ function readArguments() {
   try {
     return parseArgs({
       allowPositionals: true,
-      options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+      options: {
+        lan: { type: 'boolean' },
+        help: { type: 'boolean', short: 'h' },
+        version: { type: 'boolean', short: 'v' },
+      },
     });
   } catch (error) {
     throw misuse(reasonOf(error).replace(/\. .*/, ''));
   }
 }
 
-async function serve() {
-  const settings = readSettings(process.env);
+async function serve(onLan = false) {
+  const settings = readSettings(onLan ? lanEnvironment(process.env) : process.env);
+  const hosts = onLan && lanHosts(settings);
   const webRoot = fromRoot('dist/web');
   const { startServer } = await import('./server');
   const { address, stop } = await startServer(settings, existsSync(webRoot) ? webRoot : undefined);
@@ -40,7 +46,9 @@ async function serve() {
   // Under npm, one Ctrl+C arrives twice.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stopAndExit()));
 
-  console.log(`Shared Recipe Shopping is running at ${address}`);
+  console.log(
+    hosts ? lanGreeting(hosts, new URL(address).port) : `Shared Recipe Shopping is running at ${address}`,
+  );
   if (!settings.SMTP_URL) console.log('SMTP_URL is not set, so sign-in codes will appear here.');
 }
 
@@ -69,7 +77,7 @@ try {
   const [command, ...operands] = positionals;
   if (values.help) console.log(HELP);
   else if (values.version) console.log(JSON.parse(readFileSync(fromRoot('package.json'), 'utf8')).version);
-  else if (command === undefined) await serve();
+  else if (command === undefined) await serve(values.lan);
   else if (command === 'backup') await backUpTo(operands);
   else if (command === 'test-mail') await testMail(operands);
   else throw misuse(`Unknown command '${command}'`);
