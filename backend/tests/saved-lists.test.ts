@@ -46,3 +46,51 @@ test('a saved list holds at most 500 items', async () => {
   const { creator, path } = await weeklyList(Array.from({ length: 500 }, () => newItem('Milk')));
   expect((await creator.post(`${path}/items`, newItem('Eggs'))).body.error.message).toContain('500 items');
 });
+
+test('of two edits of an amount the later stands whole, and says what it replaced', async () => {
+  const seen = newItem('Flour', { quantity: 0.74, unit: 'kg' });
+  const { creator, member, path } = await weeklyList([seen]);
+  const edit = async (client, changes) =>
+    (await client.patch(`${path}/items/${seen.id}`, { ...changes, seen })).body;
+  expect((await edit(creator, { quantity: 750, unit: 'g' })).lost).toBeUndefined();
+  expect((await edit(member, { name: 'Rye' })).lost).toBeUndefined();
+  const { items, lost } = await edit(member, { quantity: 1, unit: 'kg' });
+  expect(items).toEqual([{ id: seen.id, name: 'Rye', quantity: 1, unit: 'kg' }]);
+  expect(lost).toEqual([{ message: expect.stringContaining('replaced “Rye, 750 g”') }]);
+});
+
+test('a rename says which unseen name it replaced', async () => {
+  const { creator, member, path } = await weeklyList();
+  expect((await creator.patch(path, { name: 'Mondays', seen: 'Weekly' })).body.lost).toBeUndefined();
+  expect((await member.patch(path, { name: 'Fridays', seen: 'Weekly' })).body).toMatchObject({
+    name: 'Fridays',
+    lost: [{ message: expect.stringContaining('“Mondays”') }],
+  });
+});
+
+test.each([
+  ['renamed it', (member, path) => member.patch(path, { name: 'Monthly' }), 409],
+  ['added an item', (member, path) => member.post(`${path}/items`, newItem('Eggs')), 409],
+  ['edited an item', (member, path) => member.patch(`${path}/items/milk`, { quantity: 2 }), 409],
+  ['deleted an item', (member, path) => member.delete(`${path}/items/milk`), 204],
+])('deleting a list after someone %s', async (_change, change, status) => {
+  const { creator, member, path, read } = await weeklyList([{ id: 'milk', name: 'Milk' }]);
+  const [seen] = await read();
+  await change(member, path);
+  expect((await creator.post(`${path}/deletion`, { seen })).status).toBe(status);
+  expect(await read()).toHaveLength(status === 409 ? 1 : 0);
+});
+
+test('an item is deleted only as it was seen, and can be put back in its place', async () => {
+  const [milk, eggs, rice] = ['Milk', 'Eggs', 'Rice'].map((name) => newItem(name));
+  const { creator, member, path, read } = await weeklyList([milk, eggs, rice]);
+  await member.patch(`${path}/items/${rice.id}`, { quantity: 2 });
+  const statuses = [];
+  for (const seen of [milk, eggs, rice]) {
+    statuses.push((await creator.post(`${path}/items/${seen.id}/deletion`, { seen })).status);
+  }
+  expect(statuses).toEqual([200, 200, 409]);
+  await creator.post(`${path}/items`, { ...milk, afterId: null });
+  await creator.post(`${path}/items`, { ...eggs, afterId: milk.id });
+  expect((await read())[0].items.map(({ name }) => name)).toEqual(['Milk', 'Eggs', 'Rice']);
+});

@@ -27,14 +27,23 @@ export const optionalText = (subject: string, maxLength: number) =>
     .refine((text) => !UNSTORABLE.test(text), `${subject} contains a character that cannot be saved`)
     .meta({ maxLength });
 
+// The blank braille pattern is the one empty character that Unicode counts as visible.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Text with something to see in it. */
 export const requiredText = (subject: string, maxLength: number) =>
-  optionalText(subject, maxLength).min(1, `${subject} is required`).meta({ maxLength });
+  optionalText(subject, maxLength)
+    .refine((text) => VISIBLE.test(text), `${subject} is required`)
+    .meta({ minLength: 1, maxLength });
 
 export const idField = z.string().regex(/^[\w-]{1,64}$/, 'An id must be a UUID');
 
 export const timeField = z.string().meta({ format: 'date-time' });
 
 export const itemNameField = requiredText('The name', LIMITS.itemNameLength);
+
+/** Names an item that is stored already, which may be one with nothing to see. */
+export const storedNameField = optionalText('The name', LIMITS.itemNameLength);
 
 export const unitField = optionalText('The unit', LIMITS.unitLength)
   .nullable()

@@ -5,7 +5,9 @@ import {
   idField,
   itemNameField,
   quantityField,
+  optionalText,
   requiredText,
+  storedNameField,
   timeField,
   unitField,
 } from './fields';
@@ -26,10 +28,27 @@ export const savedItemSchema = z.object({
 });
 export type SavedItem = z.infer<typeof savedItemSchema>;
 
-export const savedItemChangesSchema = z.object(itemFields).partial();
+/** An item as the author of a write saw it. */
+export const seenSavedItemSchema = savedItemSchema.extend({ name: storedNameField });
+
+export const newSavedItemSchema = savedItemSchema.extend({
+  /** Puts the item behind this one, or at the top with null. Without it, or when that one is gone, it goes to the end. */
+  afterId: idField.nullish(),
+});
+
+export const savedItemChangesSchema = z.object({ ...itemFields, seen: seenSavedItemSchema }).partial();
 export type SavedItemChanges = z.infer<typeof savedItemChangesSchema>;
 
 export const savedListNameSchema = z.object({ name: requiredText('The name', LIMITS.savedListNameLength) });
+
+const seenListNameField = optionalText('The name', LIMITS.savedListNameLength);
+
+export const renameSavedListSchema = savedListNameSchema.extend({ seen: seenListNameField.optional() });
+
+export const seenSavedListSchema = z.object({
+  name: seenListNameField,
+  items: z.array(seenSavedItemSchema).max(LIMITS.itemsPerSavedList),
+});
 
 export const newSavedListSchema = savedListNameSchema.extend({
   id: idField,
@@ -44,13 +63,7 @@ export const savedListSchema = z.object({
   id: z.string(),
   householdId: z.string(),
   name: z.string(),
-  items: z.array(savedItemSchema),
+  items: z.array(seenSavedItemSchema),
   updatedAt: timeField,
 });
 export type SavedList = z.infer<typeof savedListSchema>;
-
-export type SavedListEdit =
-  | { type: 'rename'; name: string }
-  | { type: 'addItem'; item: SavedItem }
-  | { type: 'changeItem'; itemId: string; changes: SavedItemChanges }
-  | { type: 'removeItem'; itemId: string };

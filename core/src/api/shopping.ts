@@ -1,12 +1,37 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idField, itemNameField, optionalText, quantityField, timeField, unitField } from './fields';
+import {
+  hasUniqueIds,
+  idField,
+  itemNameField,
+  optionalText,
+  quantityField,
+  storedNameField,
+  timeField,
+  unitField,
+} from './fields';
 
 const statusField = z.enum(['toBuy', 'bought'], 'The status must be "toBuy" or "bought"');
 const listQuantityField = quantityField(LIMITS.listQuantity).nullable();
 
-const itemPartSchema = z.object({ id: z.string(), quantity: z.number().nullable() });
+const positionField = z.number('The position must be a number').min(-1e12).max(1e12);
+const recipeTitleField = optionalText('The recipe title', LIMITS.recipeTitleLength);
+const boughtAtField = z.iso.datetime('The time must be written like 2027-01-06T12:00:00.000Z');
+
+export const MAX_PARTS = 100;
+/** So many rows fit in one request, however many adds each stands for. */
+export const ROWS_PER_WRITE = 100;
+
+const itemPartSchema = z.object({
+  id: idField,
+  quantity: z.number().min(0).max(LIMITS.listQuantity).nullable(),
+});
 export type ItemPart = z.infer<typeof itemPartSchema>;
+
+const partsField = z
+  .array(itemPartSchema)
+  .max(MAX_PARTS)
+  .refine(hasUniqueIds, 'Each part needs an id of its own');
 
 export const shoppingItemSchema = z.object({
   id: z.string(),
@@ -42,7 +67,9 @@ export const newItemSchema = z.object({
   quantity: listQuantityField.optional(),
   unit: unitField.optional(),
   sourceRecipeId: idField.nullish(),
-  sourceRecipeTitle: optionalText('The recipe title', LIMITS.recipeTitleLength).nullish(),
+  sourceRecipeTitle: recipeTitleField.nullish(),
+  /** Puts the item directly under this one. Without it, or when that one is gone, it goes to the end. */
+  afterId: idField.optional(),
 });
 export type NewItem = z.infer<typeof newItemSchema>;
 
@@ -59,16 +86,66 @@ export const addItemsReplySchema = z.object({
   merged: z.array(z.object({ id: z.string(), into: z.string() })),
 });
 
-export const itemChangesSchema = z.object({
-  name: itemNameField.optional(),
-  quantity: listQuantityField.optional(),
-  unit: unitField.optional(),
-  status: statusField.optional(),
-  /** Moves the item behind this one, or to the top with null. */
-  afterId: idField.nullish(),
-  /** Used when `afterId` is absent or names an item that is gone. */
-  position: z.number('The position must be a number').min(-1e12).max(1e12).optional(),
+/** A row as the author of a write saw it. `parts` has an entry for each add, also in a row that never merged. */
+export const seenItemSchema = z.object({
+  name: storedNameField,
+  unit: unitField,
+  status: statusField,
+  parts: partsField.min(1),
 });
+export type SeenItem = z.infer<typeof seenItemSchema>;
+
+export const itemChangesSchema = z
+  .object({
+    name: itemNameField.optional(),
+    quantity: listQuantityField.optional(),
+    unit: unitField.optional(),
+    status: statusField.optional(),
+    /** Moves the item behind this one, or to the top with null. */
+    afterId: idField.nullish(),
+    /** Used when `afterId` is absent or names an item that is gone. */
+    position: positionField.optional(),
+    /** With `status: "bought"`, these undo an untick. Without them the buyer is the caller, and the time is now. */
+    boughtBy: idField.optional(),
+    boughtAt: boughtAtField.optional(),
+    /** Only these adds are ticked or edited. */
+    seen: seenItemSchema.optional(),
+  })
+  .refine(
+    ({ seen, afterId }) => !seen || afterId === undefined,
+    'A move takes the whole row, so send it without "seen"',
+  );
 export type ItemChanges = z.infer<typeof itemChangesSchema>;
 
 export const clearBoughtSchema = z.object({ ids: z.array(idField).max(LIMITS.itemsPerHousehold) });
+
+export const removeItemsSchema = z.object({ seen: z.array(seenItemSchema).max(ROWS_PER_WRITE).min(1) });
+
+const restoredItemSchema = z.object({
+  id: idField,
+  name: storedNameField,
+  quantity: listQuantityField,
+  unit: unitField,
+  sourceRecipeId: idField.nullable(),
+  sourceRecipeTitle: recipeTitleField.nullable(),
+  status: statusField,
+  position: positionField,
+  addedBy: idField,
+  boughtBy: idField.nullable(),
+  boughtAt: boughtAtField.nullable(),
+  parts: partsField,
+});
+export type RestoredItem = z.infer<typeof restoredItemSchema>;
+
+export const restoreItemsSchema = z.object({ items: z.array(restoredItemSchema).max(ROWS_PER_WRITE).min(1) });
+
+// In lower case a name can be longer than it was typed.
+const nameCountSchema = z.object({
+  nameKey: optionalText('The name', 4 * LIMITS.itemNameLength),
+  count: z.int().positive(),
+});
+export type NameCount = z.infer<typeof nameCountSchema>;
+
+export const uncountNamesSchema = z.object({
+  names: z.array(nameCountSchema).max(LIMITS.itemsPerAdd).min(1),
+});

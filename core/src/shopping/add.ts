@@ -1,11 +1,11 @@
 import type { NewItem, ShoppingItem } from '../api/shopping';
 import type { WriteStamp } from '../api/sync';
 import { formatLimit, LIMITS } from '../limits';
-import { unitKey } from '../quantities/units';
 import { RuleViolation } from '../rule-violation';
 import { toNameKey } from '../text';
-import { POSITION_STEP } from './order';
-import { partsOf, withParts } from './parts';
+import { POSITION_STEP, positionUnder } from './order';
+import { findItem, partsOf, withParts } from './parts';
+import { goodsKey } from './seen';
 
 export interface ListTotals {
   count: number;
@@ -13,11 +13,15 @@ export interface ListTotals {
 }
 
 const mergeKey = (item: ShoppingItem) =>
-  item.sourceRecipeId && item.status === 'toBuy'
-    ? JSON.stringify([item.sourceRecipeId, item.nameKey, unitKey(item.unit), item.quantity === null])
-    : undefined;
+  item.sourceRecipeId && item.status === 'toBuy' ? item.sourceRecipeId + goodsKey(item) : undefined;
 
-const toRow = (item: NewItem, position: number, stamp: WriteStamp): ShoppingItem => ({
+export function checkListSize(count: number) {
+  if (count > LIMITS.itemsPerHousehold) {
+    throw new RuleViolation(`The list can hold at most ${formatLimit(LIMITS.itemsPerHousehold)} items`);
+  }
+}
+
+export const toRow = (item: NewItem, position: number, stamp: WriteStamp): ShoppingItem => ({
   id: item.id,
   householdId: stamp.householdId,
   name: item.name,
@@ -36,8 +40,9 @@ const toRow = (item: NewItem, position: number, stamp: WriteStamp): ShoppingItem
 });
 
 /**
- * Adds to the end of the list, summing an ingredient into the "To buy" row that its recipe already has.
- * `related` must hold the rows with these ids or source recipes; it may hold the whole list.
+ * Adds to the end of the list or under `afterId`, summing an ingredient into the "To buy" row that its recipe
+ * already has. `related` must hold the rows with these ids or source recipes, and for an `afterId` that row and
+ * the next. It may hold the whole list.
  */
 export function addItems(
   related: ShoppingItem[],
@@ -45,10 +50,12 @@ export function addItems(
   newItems: NewItem[],
   stamp: WriteStamp,
 ) {
-  const knownIds = new Set(related.flatMap(partsOf).map((part) => part.id));
+  // A row keeps its id when the add that it is named after has been deleted.
+  const knownIds = new Set(related.flatMap((row) => [row, ...row.parts]).map(({ id }) => id));
+  const recipeIds = new Set(newItems.map((item) => item.sourceRecipeId));
   const mergeTargets = new Map<string, ShoppingItem>();
   for (const row of related) {
-    const key = mergeKey(row);
+    const key = recipeIds.has(row.sourceRecipeId) && mergeKey(row);
     // Unticking can leave twins; the upper one is chosen on every device.
     if (key && row.position < (mergeTargets.get(key)?.position ?? Infinity)) mergeTargets.set(key, row);
   }
@@ -68,16 +75,16 @@ export function addItems(
     const key = mergeKey(row);
     const target = key && mergeTargets.get(key);
     if (target) {
-      row = withParts(target, [...partsOf(target), ...partsOf(row)], stamp);
+      // The recipe may have been renamed since its last add.
+      const sourceRecipeTitle = row.sourceRecipeTitle ?? target.sourceRecipeTitle;
+      row = withParts({ ...target, sourceRecipeTitle }, [...partsOf(target), ...partsOf(row)], stamp);
       merged.push({ id: item.id, into: target.id });
     } else {
-      position = row.position;
-      if (++count > LIMITS.itemsPerHousehold) {
-        throw new RuleViolation(`The list can hold at most ${formatLimit(LIMITS.itemsPerHousehold)} items`);
-      }
-    }
-    if ((row.quantity ?? 0) > LIMITS.listQuantity) {
-      throw new RuleViolation(`A quantity on the list can be at most ${formatLimit(LIMITS.listQuantity)}`);
+      checkListSize(++count);
+      const rows = item.afterId ? [...upserted.values(), ...related] : [];
+      const above = item.afterId ? findItem(rows, item.afterId) : undefined;
+      row.position = (above && positionUnder(rows, above)) ?? row.position;
+      position = Math.max(position, row.position);
     }
     if (key) mergeTargets.set(key, row);
     upserted.set(row.id, row);

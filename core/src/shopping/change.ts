@@ -1,27 +1,90 @@
-import type { ItemChanges, ShoppingItem } from '../api/shopping';
+import type { ItemChanges, ItemPart, SeenItem, ShoppingItem } from '../api/shopping';
 import type { WriteStamp } from '../api/sync';
+import { unitKey } from '../quantities/units';
 import { toNameKey } from '../text';
 import { placeAfter } from './order';
-import { findItem } from './parts';
+import { findItem, namedAfterFirstPart, partsOf, shareOut, withParts } from './parts';
+import { compareToSeen, describeChange, goodsKey, refuseAsChanged, rowsHolding } from './seen';
 
-/** The rows that change with `item`. `list` is read only for a move. */
+const changesAmount = ({ quantity, unit }: ItemChanges) => quantity !== undefined || unit !== undefined;
+const isEdit = (changes: ItemChanges) => changes.name !== undefined || changesAmount(changes);
+
+/** `shares` are the row's adds as they stand once a new quantity is shared out among them. */
+function withChanges(item: ShoppingItem, changes: ItemChanges, stamp: WriteStamp, shares?: ItemPart[]) {
+  const { quantity, unit = item.unit, status, position = item.position } = changes;
+  let changed = item;
+  if (quantity !== undefined) {
+    changed = shares
+      ? withParts(item, shares, stamp)
+      : withParts(item, shareOut(partsOf(item), quantity), stamp, quantity);
+  }
+  // A second measure in the name follows the quantity, but says nothing about an amount in another unit.
+  const name = changes.name ?? (unitKey(unit) === unitKey(item.unit) ? changed.name : item.name);
+  const { boughtBy = stamp.userId, boughtAt = stamp.at } = changes;
+  return {
+    ...changed,
+    name,
+    nameKey: toNameKey(name),
+    unit,
+    position,
+    ...(status === 'bought' && { status, boughtBy, boughtAt }),
+    ...(status === 'toBuy' && { status, boughtBy: null, boughtAt: null }),
+    updatedAt: stamp.at,
+  };
+}
+
+/** An edit must not rewrite what has been bought since, nor a tick cover more than its author knew of. */
+function isOvertaken(row: ShoppingItem, seen: SeenItem, changes: ItemChanges) {
+  if (isEdit(changes)) return row.status !== seen.status;
+  return changes.status === 'bought' && row.status === 'toBuy' && compareToSeen(row, seen) === 'different';
+}
+
+/** Changes the adds that were seen. A row that holds others too is split, unless all of it is still the same thing. */
+function changeSeenAdds(list: ShoppingItem[], seen: SeenItem, changes: ItemChanges, stamp: WriteStamp) {
+  const rows = rowsHolding(list, seen);
+  const overtaken = rows.find((row) => isOvertaken(row, seen, changes));
+  if (overtaken) refuseAsChanged(describeChange(overtaken, seen));
+
+  const listed = new Set(rows.flatMap(partsOf).map((part) => part.id));
+  const stillListed = seen.parts.filter((part) => listed.has(part.id));
+  const shares = new Map(shareOut(stillListed, changes.quantity ?? null).map((part) => [part.id, part]));
+
+  return rows.flatMap((row) => {
+    const theirs = partsOf(row).filter((part) => !shares.has(part.id));
+    const mine = partsOf(row).filter((part) => shares.has(part.id));
+    const myShares = rows.length > 1 ? mine.flatMap((part) => shares.get(part.id) ?? []) : undefined;
+    if (theirs.length === 0) return [withChanges(row, changes, stamp, myShares)];
+
+    const changed = withChanges(withParts(row, mine, stamp), changes, stamp, myShares);
+    if (changed.status === row.status && goodsKey(changed) === goodsKey(row)) {
+      return [withParts(changed, [...partsOf(changed), ...theirs], stamp)];
+    }
+    return mine.some((part) => part.id === row.id)
+      ? [changed, namedAfterFirstPart(row, theirs, stamp)]
+      : [namedAfterFirstPart(changed, partsOf(changed), stamp), withParts(row, theirs, stamp)];
+  });
+}
+
+/** The rows that change with `item`. `list` must hold the rows with the adds that were seen, or a move's neighbours. */
 export function changeItem(
   list: ShoppingItem[],
   item: ShoppingItem,
   changes: ItemChanges,
   stamp: WriteStamp,
-) {
-  const { name, quantity, unit, status, position, afterId } = changes;
-  const changed: ShoppingItem = {
-    ...item,
-    ...(name !== undefined && { name, nameKey: toNameKey(name) }),
-    ...(quantity !== undefined && { quantity, parts: [] }),
-    ...(unit !== undefined && { unit }),
-    ...(position !== undefined && { position }),
-    ...(status === 'bought' && { status, boughtBy: stamp.userId, boughtAt: stamp.at }),
-    ...(status === 'toBuy' && { status, boughtBy: null, boughtAt: null }),
-    updatedAt: stamp.at,
-  };
+): ShoppingItem[] {
+  const { seen, afterId } = changes;
+  if (seen) return changeSeenAdds(list, seen, changes, stamp);
+  const changed = withChanges(item, changes, stamp);
   const anchorId = afterId ? findItem(list, afterId)?.id : afterId;
   return anchorId === undefined || anchorId === item.id ? [changed] : placeAfter(list, changed, anchorId);
+}
+
+/** The row as another member had edited it, if this edit writes over that unseen. */
+export function replacedByEdit(list: ShoppingItem[], { seen, ...changes }: ItemChanges) {
+  if (!seen) return;
+  return rowsHolding(list, seen).find((row) => {
+    const underOldName = { ...row, name: seen.name };
+    if (changesAmount(changes) && compareToSeen(underOldName, seen) !== 'same') return true;
+    return changes.name !== undefined && goodsKey(underOldName) !== goodsKey(row);
+  });
 }

@@ -23,6 +23,14 @@ export function positionBetween(above: Placed | undefined, below: Placed | undef
   return below ? (above.position + below.position) / 2 : above.position + POSITION_STEP;
 }
 
+/** A place between `above` and the next row, which leaves room for many more there. None if it is the last. */
+export function positionUnder(items: Placed[], { position }: Placed) {
+  const next = items.reduce((lowest, item) => {
+    return item.position > position ? Math.min(lowest, item.position) : lowest;
+  }, Infinity);
+  return next === Infinity ? undefined : position + Math.min(1, (next - position) / 2);
+}
+
 /** The rows whose position changes when `moved` goes behind `afterId`; all of them once the gap is used up. */
 export function placeAfter<Item extends Placed>(items: Item[], moved: Item, afterId: string | null): Item[] {
   const others = items.filter((item) => item.id !== moved.id).sort(byPosition);

@@ -1,20 +1,45 @@
-import type { ItemFrequency, NewItem } from '../api/shopping';
+import type { ItemFrequency, NameCount } from '../api/shopping';
 import { DAY } from '../durations';
+import { foodOf } from '../quantities/show-ingredient';
 import { compareText, foldForSearch, toNameKey } from '../text';
 
 const HALF_LIFE_DAYS = 30;
 const MAX_SUGGESTIONS = 5;
 
-/** The frequencies that change when these items are added. `known` must hold those with their name keys. */
-export function countAdds(known: ItemFrequency[], added: NewItem[], at: string): ItemFrequency[] {
+/** What an item is counted under: its food, without the note. */
+export const suggestionKey = (name: string) => toNameKey(foodOf(name));
+
+const keyOfRow = new WeakMap<object, string>();
+
+export function suggestionKeysOf(rows: { name: string }[]) {
+  for (const row of rows) if (!keyOfRow.has(row)) keyOfRow.set(row, suggestionKey(row.name));
+  return new Set(rows.flatMap((row) => keyOfRow.get(row) ?? []));
+}
+
+/** The frequencies that change when these items are added. `known` must hold those with their suggestion keys. */
+export function countAdds(known: ItemFrequency[], added: { name: string }[], at: string): ItemFrequency[] {
   const before = new Map(known.map((frequency) => [frequency.nameKey, frequency]));
   const counted = new Map<string, ItemFrequency>();
   for (const { name } of added) {
-    const nameKey = toNameKey(name);
-    const { count = 0, displayName = name } = counted.get(nameKey) ?? before.get(nameKey) ?? {};
+    const food = foodOf(name);
+    const nameKey = toNameKey(food);
+    const { count = 0, displayName = food } = counted.get(nameKey) ?? before.get(nameKey) ?? {};
     counted.set(nameKey, { nameKey, displayName, count: count + 1, lastAddedAt: at });
   }
   return [...counted.values()];
+}
+
+/** Takes counted adds back. A name with none left is forgotten; one that was added again meanwhile is not. */
+export function uncountAdds(known: ItemFrequency[], names: NameCount[]) {
+  const fewer = new Map<string, number>();
+  for (const { nameKey, count } of names) fewer.set(nameKey, (fewer.get(nameKey) ?? 0) + count);
+  const lowered = known
+    .filter(({ nameKey }) => fewer.has(nameKey))
+    .map((frequency) => ({ ...frequency, count: frequency.count - (fewer.get(frequency.nameKey) ?? 0) }));
+  return {
+    upserted: lowered.filter(({ count }) => count > 0),
+    removed: lowered.filter(({ count }) => count <= 0).map(({ nameKey }) => nameKey),
+  };
 }
 
 const suggestionScore = ({ count, lastAddedAt }: ItemFrequency, now: number) =>

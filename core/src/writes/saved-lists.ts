@@ -1,17 +1,19 @@
 import { z } from 'zod';
 import { idField } from '../api/fields';
 import {
+  newSavedItemSchema,
   newSavedListSchema,
-  SAVED_LIST_FULL,
+  renameSavedListSchema,
   savedItemChangesSchema,
   savedItemSchema,
-  savedListNameSchema,
   savedListSchema,
+  seenSavedItemSchema,
+  seenSavedListSchema,
   type SavedList,
 } from '../api/saved-lists';
 import type { WriteStamp } from '../api/sync';
-import { LIMITS } from '../limits';
-import { RuleViolation } from '../rule-violation';
+import { holdsUnseen, isSameItem, overwritesUnseen, withItemAdded } from '../saved-lists/items';
+import { changedTo, describeEdit, quoteItem, refuseAsChanged, replacedUnseen } from '../shopping/seen';
 import { defineWrite, Refusal, refuseAsGone, type HeldRows } from './kind';
 
 const LISTS = '/households/:householdId/saved-lists';
@@ -27,15 +29,22 @@ const ofOneList = {
     savedLists.find(({ id }) => id === listId),
 };
 
-const describeChange = ({ name }: { name: string }) => `Changing the list ${name}`;
+const describeDeletion = ({ name }: { name: string }) => `Deleting the list ${name}`;
 
 const requireList = (list: SavedList | undefined) => list ?? refuseAsGone('That saved list has been deleted');
 
 function requireItemIn(found: SavedList | undefined, itemId: string) {
   const list = requireList(found);
-  if (!list.items.some(({ id }) => id === itemId)) refuseAsGone('That item is no longer on the saved list');
-  return list;
+  const item = list.items.find(({ id }) => id === itemId);
+  return { list, item: item ?? refuseAsGone('That item is no longer on the saved list') };
 }
+
+const deleted = ({ id }: SavedList) => ({ changes: { savedLists: { removed: [id] } } });
+
+const without = (list: SavedList, itemId: string) => ({
+  ...list,
+  items: list.items.filter(({ id }) => id !== itemId),
+});
 
 function saved(fields: Omit<SavedList, 'householdId' | 'updatedAt'>, { householdId, at }: WriteStamp) {
   const list = { ...fields, householdId, updatedAt: at };
@@ -57,41 +66,67 @@ export const savedListWrites = {
 
   renameSavedList: defineWrite({
     queued: onList.extend({ newName: z.string() }),
-    route: { method: 'PATCH', path: LIST, summary: 'Rename a saved list', body: savedListNameSchema, reply },
-    request: ({ newName }) => ({ body: { name: newName } }),
-    describe: describeChange,
+    route: {
+      method: 'PATCH',
+      path: LIST,
+      summary: 'Rename a saved list',
+      body: renameSavedListSchema,
+      reply,
+    },
+    request: ({ name, newName }) => ({ body: { name: newName, seen: name } }),
+    describe: ({ name, newName }) => `Renaming the list ${name} to ${newName}`,
     ...ofOneList,
-    effect: (list, { body }, stamp) => saved({ ...requireList(list), name: body.name }, stamp),
+    effect(found, { body: { name, seen } }, stamp) {
+      const list = requireList(found);
+      const isUnseen = seen !== undefined && list.name !== seen && list.name !== name;
+      const lost = isUnseen ? [replacedUnseen(`the name “${list.name}”`)] : [];
+      return { ...saved({ ...list, name }, stamp), lost };
+    },
   }),
 
   deleteSavedList: defineWrite({
     queued: onList,
     route: { method: 'DELETE', path: LIST, summary: 'Delete a saved list' },
     request: () => ({}),
-    describe: ({ name }) => `Deleting the list ${name}`,
+    describe: describeDeletion,
     isDelete: true,
     ...ofOneList,
-    effect: (list) => ({ changes: { savedLists: { removed: [requireList(list).id] } } }),
+    effect: (list) => deleted(requireList(list)),
+  }),
+
+  deleteSeenSavedList: defineWrite({
+    queued: onList.extend({ items: seenSavedListSchema.shape.items }),
+    route: {
+      method: 'POST',
+      path: `${LIST}/deletion`,
+      summary: 'Delete a saved list that holds only what the user saw',
+      body: z.object({ seen: seenSavedListSchema }),
+    },
+    request: ({ name, items }) => ({ body: { seen: { name, items } } }),
+    describe: describeDeletion,
+    isDelete: true,
+    ...ofOneList,
+    effect(found, { body }) {
+      const list = requireList(found);
+      if (holdsUnseen(list, body.seen)) refuseAsChanged('Someone changed it in the meantime');
+      return deleted(list);
+    },
   }),
 
   addSavedItem: defineWrite({
-    queued: onList.extend({ item: savedItemSchema }),
+    queued: onList.extend({ item: newSavedItemSchema }),
     route: {
       method: 'POST',
       path: `${LIST}/items`,
       summary: 'Add an item to a saved list',
-      body: savedItemSchema,
+      body: newSavedItemSchema,
       reply,
     },
     request: ({ item }) => ({ body: item }),
     describe: ({ name, item }) => `Adding ${item.name} to ${name}`,
     ...ofOneList,
-    effect(found, { body: item }, stamp) {
-      const list = requireList(found);
-      if (list.items.some(({ id }) => id === item.id)) return saved(list, stamp);
-      if (list.items.length >= LIMITS.itemsPerSavedList) throw new RuleViolation(SAVED_LIST_FULL);
-      return saved({ ...list, items: [...list.items, item] }, stamp);
-    },
+    effect: (list, { body: { afterId, ...item } }, stamp) =>
+      saved(withItemAdded(requireList(list), item, afterId), stamp),
   }),
 
   changeSavedItem: defineWrite({
@@ -104,12 +139,14 @@ export const savedListWrites = {
       reply,
     },
     request: ({ changes }) => ({ body: changes }),
-    describe: describeChange,
+    describe: ({ name, changes: { seen, ...edit } }) =>
+      `${describeEdit(seen?.name ?? 'an item', edit)} on ${name}`,
     ...ofOneList,
-    effect(found, { params: { itemId }, body }, stamp) {
-      const list = requireItemIn(found, itemId);
-      const items = list.items.map((item) => (item.id === itemId ? { ...item, ...body } : item));
-      return saved({ ...list, items }, stamp);
+    effect(found, { params, body: { seen, ...edit } }, stamp) {
+      const { list, item } = requireItemIn(found, params.itemId);
+      const items = list.items.map((other) => (other === item ? { ...item, ...edit } : other));
+      const lost = seen && overwritesUnseen(item, seen, edit) ? [replacedUnseen(quoteItem(item))] : [];
+      return { ...saved({ ...list, items }, stamp), lost };
     },
   }),
 
@@ -117,12 +154,30 @@ export const savedListWrites = {
     queued: onList.extend({ itemId: idField }),
     route: { method: 'DELETE', path: `${LIST}/items/:itemId`, summary: "Delete a saved list's item", reply },
     request: () => ({}),
-    describe: describeChange,
+    describe: ({ name }) => `Deleting an item from ${name}`,
     isDelete: true,
     ...ofOneList,
-    effect(found, { params: { itemId } }, stamp) {
-      const list = requireItemIn(found, itemId);
-      return saved({ ...list, items: list.items.filter(({ id }) => id !== itemId) }, stamp);
+    effect: (found, { params: { itemId } }, stamp) =>
+      saved(without(requireItemIn(found, itemId).list, itemId), stamp),
+  }),
+
+  removeSeenSavedItem: defineWrite({
+    queued: onList.extend({ itemId: idField, seen: seenSavedItemSchema }),
+    route: {
+      method: 'POST',
+      path: `${LIST}/items/:itemId/deletion`,
+      summary: "Delete a saved list's item that is still as the user saw it",
+      body: z.object({ seen: seenSavedItemSchema }),
+      reply,
+    },
+    request: ({ seen }) => ({ body: { seen } }),
+    describe: ({ name, seen }) => `Deleting ${seen.name} from ${name}`,
+    isDelete: true,
+    ...ofOneList,
+    effect(found, { params, body }, stamp) {
+      const { list, item } = requireItemIn(found, params.itemId);
+      if (!isSameItem(item, body.seen)) refuseAsChanged(changedTo(item));
+      return saved(without(list, item.id), stamp);
     },
   }),
 };

@@ -5,13 +5,20 @@ import {
   addItemsSchema,
   clearBoughtSchema,
   itemChangesSchema,
+  MAX_PARTS,
+  removeItemsSchema,
+  restoreItemsSchema,
+  uncountNamesSchema,
+  type ItemChanges,
   shoppingItemSchema,
   type ShoppingItem,
 } from '../api/shopping';
 import { addItems, type ListTotals } from '../shopping/add';
-import { changeItem } from '../shopping/change';
-import { findItem, MAX_PARTS, removeParts, stillBought } from '../shopping/parts';
-import { countAdds } from '../shopping/suggestions';
+import { changeItem, replacedByEdit } from '../shopping/change';
+import { findItem, removeParts, stillBought } from '../shopping/parts';
+import { removeSeen, restoreItems } from '../shopping/remove';
+import { describeEdit, quoteItem, replacedUnseen, rowsHolding } from '../shopping/seen';
+import { countAdds, uncountAdds } from '../shopping/suggestions';
 import { countOf } from '../text';
 import { defineWrite, refuseAsGone } from './kind';
 
@@ -33,6 +40,14 @@ const totalsOf = (items: ShoppingItem[]): ListTotals => ({
     items.length > 0 ? items.reduce((last, item) => Math.max(last, item.position), -Infinity) : null,
 });
 
+const nameOrCount = (items: { name: string }[]) =>
+  items.length === 1 ? items[0]?.name : countOf(items.length, 'item');
+
+function describeItemChange(name: string, { status, afterId, position, ...edit }: ItemChanges) {
+  if (status) return `${status === 'bought' ? 'Ticking' : 'Unticking'} ${name}`;
+  return afterId !== undefined || position !== undefined ? `Moving ${name}` : describeEdit(name, edit);
+}
+
 export const shoppingWrites = {
   addItems: defineWrite({
     queued: addItemsSchema,
@@ -44,7 +59,7 @@ export const shoppingWrites = {
       reply: addItemsReplySchema,
     },
     request: ({ items }) => ({ body: { items } }),
-    describe: ({ items }) => `Adding ${items.length === 1 ? items[0]?.name : countOf(items.length, 'item')}`,
+    describe: ({ items }) => `Adding ${nameOrCount(items)}`,
     collections: ['items', 'frequencies'],
     needs: ({ items, frequencies }) => ({ items, totals: totalsOf(items), frequencies, revision: 0 }),
     effect({ items, totals, frequencies, revision }, { body }, stamp) {
@@ -66,15 +81,70 @@ export const shoppingWrites = {
       reply: shoppingItemSchema,
     },
     request: ({ changes }) => ({ body: changes }),
-    describe: ({ name, changes: { status } }) =>
-      `${status ? { bought: 'Ticking', toBuy: 'Unticking' }[status] : 'Moving'} ${name}`,
+    describe: ({ name, changes }) => describeItemChange(name, changes),
     collections: ['items'],
     needs: ({ items }) => items,
     effect(items, { params, body }, stamp) {
-      const item = findItem(items, params.itemId) ?? refuseAsGone(ITEM_GONE);
-      const upserted = changeItem(items, item, body, stamp);
-      return { changes: { items: { upserted } }, reply: findItem(upserted, item.id)! };
+      const rows = body.seen && rowsHolding(items, body.seen);
+      const item = (rows ? rows[0] : findItem(items, params.itemId)) ?? refuseAsGone(ITEM_GONE);
+      const upserted = changeItem(rows ?? items, item, body, stamp);
+      const replaced = rows && replacedByEdit(rows, body);
+      return {
+        changes: { items: { upserted } },
+        reply: (rows ? upserted[0] : findItem(upserted, item.id))!,
+        lost: replaced && [replacedUnseen(quoteItem(replaced))],
+      };
     },
+  }),
+
+  removeItems: defineWrite({
+    queued: removeItemsSchema,
+    route: {
+      method: 'POST',
+      path: `${ITEMS}/deletion`,
+      summary: 'Delete items that are still as the user saw them',
+      body: removeItemsSchema,
+    },
+    request: ({ seen }) => ({ body: { seen } }),
+    describe: ({ seen }) => `Deleting ${nameOrCount(seen)}`,
+    collections: ['items'],
+    needs: ({ items }) => items,
+    effect(items, { body }, stamp) {
+      const { lost, ...changes } = removeSeen(items, body.seen, stamp);
+      return { changes: { items: changes }, lost };
+    },
+  }),
+
+  restoreItems: defineWrite({
+    queued: restoreItemsSchema,
+    route: {
+      method: 'POST',
+      path: `${ITEMS}/restoration`,
+      summary: 'Put deleted items back as they were',
+      body: restoreItemsSchema,
+    },
+    request: ({ items }) => ({ body: { items } }),
+    describe: ({ items }) => `Putting back ${nameOrCount(items)}`,
+    collections: ['items'],
+    needs: ({ items }) => ({ items, totals: totalsOf(items) }),
+    effect: ({ items, totals }, { body }, stamp) => ({
+      changes: { items: restoreItems(items, totals, body.items, stamp) },
+    }),
+  }),
+
+  uncountNames: defineWrite({
+    queued: uncountNamesSchema,
+    route: {
+      method: 'POST',
+      path: '/households/:householdId/frequencies/deletion',
+      summary: 'Take back adds that were counted for suggestions',
+      body: uncountNamesSchema,
+    },
+    request: ({ names }) => ({ body: { names } }),
+    describe: () => 'Changing the suggestions',
+    collections: ['frequencies'],
+    needs: ({ frequencies }) => frequencies,
+    effect: (frequencies, { body }) => ({ changes: { frequencies: uncountAdds(frequencies, body.names) } }),
   }),
 
   deleteItem: defineWrite({

@@ -26,7 +26,9 @@ export function savedListRoutes(api: Api, context: Context) {
   });
   writeRoute(api, context, 'renameSavedList', { load, save });
   writeRoute(api, context, 'deleteSavedList', { load, save });
+  writeRoute(api, context, 'deleteSeenSavedList', { load, save });
   writeRoute(api, context, 'addSavedItem', { load, save });
   writeRoute(api, context, 'changeSavedItem', { load, save });
   writeRoute(api, context, 'removeSavedItem', { load, save });
+  writeRoute(api, context, 'removeSeenSavedItem', { load, save });
 }

@@ -9,6 +9,14 @@ const COLUMNS = ['nameKey', 'displayName', 'count', 'lastAddedAt'] as const;
 export const listFrequencies = (db: Db, householdId: string) =>
   db.selectFrom('itemFrequencies').select(COLUMNS).where('householdId', '=', householdId).execute();
 
+export const frequenciesNamed = (db: Db, householdId: string, nameKeys: string[]) =>
+  db
+    .selectFrom('itemFrequencies')
+    .select(COLUMNS)
+    .where('householdId', '=', householdId)
+    .where('nameKey', 'in', nameKeys)
+    .execute();
+
 const increaseCounts = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
   db
     .insertInto('itemFrequencies')
@@ -39,3 +47,16 @@ export const addToFrequencies = (
     db,
     upserted.map((increase) => ({ ...increase, householdId: household.id })),
   );
+
+/** Stores counts that were lowered. */
+export async function saveFrequencies(locked: LockedHousehold, changes: RowChanges<ItemFrequency>) {
+  const { upserted = [], removed = [] } = changes;
+  const nameKeys = [...removed, ...upserted.map(({ nameKey }) => nameKey)];
+  if (nameKeys.length === 0) return;
+  await locked.db
+    .deleteFrom('itemFrequencies')
+    .where('householdId', '=', locked.household.id)
+    .where('nameKey', 'in', nameKeys)
+    .execute();
+  await addToFrequencies(locked, changes);
+}

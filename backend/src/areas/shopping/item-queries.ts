@@ -55,8 +55,36 @@ export async function itemsAround(db: Db, { householdId, id }: ShoppingItem, aft
   return [...(above ? [above] : []), ...below.map(toItem)];
 }
 
-/** The rows that these new items repeat or could merge into. */
+/** The rows that come next after each of these. */
+async function itemsUnder(db: Db, householdId: string, rows: ShoppingItem[]) {
+  if (rows.length === 0) return [];
+  const nextPositions = db
+    .selectFrom('items as above')
+    .where('above.householdId', '=', householdId)
+    .where('above.id', 'in', [...new Set(rows.map((row) => row.id))])
+    .select(({ selectFrom }) =>
+      selectFrom('items as below')
+        .where('below.householdId', '=', householdId)
+        .whereRef('below.position', '>', 'above.position')
+        .select('below.position')
+        .orderBy('below.position')
+        .limit(1)
+        .as('position'),
+    );
+  return (await itemsOf(db, householdId).where('position', 'in', nextPositions).execute()).map(toItem);
+}
+
+/** The rows that these new items repeat, could merge into or go between. */
 export async function itemsRelatedTo(db: Db, householdId: string, items: NewItem[]) {
+  const afterIds = items.flatMap((item) => item.afterId ?? []);
+  const alike = await itemsAlike(db, householdId, items);
+  if (afterIds.length === 0) return alike;
+  // An item can also follow one of the same request, and so the row which that one merges into.
+  const above = [...alike, ...(await itemsAnswering(db, householdId, afterIds))];
+  return [...above, ...(await itemsUnder(db, householdId, above))];
+}
+
+async function itemsAlike(db: Db, householdId: string, items: NewItem[]) {
   const ids = items.map((item) => item.id);
   const recipeIds = [...new Set(items.flatMap((item) => item.sourceRecipeId ?? []))];
   const repeated =
@@ -84,6 +112,9 @@ export async function listTotals(db: Db, householdId: string): Promise<ListTotal
 }
 
 const CHANGEABLE = [
+  'sourceRecipeId',
+  'sourceRecipeTitle',
+  'addedBy',
   'name',
   'nameKey',
   'quantity',
@@ -95,14 +126,7 @@ const CHANGEABLE = [
   'updatedAt',
   'parts',
 ] as const;
-const COLUMNS = [
-  'householdId',
-  'id',
-  'sourceRecipeId',
-  'sourceRecipeTitle',
-  'addedBy',
-  ...CHANGEABLE,
-] as const;
+const COLUMNS = ['householdId', 'id', ...CHANGEABLE] as const;
 
 const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
   db

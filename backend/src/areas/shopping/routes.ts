@@ -2,6 +2,7 @@ import {
   changeItem,
   findItem,
   itemFrequencySchema,
+  partsOf,
   shoppingItemSchema,
   type WriteEffect,
 } from '@shared-recipe-shopping/core';
@@ -11,7 +12,7 @@ import { collectionRoute } from '../../sync/collection-route';
 import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { addToFrequencies, listFrequencies } from './frequency-queries';
+import { addToFrequencies, frequenciesNamed, listFrequencies, saveFrequencies } from './frequency-queries';
 import {
   itemsAnswering,
   itemsAround,
@@ -23,6 +24,8 @@ import {
 } from './item-queries';
 
 const save = (locked: LockedHousehold, { changes }: WriteEffect<'items'>) => saveItems(locked, changes.items);
+
+const idsOf = (parts: { id: string }[]) => parts.map(({ id }) => id);
 
 export function shoppingRoutes(api: Api, context: Context) {
   collectionRoute(api, context, {
@@ -54,15 +57,42 @@ export function shoppingRoutes(api: Api, context: Context) {
 
   writeRoute(api, context, 'changeItem', {
     async load({ db, household, stamp }, { params: { itemId }, body }) {
+      if (body.seen) return itemsAnswering(db, household.id, idsOf(body.seen.parts));
       const item = findItem(await itemsAnswering(db, household.id, [itemId]), itemId);
       if (!item) return [];
       if (body.afterId === undefined) return [item];
       const neighbours = await itemsAround(db, item, body.afterId);
       // When the neighbours have to make room, every row is numbered anew.
-      const isCrowded = changeItem(neighbours, item, body, stamp).length > 1;
+      const [above, below] = neighbours;
+      const isTied = below !== undefined && above?.position === below.position;
+      const isCrowded = isTied || changeItem(neighbours, item, body, stamp).length > 1;
       return isCrowded ? listItems(db, household.id) : [item, ...neighbours];
     },
     save,
+  });
+
+  writeRoute(api, context, 'removeItems', {
+    load: ({ db, household }, { body }) =>
+      itemsAnswering(db, household.id, idsOf(body.seen.flatMap((seen) => seen.parts))),
+    save,
+  });
+
+  writeRoute(api, context, 'restoreItems', {
+    load: async ({ db, household }, { body }) => ({
+      items: await itemsAnswering(db, household.id, idsOf(body.items.flatMap(partsOf))),
+      totals: await listTotals(db, household.id),
+    }),
+    save,
+  });
+
+  writeRoute(api, context, 'uncountNames', {
+    load: ({ db, household }, { body }) =>
+      frequenciesNamed(
+        db,
+        household.id,
+        body.names.map(({ nameKey }) => nameKey),
+      ),
+    save: (locked, { changes }) => saveFrequencies(locked, changes.frequencies),
   });
 
   writeRoute(api, context, 'deleteItem', {

@@ -1,0 +1,59 @@
+import type { SeenItem, ShoppingItem } from '../api/shopping';
+import { showItem } from '../quantities/show-ingredient';
+import type { Row } from '../quantities/scale';
+import { unitKey } from '../quantities/units';
+import { toNameKey } from '../text';
+import { Refusal, type Loss } from '../writes/kind';
+import { partsOf, totalOf } from './parts';
+
+/** What a write tells the server about the row that its author had in front of them. */
+export const seenOf = (item: Pick<ShoppingItem, 'id' | 'quantity' | keyof SeenItem>): SeenItem => ({
+  name: item.name,
+  unit: item.unit,
+  status: item.status,
+  parts: partsOf(item),
+});
+
+/** The rows that hold adds which were seen as one row. Adds that merged on a device may stand apart on the server. */
+export function rowsHolding(list: ShoppingItem[], seen: SeenItem) {
+  const ids = new Set(seen.parts.map((part) => part.id));
+  return list.filter((row) => partsOf(row).some((part) => ids.has(part.id)));
+}
+
+/** Two rows with the same key can be summed. */
+export const goodsKey = ({ name, unit, quantity }: Row) =>
+  JSON.stringify([toNameKey(name), unitKey(unit), quantity === null]);
+
+/** How the adds that were seen stand in this row now. Adds that came later do not count. */
+export function compareToSeen(row: ShoppingItem, seen: SeenItem): 'same' | 'less' | 'different' {
+  if (goodsKey(row) !== goodsKey({ ...seen, quantity: totalOf(seen.parts) })) return 'different';
+  const before = new Map(seen.parts.map(({ id, quantity }) => [id, quantity]));
+  const rises = partsOf(row).map(({ id, quantity }) => (quantity ?? 0) - (before.get(id) ?? quantity ?? 0));
+  if (rises.some((rise) => rise > 0)) return 'different';
+  return rises.some((rise) => rise < 0) ? 'less' : 'same';
+}
+
+/** A row as a message quotes it: “Flour, 200 g”. */
+export const quoteItem = (item: Row) =>
+  `“${[item.name, showItem(item, 'en').amount].filter(Boolean).join(', ')}”`;
+
+/** Holds all that was typed, so that an edit which is refused can be made again. */
+export const describeEdit = (name: string, edit: Partial<Row>) =>
+  `Changing ${name} to ${quoteItem({ name, quantity: null, unit: null, ...edit })}`;
+
+export const changedTo = (item: Row) => `Someone changed it to ${quoteItem(item)} in the meantime`;
+
+/** Tells the author of an edit what it wrote over, so that they can put it back. */
+export const replacedUnseen = (quoted: string): Loss => ({
+  message: `Your change replaced ${quoted}, which someone had saved in the meantime`,
+});
+
+export function refuseAsChanged(message: string): never {
+  throw new Refusal(409, 'changed', message);
+}
+
+/** Says what another member did to the row since it was seen. */
+export function describeChange(row: ShoppingItem, seen: SeenItem) {
+  if (row.status === seen.status) return changedTo(row);
+  return `Someone ${row.status === 'bought' ? 'bought it' : 'put it back on To buy'} in the meantime`;
+}
