@@ -126,7 +126,7 @@ for (const viewport of [
       await page.getByRole('button', { name: /^Home/ }).click();
       await addField(page).fill('e');
       await inspect(page, 'shopping');
-      await inspectDialog(page, 'move-item', button(page, 'Move or delete Milk'));
+      await inspectDialog(page, 'move-item', button(page, 'Edit, move or delete Milk'));
       await inspectDialog(page, 'clear-bought', button(page, 'Clear bought'));
       await inspectDialog(page, 'household-menu', page.getByRole('button', { name: /Switch household/ }));
       await openTab(page, 'Saved lists');

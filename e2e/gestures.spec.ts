@@ -4,7 +4,8 @@ import { centreOf, slide } from './support/gestures';
 import { bought, itemRow, toBuy } from './support/shopping';
 
 const names = Array.from({ length: 60 }, (_, index) => `Item ${index}`);
-const handle = (page, name) => page.getByRole('button', { name: `Move or delete ${name}`, exact: true });
+const handle = (page, name) =>
+  page.getByRole('button', { name: `Edit, move or delete ${name}`, exact: true });
 
 async function scrolledList({ family, phoneOf }) {
   const path = `${family.home.path}/items`;

@@ -1,7 +1,7 @@
 import { newItem } from '../backend/tests/support/client';
 import { expect, openTab, test } from './support/fixtures';
 import { button, field } from './support/locators';
-import { toBuy } from './support/shopping';
+import { addItem, toBuy } from './support/shopping';
 
 test('acceptance check 10: a saved list of 4 is added in one write, with a toast', async ({
   family,
@@ -38,13 +38,7 @@ test('a list is made, edited and renamed offline, syncs, and is deleted', async 
   await expect(page.getByText('The name is required')).toBeVisible();
   await field(page, 'List name').fill('Baking');
   await button(page, 'Create').click();
-  for (const name of ['Sugar', 'Yeast']) {
-    await button(page, 'Add item').click();
-    await field(page, 'Name').fill(name);
-    await field(page, 'Quantity').fill('1/3');
-    await field(page, 'Unit').fill('cups');
-    await button(page, 'Save').click();
-  }
+  for (const name of ['Sugar', 'Yeast']) await addItem(page, `1/3 cups ${name}`);
   await page.getByRole('button', { name: /^Edit Sugar/ }).click();
   await field(page, 'Name').fill('Brown sugar');
   await button(page, 'Save').click();

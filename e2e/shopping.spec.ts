@@ -39,7 +39,7 @@ test('acceptance check 11: what is often added is the first suggestion, also off
     if (name !== 'Bacon') await toBuy(page).first().click();
   }
   await addField(page).fill('ba');
-  const suggestions = page.getByRole('group', { name: 'Suggestions' }).getByRole('button');
+  const suggestions = page.getByRole('group', { name: 'Suggestions' }).getByRole('button', { name: /^Add / });
   await expect(suggestions).toHaveText(['Bananas', 'Fresh básil']);
 
   await suggestions.first().click();
@@ -71,7 +71,7 @@ test('an item can be moved and deleted with the keyboard alone', async ({ family
   });
   const page = await phoneOf(family.first);
   async function choose(name, action) {
-    await page.getByRole('button', { name: `Move or delete ${name}` }).press('Enter');
+    await page.getByRole('button', { name: `Edit, move or delete ${name}` }).press('Enter');
     await page.getByRole('button', { name: action, exact: true }).press('Enter');
   }
   await choose('C', 'Move up');

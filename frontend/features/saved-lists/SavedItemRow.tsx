@@ -1,9 +1,10 @@
-import { formatAmount, type SavedItem } from '@shared-recipe-shopping/core';
+import type { SavedItem } from '@shared-recipe-shopping/core';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { ItemText } from '@/features/shopping/ItemText';
+import { useShownItem } from '@/features/shopping/use-shown-item';
 import { onFirstTap } from '@/ui/double-tap';
 import { IconButton } from '@/ui/IconButton';
-import { Text } from '@/ui/Text';
-import { colors, layout, space } from '@/ui/theme';
+import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
 
 interface Props {
   item: SavedItem;
@@ -12,18 +13,16 @@ interface Props {
 }
 
 export function SavedItemRow({ item, onEdit, onDelete }: Props) {
+  const shown = useShownItem(item);
   return (
     <View style={[layout.row, styles.row]}>
       <Pressable
         role="button"
-        aria-label={`Edit ${item.name} ${formatAmount(item)}`}
+        aria-label={`Edit ${shown.spoken}`}
         onPress={onFirstTap(onEdit)}
         style={({ pressed }) => [layout.row, layout.grow, styles.item, pressed && styles.pressed]}
       >
-        <Text variant="name" style={layout.grow}>
-          {item.name}
-        </Text>
-        <Text style={styles.amount}>{formatAmount(item)}</Text>
+        <ItemText shown={shown} />
       </Pressable>
       <IconButton
         icon="trash-outline"
@@ -37,7 +36,6 @@ export function SavedItemRow({ item, onEdit, onDelete }: Props) {
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1, borderBottomColor: colors.outline },
-  item: { minHeight: 52, paddingVertical: space.s },
+  item: { minHeight: TOUCH_TARGET + space.xs, paddingVertical: space.xs },
   pressed: { backgroundColor: colors.fill },
-  amount: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,77 +1,54 @@
-import {
-  savedListNameSchema,
-  type SavedItem,
-  type SavedList,
-  type SavedListEdit,
-} from '@shared-recipe-shopping/core';
+import type { SavedItem, SavedList, TypedItem } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { newId } from '@/device/ids';
+import { EditItemDialog } from '@/features/shopping/EditItemDialog';
+import { ItemField } from '@/features/shopping/ItemField';
+import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
-import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
-import { useCollection, useSubmit } from '@/sync/hooks';
+import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconButton } from '@/ui/IconButton';
-import { NameDialog } from '@/ui/NameDialog';
 import { goBackOr, useParams } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
-import { colors, layout, space } from '@/ui/theme';
-import { SavedItemDialog } from './SavedItemDialog';
+import { layout, space } from '@/ui/theme';
 import { SavedItemRow } from './SavedItemRow';
+import { SavedListTitle } from './SavedListTitle';
+import { useRevealRow } from './use-reveal-row';
+import { useSavedListActions } from './use-saved-list-actions';
 
 const goBack = () => goBackOr('Tabs', { screen: 'SavedLists' });
 
-function SavedListDetail({ list: { id: listId, name, items } }: { list: SavedList }) {
-  const submit = useSubmit();
-  const [dialog, setDialog] = useState<'rename' | 'delete' | { item?: SavedItem }>();
-  const close = () => setDialog(undefined);
-  const edit = (change: SavedListEdit) => submit({ type: 'editSavedList', listId, name, edit: change });
+function SavedListDetail({ list }: { list: SavedList }) {
+  const { items } = list;
+  const { add, edit, remove } = useSavedListActions(list);
+  const [edited, setEdited] = useState<SavedItem>();
   const addAll = useAddToShopping(() => items.map((item) => ({ ...item, id: newId() })));
+  const { reveal, listProps } = useRevealRow<SavedItem>();
 
-  function deleteList() {
-    close();
-    goBack();
-    submit({ type: 'deleteSavedList', listId, name });
+  function addAndShow(typed: TypedItem[]) {
+    const problem = add(typed);
+    if (!problem) reveal(items.length + typed.length - 1);
+    return problem;
   }
 
   return (
     <Screen
       footer={
-        <>
-          <Button variant="soft" icon="add" label="Add item" onPress={() => setDialog({})} />
-          <Button icon="cart" label="Add all to shopping" disabled={items.length === 0} onPress={addAll} />
-        </>
+        <Button icon="cart" label="Add all to shopping" disabled={items.length === 0} onPress={addAll} />
       }
     >
       <SyncNotices />
+      <SavedListTitle list={list} onLeave={goBack} />
+      <ItemField listed={items} listedAs="Already on this list" onAdd={addAndShow} />
       <FlatList
+        {...listProps}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <SavedItemRow
-            item={item}
-            onEdit={() => setDialog({ item })}
-            onDelete={() => edit({ type: 'removeItem', itemId: item.id })}
-          />
+          <SavedItemRow item={item} onEdit={() => setEdited(item)} onDelete={() => remove(item)} />
         )}
-        ListHeaderComponent={
-          <View style={[layout.row, styles.title]}>
-            <Text variant="title" style={layout.grow}>
-              {name}
-            </Text>
-            <IconButton icon="pencil" label="Rename list" onPress={() => setDialog('rename')} />
-            <IconButton
-              icon="trash"
-              label="Delete list"
-              color={colors.danger}
-              onPress={() => setDialog('delete')}
-            />
-          </View>
-        }
         ListEmptyComponent={
           <EmptyState
             icon="list-outline"
@@ -79,26 +56,14 @@ function SavedListDetail({ list: { id: listId, name, items } }: { list: SavedLis
             hint="Add the things that belong on this list."
           />
         }
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.content]}
       />
-      {typeof dialog === 'object' && <SavedItemDialog item={dialog.item} onEdit={edit} onDismiss={close} />}
-      {dialog === 'rename' && (
-        <NameDialog
-          title="Rename list"
-          label="List name"
-          initialName={name}
-          rule={savedListNameSchema.shape.name}
-          onSave={(newName) => edit({ type: 'rename', name: newName })}
-          onDismiss={close}
-        />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          title="Delete this list?"
-          message={`${name} is deleted for everyone in the household. Items on the shopping list stay.`}
-          confirmLabel="Delete"
-          onConfirm={deleteList}
-          onDismiss={close}
+      {edited && (
+        <EditItemDialog
+          item={edited}
+          onEdit={(changes) => edit(edited, changes)}
+          onDismiss={() => setEdited(undefined)}
         />
       )}
     </Screen>
@@ -118,7 +83,4 @@ export function SavedListScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: space.s },
-  title: { paddingBottom: space.s, borderBottomWidth: 2, borderBottomColor: colors.outline },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: space.s } });

@@ -13,7 +13,7 @@ import { Screen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { layout, space } from '@/ui/theme';
 
-const { compare } = new Intl.Collator();
+const { compare } = new Intl.Collator(undefined, { numeric: true });
 const open = (listId: string) => navigate('SavedList', { listId });
 
 export function SavedListsScreen() {
@@ -52,6 +52,7 @@ export function SavedListsScreen() {
             <NotLoaded what="saved lists" />
           )
         }
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.content]}
       />
       {naming && (

@@ -1,7 +1,7 @@
 import { countOf, type ShoppingItem } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useHousehold, useSubmit } from '@/sync/hooks';
+import { useHousehold } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { Icon } from '@/ui/Icon';
@@ -15,13 +15,12 @@ const PAGE = 25;
 
 export function BoughtSection({ items }: { items: ShoppingItem[] }) {
   const { members } = useHousehold();
-  const submit = useSubmit();
-  const { toggle, remove } = useItemActions();
+  const { toggle, remove, clear } = useItemActions();
   const [expanded, setExpanded] = useState(true);
   const [shown, setShown] = useState(PAGE);
   // Fixed when the question is asked, so that what others buy meanwhile stays.
-  const [idsToClear, setIdsToClear] = useState<string[]>();
-  if (items.length === 0 && !idsToClear) return null;
+  const [toClear, setToClear] = useState<ShoppingItem[]>();
+  if (items.length === 0 && !toClear) return null;
 
   return (
     <View testID="bought" style={styles.section}>
@@ -56,17 +55,17 @@ export function BoughtSection({ items }: { items: ShoppingItem[] }) {
           onPress={() => setShown(shown + 4 * PAGE)}
         />
       )}
-      <Button variant="link" label="Clear bought" onPress={() => setIdsToClear(items.map(({ id }) => id))} />
-      {idsToClear && (
+      <Button variant="link" label="Clear bought" onPress={() => setToClear(items)} />
+      {toClear && (
         <ConfirmDialog
           title="Clear bought?"
-          message={`This deletes ${countOf(idsToClear.length, 'bought item')} for everyone in the household.`}
+          message={`This deletes ${countOf(toClear.length, 'bought item')} for everyone in the household.`}
           confirmLabel="Clear"
           onConfirm={() => {
-            submit({ type: 'clearBought', ids: idsToClear });
-            setIdsToClear(undefined);
+            clear(toClear);
+            setToClear(undefined);
           }}
-          onDismiss={() => setIdsToClear(undefined)}
+          onDismiss={() => setToClear(undefined)}
         />
       )}
     </View>

@@ -1,18 +1,13 @@
-import {
-  FORMER_MEMBER,
-  formatAmount,
-  initialsOf,
-  speakAmount,
-  type ShoppingItem,
-} from '@shared-recipe-shopping/core';
+import { FORMER_MEMBER, initialsOf, type ShoppingItem } from '@shared-recipe-shopping/core';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Avatar } from '@/ui/Avatar';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { ItemText } from './ItemText';
 import { SwipeToDelete } from './SwipeToDelete';
+import { useShownItem } from './use-shown-item';
 import { useTap } from './use-tap';
 
 interface Props {
@@ -25,36 +20,36 @@ interface Props {
   onDelete(item: ShoppingItem): void;
 }
 
-export const ItemRow = memo(function ItemRow({
-  item,
-  buyer = FORMER_MEMBER,
-  handle,
-  onToggle,
-  onDelete,
-}: Props) {
+/** The buyer's initials stand in the ring, where they take no room from the name. */
+function TickedRing({ buyer }: Pick<Props, 'buyer'>) {
+  return (
+    <View style={[styles.ring, styles.ticked]}>
+      {buyer ? (
+        <Text variant="label" allowFontScaling={false} style={styles.initials}>
+          {initialsOf(buyer)}
+        </Text>
+      ) : (
+        <Icon name="checkmark" size={20} color={colors.background} />
+      )}
+    </View>
+  );
+}
+
+export const ItemRow = memo(function ItemRow({ item, buyer, handle, onToggle, onDelete }: Props) {
   const tap = useTap(() => onToggle(item));
+  const shown = useShownItem(item);
   const bought = item.status === 'bought';
-  const amount = formatAmount(item);
   const source = item.sourceRecipeTitle && `from ${item.sourceRecipeTitle}`;
-  const spoken = [item.name, speakAmount(item), source, bought && `bought by ${buyer}`]
+  const spoken = [shown.spoken, source, bought && `bought by ${buyer ?? FORMER_MEMBER}`]
     .filter(Boolean)
     .join(', ');
 
   return (
     <View style={styles.row}>
       <SwipeToDelete onDelete={() => onDelete(item)}>
-        <Pressable
-          role="checkbox"
-          aria-checked={bought}
-          aria-label={spoken}
-          {...tap}
-          style={[layout.row, styles.face]}
-        >
+        <Pressable role="checkbox" aria-checked={bought} aria-label={spoken} {...tap} style={styles.face}>
           {({ pressed }) => (
             <>
-              <View style={[styles.ring, bought && styles.ticked]}>
-                {bought && <Icon name="checkmark" size={20} color={colors.background} />}
-              </View>
               <View
                 style={[
                   layout.row,
@@ -64,17 +59,9 @@ export const ItemRow = memo(function ItemRow({
                   pressed && styles.pressed,
                 ]}
               >
-                <View style={layout.grow}>
-                  <View style={styles.line}>
-                    <Text variant="name" style={[styles.shrink, bought && styles.struck]}>
-                      {item.name}
-                    </Text>
-                    {amount ? <Text style={[styles.shrink, bought && styles.struck]}>{amount}</Text> : null}
-                  </View>
-                  {source ? <Text variant="secondary">{source}</Text> : null}
-                </View>
-                {bought && <Avatar initials={initialsOf(buyer)} />}
+                <ItemText shown={shown} source={source} bought={bought} />
               </View>
+              {bought ? <TickedRing buyer={buyer} /> : <View style={styles.ring} />}
             </>
           )}
         </Pressable>
@@ -95,10 +82,18 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: space.xs,
+    // The handle's icon is much narrower than its target, and lines up with the column's edge.
+    marginRight: -space.m,
+    paddingVertical: 2,
     backgroundColor: colors.background,
   },
-  face: { backgroundColor: colors.background },
+  // The ring is drawn first but read last, after what was bought.
+  face: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: space.s,
+    backgroundColor: colors.background,
+  },
   ring: {
     width: 30,
     height: 30,
@@ -108,18 +103,16 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     borderRadius: radius.round,
   },
-  ticked: { backgroundColor: colors.outline },
+  ticked: { borderWidth: 0, backgroundColor: colors.link },
+  initials: { fontSize: 12, color: colors.background },
   box: {
-    minHeight: TOUCH_TARGET + space.xs,
-    paddingHorizontal: space.m,
-    paddingVertical: space.xs + 2,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.s + 2,
+    paddingVertical: 2,
     borderWidth: 1.5,
     borderColor: colors.outline,
     borderRadius: radius.button,
   },
   boughtBox: { borderColor: colors.hairline, backgroundColor: colors.muted },
   pressed: { backgroundColor: colors.selected },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.s },
-  shrink: { maxWidth: '100%' },
-  struck: { color: colors.secondary, textDecorationLine: 'line-through' },
 });

@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { useCollection, useHousehold } from '@/sync/hooks';
-import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { MoveDialog } from '@/ui/MoveDialog';
 import { ReorderList } from '@/ui/ReorderList';
 import { Screen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
@@ -13,18 +11,17 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { AddItemField } from './AddItemField';
 import { BoughtSection } from './BoughtSection';
+import { ItemMenu } from './ItemMenu';
 import { ItemRow } from './ItemRow';
 import { useItemActions } from './use-item-actions';
 
-const handleLabel = ({ name }: ShoppingItem) => `Move or delete ${name}`;
+const handleLabel = ({ name }: ShoppingItem) => `Edit, move or delete ${name}`;
 
 function ShoppingList() {
   const { rows, loaded } = useCollection('items');
   const { toggle, remove, move } = useItemActions();
   const [chosenId, setChosenId] = useState<string>();
   const toBuy = itemsToBuy(rows);
-  const chosen = toBuy.find(({ id }) => id === chosenId);
-  const dismiss = () => setChosenId(undefined);
 
   return (
     <Screen>
@@ -47,34 +44,29 @@ function ShoppingList() {
           handleLabel={handleLabel}
           onMove={move}
           onHandlePress={({ id }) => setChosenId(id)}
-          initialNumToRender={15}
+          initialNumToRender={16}
           windowSize={3}
           ListHeaderComponent={
             <View style={styles.heading}>
               <SectionHeading>To buy</SectionHeading>
+              {loaded && toBuy.length > 0 && (
+                <Text variant="secondary" style={styles.count}>
+                  {toBuy.length} left
+                </Text>
+              )}
             </View>
           }
           ListEmptyComponent={
-            <Text variant="secondary" centred>
-              Everything is bought.
-            </Text>
+            loaded ? (
+              <Text variant="secondary" centred>
+                Everything is bought.
+              </Text>
+            ) : null
           }
           ListFooterComponent={<BoughtSection items={itemsBought(rows)} />}
         />
       )}
-      {chosen && (
-        <MoveDialog title={chosen.name} rows={toBuy} row={chosen} onMove={move} onDismiss={dismiss}>
-          <Button
-            variant="danger"
-            icon="trash-outline"
-            label="Delete"
-            onPress={() => {
-              dismiss();
-              remove(chosen);
-            }}
-          />
-        </MoveDialog>
-      )}
+      {chosenId && <ItemMenu itemId={chosenId} toBuy={toBuy} onDismiss={() => setChosenId(undefined)} />}
     </Screen>
   );
 }
@@ -85,5 +77,6 @@ export function ShoppingScreen() {
 
 const styles = StyleSheet.create({
   empty: { flexGrow: 1 },
-  heading: { paddingTop: space.xs, paddingBottom: space.m },
+  heading: { paddingBottom: space.xs + 2 },
+  count: { position: 'absolute', top: space.xs, right: 0 },
 });

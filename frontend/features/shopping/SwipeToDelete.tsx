@@ -5,6 +5,8 @@ import { Icon } from '@/ui/Icon';
 import { colors, layout, radius, space } from '@/ui/theme';
 
 const DELETE_FROM_PX = 96;
+// Further than a scroll needs to start, so that a slanted slide scrolls.
+const SWIPE_FROM_PX = 24;
 
 const renderBin = () => (
   <View style={styles.bin}>
@@ -22,6 +24,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
     <ReanimatedSwipeable
       renderRightActions={renderBin}
       containerStyle={layout.grow}
+      dragOffsetFromRightEdge={SWIPE_FROM_PX}
       rightThreshold={DELETE_FROM_PX}
       onSwipeableWillOpen={onDelete}
     >

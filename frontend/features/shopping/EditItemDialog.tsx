@@ -1,44 +1,42 @@
-import type { SavedItem, SavedListEdit } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
-import { newId } from '@/device/ids';
 import { AmountFields } from '@/features/quantities/AmountFields';
 import {
   checkAmountDraft,
-  EMPTY_AMOUNT_DRAFT,
   toAmountDraft,
   type AmountErrors,
   type AmountRow,
 } from '@/features/quantities/amount-draft';
-import { changedFields } from '@/sync/changed-fields';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 
 interface Props {
-  /** As it stood when the dialog opened. Without one, the dialog adds an item. */
-  item?: SavedItem;
-  /** Returns a message when the edit cannot be made. */
-  onEdit(edit: SavedListEdit): string | undefined;
+  /** As it stood when the dialog opened. */
+  item: AmountRow;
+  /** Gets what changed. Returns a message when the edit cannot be made. */
+  onEdit(changes: Partial<AmountRow>): string | undefined;
   onDismiss(): void;
 }
 
-export function SavedItemDialog({ item, onEdit, onDismiss }: Props) {
-  const [draft, setDraft] = useState(item ? toAmountDraft(item) : EMPTY_AMOUNT_DRAFT);
+export function EditItemDialog({ item, onEdit, onDismiss }: Props) {
+  const [draft, setDraft] = useState(() => toAmountDraft(item));
   const [errors, setErrors] = useState<AmountErrors>();
 
   function save() {
     const checked = checkAmountDraft(draft);
     if (!checked.ok) return setErrors(checked.errors);
-    const problem = onEdit(
-      item
-        ? { type: 'changeItem', itemId: item.id, changes: changedFields<AmountRow>(item, checked.row) }
-        : { type: 'addItem', item: { id: newId(), ...checked.row } },
-    );
+    const { name, quantity, unit } = checked.row;
+    const changes = {
+      ...(name !== item.name && { name }),
+      // They go together, so that this quantity never ends up with another member's unit.
+      ...((quantity !== item.quantity || unit !== item.unit) && { quantity, unit }),
+    };
+    const problem = Object.keys(changes).length > 0 ? onEdit(changes) : undefined;
     if (problem) setErrors({ name: problem });
     else onDismiss();
   }
 
   return (
-    <Dialog title={item ? 'Edit item' : 'Add item'} onDismiss={onDismiss} keepOnOutsideTap>
+    <Dialog title="Edit item" onDismiss={onDismiss} keepOnOutsideTap>
       <AmountFields
         draft={draft}
         errors={errors}

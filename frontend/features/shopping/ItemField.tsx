@@ -1,0 +1,118 @@
+import {
+  asTypedName,
+  problemWithTypedItems,
+  readTypedItems,
+  type TypedItem,
+} from '@shared-recipe-shopping/core';
+import { useRef, useState } from 'react';
+import {
+  Platform,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
+import { deviceLocale } from '@/device/locale';
+import { IconButton } from '@/ui/IconButton';
+import { TextField } from '@/ui/TextField';
+import { layout, space } from '@/ui/theme';
+import { Suggestions, useSearch } from './Suggestions';
+import { TypedReading } from './TypedReading';
+
+interface Props {
+  /** What the list holds already: it is not suggested, and typing it brings a warning that starts with `listedAs`. */
+  listed: TypedItem[];
+  listedAs: string;
+  /** Returns a message when the items cannot be added. */
+  onAdd(items: TypedItem[]): string | undefined;
+}
+
+/** The field over the shopping list and over a saved list. It reads amounts, and makes an item of each pasted line. */
+export function ItemField({ listed, listedAs, onAdd }: Props) {
+  const input = useRef<TextInput>(null);
+  const [{ text, items }, setTyped] = useState({ text: '', items: [] as TypedItem[] });
+  const [error, setError] = useState<string>();
+  const [search, searchFor] = useSearch();
+
+  function type(typed: string) {
+    const read = readTypedItems(typed, deviceLocale());
+    setTyped({ text: typed, items: read });
+    setError(undefined);
+    // The whole text comes first, since a name that the household uses may start with a number.
+    searchFor(read.length === 1 ? [asTypedName(typed), ...read.filter(({ quantity }) => quantity)] : []);
+  }
+
+  function add(chosen: TypedItem[]) {
+    input.current?.focus();
+    if (!text.trim()) return;
+    const problem = problemWithTypedItems(chosen) ?? onAdd(chosen);
+    if (problem) setError(problem);
+    else type('');
+  }
+
+  // With nothing typed, Done means done.
+  const submit = () => (text.trim() ? add(items) : input.current?.blur());
+
+  // The web build does not know submitBehavior yet, and would start a new line.
+  function submitOnEnter(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    submit();
+  }
+
+  return (
+    <View style={[layout.column, styles.area]}>
+      <View style={styles.entry}>
+        <TextField
+          ref={input}
+          label="Add an item"
+          placeholder="Add an item"
+          hideLabel
+          round
+          // A one-line field would turn a paste's line breaks into spaces.
+          multiline
+          numberOfLines={Platform.select({ web: 1 })}
+          value={text}
+          error={error}
+          autoComplete="off"
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={type}
+          onSubmitEditing={submit}
+          onKeyPress={Platform.select({ web: submitOnEnter })}
+          containerStyle={layout.grow}
+          style={styles.input}
+        />
+        <View style={styles.plus}>
+          <IconButton outlined icon="add" label="Add" onPress={() => add(items)} />
+        </View>
+      </View>
+      {items.length > 0 && (
+        <>
+          <Suggestions search={search} listed={listed} onPick={(item) => add([item])} />
+          <TypedReading
+            items={items}
+            listed={listed}
+            listedAs={listedAs}
+            onAddAsName={() => add([asTypedName(text)])}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { gap: space.xs, paddingVertical: space.s },
+  entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
+  input: {
+    maxHeight: 112,
+    // Round on one line, with corners that leave room for several.
+    borderRadius: 24,
+    // Phones grow the field with its text by themselves.
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
+  plus: { paddingTop: 2 },
+});

@@ -1,0 +1,32 @@
+import {
+  itemsToBuy,
+  placeByFood,
+  ROWS_PER_WRITE,
+  seenOf,
+  suggestionKey,
+  type NewItem,
+} from '@shared-recipe-shopping/core';
+import chunk from 'lodash/chunk';
+import { useCollection, useSubmit } from '@/sync/hooks';
+
+/** Adds items, each under a row of the same food where there is one. `undo` also takes back what suggestions learnt. */
+export function useAddItems() {
+  const submit = useSubmit();
+  const { rows } = useCollection('items');
+
+  function takeBack(items: NewItem[]) {
+    const added = items.map(({ id, name, quantity = null, unit = null }) =>
+      seenOf({ id, name, quantity, unit, status: 'toBuy', parts: [] }),
+    );
+    for (const seen of chunk(added, ROWS_PER_WRITE)) submit({ type: 'removeItems', seen });
+    submit({
+      type: 'uncountNames',
+      names: items.map(({ name }) => ({ nameKey: suggestionKey(name), count: 1 })),
+    });
+  }
+
+  return (newItems: NewItem[]) => {
+    const items = placeByFood(itemsToBuy(rows), newItems);
+    return { items, problem: submit({ type: 'addItems', items }), undo: () => takeBack(items) };
+  };
+}
