@@ -1,5 +1,6 @@
-import { ingredient } from '../backend/tests/support/recipes';
+import { ingredient, stepsOf } from '../backend/tests/support/recipes';
 import { expect, openTab, test } from './support/fixtures';
+import { centreOf, slide } from './support/gestures';
 import { button, field, shown } from './support/locators';
 import { onRecipe, recipesTab, rowsOf } from './support/recipes';
 import { storedItems, toBuy } from './support/shopping';
@@ -84,4 +85,77 @@ test('editing while scaled edits the base amounts, and saving moves no other amo
   await expect
     .poll(stored)
     .toMatchObject({ servings: 4, ingredients: [{ quantity: 250 }, ingredients[1], ingredients[2]] });
+});
+
+test('a doubled recipe shows no stale number, stays doubled, and shops without what is at home', async ({
+  family,
+  phoneOf,
+}) => {
+  const { page } = await onRecipe(
+    { family, phoneOf },
+    {
+      ingredients: [
+        ingredient('For the dough:', null),
+        ingredient('rye flour (212g)', 2, 'cups'),
+        ingredient('olive oil', 3, 'tbsp'),
+        ingredient('salt', 1, 'tsp'),
+      ],
+      steps: stepsOf('Warm 1 tbsp of the oil for 2 minutes.', 'Bake in a 20 cm tin at 180°C.'),
+    },
+  );
+  await button(page, 'Double the recipe').click();
+  await button(page, 'Metric').click();
+  await page.reload();
+  await expect(shown(page, 'Scaled to 8 from 4 servings')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'For the dough' })).toBeVisible();
+  await expect(rowsOf(page, 'Ingredients').nth(1)).toHaveText(/^rye flour.*424\s?g.*4 cups/);
+  await expect(rowsOf(page, 'Ingredients').nth(2)).toHaveText(/6 tbsp.*ml$/);
+  await expect(rowsOf(page, 'Steps').last()).toContainText('Bake in a 20 cm tin at 180°C.');
+  await shown(page, /^2\stbsp$/).click();
+  await expect(shown(page, 'As written for 4 servings: Warm 1 tbsp of the oil for 2 minutes.')).toBeVisible();
+
+  await page.getByRole('button', { name: /^salt/ }).click();
+  await button(page, 'Add ingredients to shopping').click();
+  await expect(shown(page, '2 items added to shopping for 8 servings, without the 1 at home')).toBeVisible();
+  await expect
+    .poll(() => storedItems(family))
+    .toMatchObject([
+      { name: expect.stringMatching(/424\s?g/), quantity: 4 },
+      { name: 'olive oil', quantity: 6 },
+    ]);
+
+  await button(page, 'Reset to 4 servings').click();
+  await page.reload();
+  await expect(shown(page, 'Written for 4 servings')).toBeVisible();
+});
+
+test('ingredients are dragged within their section, and a refused save goes to the faulty row', async ({
+  family,
+  phoneOf,
+}) => {
+  const ingredients = Array.from({ length: 20 }, (_, index) =>
+    ingredient(`food ${'abcdefghijklmnopqrst'[index]}`, 1, 'g'),
+  );
+  const { page, stored } = await onRecipe({ family, phoneOf }, { ingredients, steps: stepsOf('Mix') });
+  await button(page, 'Edit').click();
+  await field(page, 'Ingredient 17 quantity').fill('lots');
+  await field(page, 'Title').click();
+  await expect(field(page, 'Ingredient 17 quantity')).not.toBeInViewport();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Ingredient 17 quantity')).toBeInViewport();
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type('2');
+
+  await button(page, 'Add step').scrollIntoViewIfNeeded();
+  const handle = button(page, 'Move ingredient 19');
+  await slide(handle, 'touch', {
+    dy: (await centreOf(field(page, 'Step 1 text'))).y - (await centreOf(handle)).y,
+  });
+  await expect(field(page, 'Ingredient 20 name')).toHaveValue('food s');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () =>
+      (await stored()).ingredients.slice(16).map(({ name, quantity }) => `${quantity} ${name}`),
+    )
+    .toEqual(['2 food q', '1 food r', '1 food t', '1 food s']);
 });

@@ -1,30 +1,27 @@
-import { showStep, type RecipeContent } from '@shared-recipe-shopping/core';
+import type { showStep } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { deviceLocale } from '@/device/locale';
 import { onFirstTap } from '@/ui/double-tap';
 import { Text } from '@/ui/Text';
 import { colors, space, TOUCH_TARGET } from '@/ui/theme';
 import { NotScaled } from './NotScaled';
 import { servingsText } from './servings-text';
 
+type ShownStep = ReturnType<typeof showStep>;
+
+export const hasScaledAmount = ({ segments }: ShownStep) =>
+  segments.some(({ written }) => written !== undefined);
+
 interface Props {
-  text: string;
-  recipe: Pick<RecipeContent, 'ingredients' | 'servings'>;
-  servings: number;
+  shown: ShownStep;
+  written: string;
+  baseServings: number;
 }
 
 /** A step with its scaled amounts set off. A tap on such a step shows what the recipe says. */
-export function StepText({ text, recipe, servings }: Props) {
+export function StepText({ shown, written, baseServings }: Props) {
   const [showsWritten, setShowsWritten] = useState(false);
-  const { segments, hasUnscaled } = showStep(
-    text,
-    recipe.ingredients,
-    recipe.servings,
-    servings,
-    deviceLocale(),
-  );
-  const hasScaled = segments.some(({ written }) => written !== undefined);
+  const hasScaled = hasScaledAmount(shown);
   return (
     <View style={styles.step}>
       {hasScaled ? (
@@ -36,28 +33,28 @@ export function StepText({ text, recipe, servings }: Props) {
           style={({ pressed }) => [styles.step, styles.target, pressed && styles.pressed]}
         >
           <Text style={styles.text}>
-            {segments.map(({ text, written }, index) =>
-              written === undefined ? (
-                text
+            {shown.segments.map((segment, index) =>
+              segment.written === undefined ? (
+                segment.text
               ) : (
                 <Text key={index} variant="name" style={styles.scaled}>
-                  {text}
+                  {segment.text}
                 </Text>
               ),
             )}
           </Text>
           {showsWritten && (
             <Text variant="secondary" style={styles.written}>
-              As written for {servingsText(recipe.servings)}: {text}
+              As written for {servingsText(baseServings)}: {written}
             </Text>
           )}
         </Pressable>
       ) : (
         <Text selectable style={styles.text}>
-          {text}
+          {shown.text}
         </Text>
       )}
-      {hasUnscaled && <NotScaled partly={hasScaled} />}
+      {shown.hasUnscaled && <NotScaled partly={hasScaled} />}
     </View>
   );
 }

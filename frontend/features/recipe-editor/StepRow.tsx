@@ -23,7 +23,7 @@ export function StepRow({ draft, number, handle, focus, showErrors, actions }: P
   const textFocus = useFocusProps(focus, 'text');
   return (
     <View style={styles.row}>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.top]}>
         {handle}
         <Text variant="name" aria-hidden style={layout.grow}>
           Step {number}
@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     borderTopColor: colors.outline,
     backgroundColor: colors.background,
   },
+  // In line with the ingredients' handles and bins.
+  top: { marginHorizontal: -space.m },
   minutes: { width: 72 },
   invalid: { borderColor: colors.danger },
   text: {

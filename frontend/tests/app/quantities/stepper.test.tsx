@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, it } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
 
 // Icons load their font after a test has ended.
@@ -15,18 +16,22 @@ const ingredients = [
   { id: 'd', name: 'Salt', quantity: null, unit: null },
 ];
 
-function Recipe() {
+function Recipe({ baseServings = 4 }) {
   const [servings, setServings] = useState(4);
   return (
     <ScaledIngredients
       ingredients={ingredients}
-      baseServings={4}
+      baseServings={baseServings}
       servings={servings}
       onServingsChange={setServings}
     />
   );
 }
 
+const WithInsets = ({ children }) => (
+  <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>{children}</SafeAreaInsetsContext>
+);
+const isInDialog = (element) => element?.type === 'Modal' || (element && isInDialog(element.parent));
 const field = () => screen.getByLabelText('Servings');
 const button = (name) => screen.getByRole('button', { name });
 function wait(tenths) {
@@ -35,7 +40,7 @@ function wait(tenths) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  render(<Recipe />);
+  render(<Recipe />, { wrapper: WithInsets });
 });
 afterEach(() => {
   jest.useRealTimers();
@@ -82,4 +87,37 @@ it.each(['120', '0', '1.5', '1x'])('refuses %s and keeps the servings from befor
   expect(screen.getByRole('alert')).toHaveTextContent('Servings must be a whole number from 1 to 99');
   fireEvent(field(), 'blur');
   expect(field()).toHaveDisplayValue('4');
+});
+
+it('scales by a multiple, also to a fraction or past the stepper, which then steps to a whole number', () => {
+  fireEvent.press(button('Triple the recipe'));
+  expect(screen.getByText('600 g')).toBeOnTheScreen();
+  fireEvent.press(button('Triple the recipe'));
+  expect(field()).toHaveDisplayValue('4');
+
+  screen.rerender(<Recipe baseServings={45} />);
+  for (const [multiple, shown, step, next] of [
+    ['Half the recipe', '22½', 'More servings', '23'],
+    ['Half the recipe', '22½', 'Fewer servings', '22'],
+    ['Triple the recipe', '135', 'Fewer servings', '99'],
+  ]) {
+    fireEvent.changeText(field(), '7');
+    fireEvent.press(button(multiple));
+    expect(field()).toHaveDisplayValue(shown);
+    fireEvent.press(button(step));
+    expect(field()).toHaveDisplayValue(next);
+  }
+});
+
+it('scales from what the cook has of one ingredient', () => {
+  fireEvent.press(button('Scale from an ingredient'));
+  fireEvent.press(screen.getAllByText('Flour').find(isInDialog));
+  const amount = screen.getByLabelText('How much do you have?');
+  fireEvent.changeText(amount, '2 cups');
+  fireEvent.press(button('Scale the recipe'));
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  fireEvent.changeText(amount, '0.35 kg');
+  expect(screen.getByText('That makes 7 servings.')).toBeOnTheScreen();
+  fireEvent.press(button('Scale the recipe'));
+  expect(screen.getByText('350 g')).toBeOnTheScreen();
 });
