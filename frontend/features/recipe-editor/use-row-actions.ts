@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { editName, finishRow, type NameEdit } from './edit-name';
 import type { FieldAddress } from './focus';
 import { newIngredientDraft, type IngredientDraft } from './ingredient-drafts';
@@ -15,15 +15,15 @@ interface Editor extends FormRows {
   onLeftOut(leftOut: LeftOut): void;
 }
 
-function rowActions(editor: () => Editor) {
+function rowActions(editor: Editor) {
   function change(changes: Partial<FormRows>) {
     // Two edits can arrive before the next drawing.
-    Object.assign(editor(), changes);
-    editor().onChange(changes);
+    editor = { ...editor, ...changes };
+    editor.onChange(changes);
   }
 
   function apply(rowId: string, edit: (drafts: IngredientDraft[], row: IngredientDraft) => NameEdit) {
-    const { ingredients, onFocus, onLeftOut } = editor();
+    const { ingredients, onFocus, onLeftOut } = editor;
     const row = ingredients.find(({ id }) => id === rowId);
     if (!row) return;
     const { drafts, focusId, leftOut } = edit(ingredients, row);
@@ -33,25 +33,26 @@ function rowActions(editor: () => Editor) {
   }
 
   return {
+    follow: (latest: Editor) => void (editor = latest),
     change,
     addIngredient(fields?: Pick<IngredientDraft, 'heading'>) {
       const added = { ...newIngredientDraft(), ...fields };
-      change({ ingredients: [...editor().ingredients, added] });
-      editor().onFocus({ rowId: added.id, field: 'name' });
+      change({ ingredients: [...editor.ingredients, added] });
+      editor.onFocus({ rowId: added.id, field: 'name' });
     },
     typeName: (id: string, text: string) => apply(id, (drafts, row) => editName(drafts, row, text)),
     finishIngredient: (id: string) => apply(id, finishRow),
     changeIngredient: (id: string, fields: Partial<IngredientDraft>) =>
       apply(id, (drafts, row) => ({ drafts: replacing(drafts, { ...row, ...fields }) })),
-    removeIngredient: (id: string) => change({ ingredients: without(editor().ingredients, id) }),
+    removeIngredient: (id: string) => change({ ingredients: without(editor.ingredients, id) }),
 
     addStep() {
       const added = newStepDraft();
-      change({ steps: [...editor().steps, added] });
-      editor().onFocus({ rowId: added.id, field: 'text' });
+      change({ steps: [...editor.steps, added] });
+      editor.onFocus({ rowId: added.id, field: 'text' });
     },
-    changeStep: (step: StepDraft) => change({ steps: replacing(editor().steps, step) }),
-    removeStep: (id: string) => change({ steps: without(editor().steps, id) }),
+    changeStep: (step: StepDraft) => change({ steps: replacing(editor.steps, step) }),
+    removeStep: (id: string) => change({ steps: without(editor.steps, id) }),
   };
 }
 
@@ -59,10 +60,7 @@ export type RowActions = ReturnType<typeof rowActions>;
 
 /** The actions never change, so a keystroke draws only its own row again. */
 export function useRowActions(editor: Editor) {
-  const latest = useRef(editor);
-  useLayoutEffect(() => {
-    latest.current = { ...editor };
-  });
-  const [actions] = useState(() => rowActions(() => latest.current));
+  const [actions] = useState(() => rowActions(editor));
+  useLayoutEffect(() => actions.follow(editor));
   return actions;
 }
