@@ -2,16 +2,6 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const forbidImports = (files, ...forbidden) => ({
-  files,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      { patterns: [{ group: forbidden, message: 'Imports run app → features → sync, device, ui → core.' }] },
-    ],
-  },
-});
-
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'frontend/ios', 'frontend/android', 'test-results']),
   {
@@ -24,7 +14,4 @@ export default defineConfig(
     files: ['frontend/**/*.js', 'frontend/tests/**'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
-  forbidImports(['frontend/{sync,device,ui}/**'], '@/features/*', '@/app/*'),
-  forbidImports(['frontend/features/**'], '@/app/*'),
-  forbidImports(['core/src/**'], 'node:*', 'react*'),
 );

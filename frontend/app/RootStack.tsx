@@ -9,6 +9,7 @@ import { colors, typography } from '@/ui/theme';
 import { linking } from './links';
 import { MainTabs } from './MainTabs';
 import { SCREENS, type StackPage, type Visitor } from './screens';
+import { useUpdates } from './use-updates';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -43,6 +44,7 @@ function optionsOf({ path, title, tab }: StackPage, visitor: Visitor): NativeSta
 
 /** Only the screens that are open to the visitor exist, so the others close when the visitor changes. */
 export function RootStack({ visitor }: { visitor: Visitor }) {
+  useUpdates();
   return (
     <NavigationContainer
       ref={navigationRef}

@@ -4,6 +4,7 @@ import { webLink, type CodeLink } from '@/session/code-links';
 import { Button } from '@/ui/Button';
 import { CopyButton } from '@/ui/CopyButton';
 import { Notice } from '@/ui/Notice';
+import { QrCode } from '@/ui/QrCode';
 
 // Browsers have a share sheet only over HTTPS, and many desktop ones have none.
 const hasShareSheet = () => Platform.OS !== 'web' || 'share' in navigator;
@@ -17,6 +18,7 @@ export function LinkOffer({ kind, code, invitation }: Omit<CodeLink, 'server'> &
   const send = () => Share.share({ message: `${invitation} ${link}` }).catch(() => {});
   return (
     <>
+      <QrCode text={link} label={`QR code of the ${kind} link`} />
       {THIS_COMPUTER.test(server) && (
         <Notice message="This link works on this computer only. For phones, start the server with --lan and open the address that it prints." />
       )}
