@@ -13,6 +13,8 @@ import { mergeRecipes } from './merge';
 import { isSame } from './merge-rows';
 import { changeRecipe, contentOf } from './recipe';
 
+export const RECIPE_CHANGED = 'Someone has changed the recipe meanwhile';
+
 // The household's spelling of a label can change on the way to the server.
 const comparable = (content: RecipeContent) => ({
   ...contentOf(content),
@@ -42,7 +44,7 @@ export function editRecipe(
   const base = { ...contentOf(recipe), ...seen };
   const merged = mergeRecipes({ base, earlier: recipe, later: { ...base, ...changes } });
   const { data: content, error } = recipeContentSchema.safeParse(merged.content);
-  if (error) throw new RuleViolation(`Someone has changed the recipe meanwhile. ${error.issues[0]?.message}`);
+  if (error) throw new RuleViolation(`${RECIPE_CHANGED}. ${error.issues[0]?.message}`);
 
   const overwritten = [
     ...(recipe.overwritten ?? []).filter((kept) => !settled.some((other) => isSame(kept, other))),

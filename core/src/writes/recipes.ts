@@ -2,52 +2,53 @@ import { z } from 'zod';
 import { idField } from '../api/fields';
 import {
   newRecipeSchema,
+  overwrittenSchema,
+  photoWriteSchema,
   recipeChangesSchema,
   recipeSchema,
+  seenRecipeSchema,
   type Recipe,
   type RecipeContent,
 } from '../api/recipes';
+import { LIMITS } from '../limits';
+import { editRecipe, hasUnseenChanges, hasUnseenPhoto, RECIPE_CHANGED } from '../recipes/edit';
 import { withKnownSpellings } from '../recipes/labels';
-import { changeRecipe, createRecipe } from '../recipes/recipe';
-import { defineWrite, refuseAsGone, type HeldRows } from './kind';
+import { changeRecipe, createRecipe, isRecipeId } from '../recipes/recipe';
+import { storedContentSchema } from '../recipes/stored-content';
+import { defineWrite, Refusal, refuseAsGone, type HeldRows } from './kind';
 
 export const RECIPE_GONE = 'That recipe has been deleted';
+export const PHOTO_CHANGED = 'photo_changed';
 
 const RECIPES = '/households/:householdId/recipes';
 const RECIPE = '/recipes/:recipeId';
 const reply = recipeSchema;
 const collections = ['recipes' as const];
 
-/** The shape of a recipe without its rules, which a draft may break. */
-const storedContentSchema = z.object({
-  title: z.string(),
-  servings: z.number(),
-  ingredients: z.array(
-    z.object({
-      id: z.string(),
-      name: z.string(),
-      quantity: z.number().nullable(),
-      quantityMax: z.number().optional(),
-      unit: z.string().nullable(),
-    }),
-  ),
-  steps: z.array(
-    z.object({ id: z.string(), text: z.string(), minutes: z.number().nullable(), order: z.number() }),
-  ),
-  labels: z.array(z.string()),
-});
-
 /** `content` is the whole recipe as it was saved, so that a refused write can be opened as a draft. */
 const withContent = z.object({ recipeId: idField, content: storedContentSchema });
 const withTitle = z.object({ recipeId: idField, title: z.string() });
 
 const recipeIn = ({ recipes }: HeldRows, { recipeId }: { recipeId: string }) =>
-  recipes.find(({ id }) => id === recipeId);
+  recipes.find((recipe) => isRecipeId(recipe, recipeId));
 
 const labelsOfOthers = ({ recipes }: HeldRows, { recipeId }: { recipeId: string }) =>
-  recipes.flatMap(({ id, labels }) => (id === recipeId ? [] : labels));
+  recipes.flatMap((recipe) => (isRecipeId(recipe, recipeId) ? [] : recipe.labels));
 
 const requireRecipe = (recipe: Recipe | undefined) => recipe ?? refuseAsGone(RECIPE_GONE);
+
+/** A photo write that names no photo replaces any. */
+export function requireSeenPhoto(recipe: Recipe, replaces: string | undefined) {
+  if (replaces !== undefined && hasUnseenPhoto(recipe, replaces))
+    throw new Refusal(409, PHOTO_CHANGED, 'Someone has added another photo meanwhile');
+  return recipe;
+}
+
+/** Lets the writes that a device has queued for its own copy reach the household's. */
+const alsoKnownAs = (copy: Recipe, id: string): Recipe => ({
+  ...copy,
+  otherIds: [...(copy.otherIds ?? []), id].slice(-LIMITS.membersPerHousehold),
+});
 
 /** Answers with the recipe, its labels as the household spells them, and pushes it to the other members. */
 export function savedRecipe(written: Recipe, knownLabels: string[] = []) {
@@ -68,14 +69,18 @@ export const recipeWrites = {
   }),
 
   changeRecipe: defineWrite({
-    queued: withContent.extend({ changes: storedContentSchema.partial() }),
+    queued: withContent.extend({
+      changes: storedContentSchema.partial(),
+      seen: storedContentSchema.partial().optional(),
+      settled: z.array(overwrittenSchema).optional(),
+    }),
     route: { method: 'PATCH', path: RECIPE, summary: 'Change a recipe', body: recipeChangesSchema, reply },
-    request: ({ changes }) => ({ body: changes }),
+    request: ({ changes, seen, settled }) => ({ body: { ...changes, seen, settled } }),
     describe: ({ content }) => `Your change to ${content.title}`,
     collections,
     needs: (rows, write) => ({ recipe: recipeIn(rows, write), knownLabels: labelsOfOthers(rows, write) }),
     effect: ({ recipe, knownLabels }, { body }, stamp) =>
-      savedRecipe(changeRecipe(requireRecipe(recipe), body, stamp), knownLabels),
+      savedRecipe(editRecipe(requireRecipe(recipe), body, stamp), knownLabels),
   }),
 
   saveRetailerRecipe: defineWrite({
@@ -97,7 +102,10 @@ export const recipeWrites = {
       knownLabels: labelsOfOthers(rows, write),
     }),
     effect({ copy, original, count, knownLabels }, { body }, stamp) {
-      if (copy) return { changes: { recipes: {} }, reply: copy };
+      if (copy) {
+        const upserted = isRecipeId(copy, body.id) ? [] : [alsoKnownAs(copy, body.id)];
+        return { changes: { recipes: { upserted } }, reply: copy };
+      }
       if (!original) refuseAsGone('The retailer has no such recipe');
       return savedRecipe(
         createRecipe({ ...original, ...body, origin: 'retailer' }, count, stamp),
@@ -107,20 +115,42 @@ export const recipeWrites = {
   }),
 
   removeRecipePhoto: defineWrite({
-    queued: withTitle,
-    route: { method: 'DELETE', path: `${RECIPE}/photo`, summary: "Remove a recipe's photo", reply },
-    request: () => ({}),
+    queued: withTitle.extend({ replaces: z.string().optional() }),
+    route: { method: 'DELETE', path: `${RECIPE}/photo`, summary: "Remove a recipe's photo", query: photoWriteSchema, reply },
+    request: ({ replaces }) => ({ query: { replaces } }),
     describe: ({ title }) => `Removing the photo of ${title}`,
     isDelete: true,
     collections,
     needs: recipeIn,
-    effect: (recipe, _request, stamp) =>
-      savedRecipe(changeRecipe(requireRecipe(recipe), { photoUrl: null }, stamp)),
+    effect: (recipe, { query }, stamp) =>
+      savedRecipe(changeRecipe(requireSeenPhoto(requireRecipe(recipe), query.replaces), { photoUrl: null }, stamp)),
+  }),
+
+  deleteSeenRecipe: defineWrite({
+    queued: z.object({ recipeId: idField, seen: storedContentSchema.extend({ photoUrl: z.string().nullable() }) }),
+    route: {
+      method: 'POST',
+      path: `${RECIPE}/deletion`,
+      summary: 'Delete a recipe, unless it has changed',
+      body: z.object({ seen: seenRecipeSchema }),
+    },
+    request: ({ seen }) => ({ body: { seen } }),
+    describe: ({ seen }) => `Deleting ${seen.title}`,
+    isDelete: true,
+    collections,
+    needs: recipeIn,
+    effect(held, { params, body }) {
+      const recipe = requireRecipe(held);
+      // Whoever knows it only by another id has not seen that another member saved it too.
+      if (recipe.id !== params.recipeId || hasUnseenChanges(recipe, body.seen))
+        throw new Refusal(409, 'recipe_changed', RECIPE_CHANGED);
+      return { changes: { recipes: { removed: [recipe.id] } } };
+    },
   }),
 
   deleteRecipe: defineWrite({
     queued: withTitle,
-    route: { method: 'DELETE', path: RECIPE, summary: 'Delete a recipe' },
+    route: { method: 'DELETE', path: RECIPE, summary: 'Delete a recipe, whatever it holds' },
     request: () => ({}),
     describe: ({ title }) => `Deleting ${title}`,
     isDelete: true,

@@ -37,9 +37,13 @@ export function recipeRoutes(api: Api, context: Context) {
     save: (locked, { reply }) => updateRecipe(locked, reply),
   });
 
-  writeRoute(api, context, 'deleteRecipe', {
-    config,
-    load: loadRecipe,
-    save: ({ db }, _effect, { params }) => deleteRecipe(db, params.recipeId),
-  });
+  for (const type of ['deleteSeenRecipe', 'deleteRecipe'] as const) {
+    writeRoute(api, context, type, {
+      config,
+      load: loadRecipe,
+      async save({ db }, { changes }) {
+        for (const id of changes.recipes.removed ?? []) await deleteRecipe(db, id);
+      },
+    });
+  }
 }

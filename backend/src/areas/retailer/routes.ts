@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { writeRoute } from '../../sync/write-route';
-import { findRecipe } from '../recipes/queries';
+import { findRecipe, updateRecipe } from '../recipes/queries';
 import { needsOfNewRecipe, saveNewRecipe } from '../recipes/writes';
 import { CATALOGUE } from './catalogue';
 
@@ -30,7 +30,8 @@ export function retailerRoutes(api: Api, context: Context) {
       };
     },
     async save(locked, effect) {
-      if (effect.changes.recipes.upserted) await saveNewRecipe(locked, effect);
+      for (const recipe of effect.changes.recipes.upserted ?? [])
+        await (recipe.otherIds ? updateRecipe(locked, recipe) : saveNewRecipe(locked, effect));
     },
   });
 }

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** The shape of a recipe without its rules, which a draft may break. */
+export const storedContentSchema = z.object({
+  title: z.string(),
+  servings: z.number(),
+  ingredients: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      quantity: z.number().nullable(),
+      quantityMax: z.number().optional(),
+      unit: z.string().nullable(),
+    }),
+  ),
+  steps: z.array(
+    z.object({ id: z.string(), text: z.string(), minutes: z.number().nullable(), order: z.number() }),
+  ),
+  labels: z.array(z.string()),
+});
