@@ -11,20 +11,29 @@ const UPLOAD_TIME = 2 * MINUTE;
 
 export const recipeCalls = {
   listRetailerRecipes: (): Call<{ recipes: RetailerRecipe[] }> => ({ url: '/retailer/recipes' }),
-  uploadPhoto: (recipeId: string, form: FormData, signal: AbortSignal): Call<Recipe> => ({
+  uploadPhoto: (
+    recipeId: string,
+    form: FormData,
+    { replaces, key, signal }: { replaces: string; key: string; signal: AbortSignal },
+  ): Call<Recipe | undefined> => ({
     method: 'POST',
     url: `/recipes/${recipeId}/photo`,
-    headers: { 'content-type': 'multipart/form-data' },
+    params: { replaces },
+    headers: { 'content-type': 'multipart/form-data', ...withKey(key) },
     data: form,
     timeout: UPLOAD_TIME,
     signal,
   }),
   share: (recipeId: string): Call<ShareCode> => ({ method: 'POST', url: `/recipes/${recipeId}/share` }),
   previewShare: (code: string): Call<SharePreview> => ({ url: `/share/${code}` }),
-  importShare: (code: string, householdId: string, key: string): Call<Recipe> => ({
+  importShare: (
+    code: string,
+    body: { householdId: string; anotherCopy: boolean },
+    key: string,
+  ): Call<Recipe> => ({
     method: 'POST',
     url: `/share/${code}/import`,
-    data: { householdId },
+    data: body,
     headers: withKey(key),
   }),
 };

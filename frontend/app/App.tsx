@@ -6,7 +6,7 @@ import { startCrashReports } from '@/device/crash-reports';
 import { CrashBoundary } from '@/features/crash/CrashBoundary';
 import { useDepartureNotice } from '@/features/households/use-departure-notice';
 import { useFollowLink } from '@/features/links/use-follow-link';
-import { useResumePhotoUploads } from '@/features/photos/use-photo-uploads';
+import { useKeepUnsavedRecipes } from '@/features/recipe-drafts/use-drafts';
 import { OtherServerLink } from '@/features/server-choice/OtherServerLink';
 import { ServerGate } from '@/features/server-choice/ServerGate';
 import { TimerAlerts } from '@/features/timers/TimerAlerts';
@@ -38,7 +38,7 @@ function SessionScreens() {
   const signedIn = useSyncedSession();
   const household = useActiveHousehold(signedIn?.sync);
   useReconnect(signedIn?.sync);
-  useResumePhotoUploads(signedIn?.sync);
+  useKeepUnsavedRecipes(signedIn?.sync);
   useDepartureNotice(signedIn?.sync);
   useFollowLink({ isSignedIn: Boolean(signedIn), hasHousehold: Boolean(household) });
   useEffect(() => {

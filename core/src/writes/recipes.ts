@@ -116,18 +116,29 @@ export const recipeWrites = {
 
   removeRecipePhoto: defineWrite({
     queued: withTitle.extend({ replaces: z.string().optional() }),
-    route: { method: 'DELETE', path: `${RECIPE}/photo`, summary: "Remove a recipe's photo", query: photoWriteSchema, reply },
+    route: {
+      method: 'DELETE',
+      path: `${RECIPE}/photo`,
+      summary: "Remove a recipe's photo",
+      query: photoWriteSchema,
+      reply,
+    },
     request: ({ replaces }) => ({ query: { replaces } }),
     describe: ({ title }) => `Removing the photo of ${title}`,
     isDelete: true,
     collections,
     needs: recipeIn,
     effect: (recipe, { query }, stamp) =>
-      savedRecipe(changeRecipe(requireSeenPhoto(requireRecipe(recipe), query.replaces), { photoUrl: null }, stamp)),
+      savedRecipe(
+        changeRecipe(requireSeenPhoto(requireRecipe(recipe), query.replaces), { photoUrl: null }, stamp),
+      ),
   }),
 
   deleteSeenRecipe: defineWrite({
-    queued: z.object({ recipeId: idField, seen: storedContentSchema.extend({ photoUrl: z.string().nullable() }) }),
+    queued: z.object({
+      recipeId: idField,
+      seen: storedContentSchema.extend({ photoUrl: z.string().nullable() }),
+    }),
     route: {
       method: 'POST',
       path: `${RECIPE}/deletion`,

@@ -7,7 +7,7 @@ import { ErrorText } from '@/ui/Text';
 import { layout, space } from '@/ui/theme';
 import { Photo } from './Photo';
 
-/** The server's picture, one on this device, or with neither no picture. */
+/** The server's picture, and one on this device that is to take its place. */
 export interface PhotoChoice {
   url?: string | null;
   jpeg?: string;
@@ -34,7 +34,7 @@ export function PhotoField({ photo, onChange, onBusy }: Props) {
     setPreparing(source);
     onBusy(true);
     await toJpeg(uri).then(
-      (jpeg) => onChange({ jpeg }),
+      (jpeg) => onChange({ ...photo, jpeg }),
       () => setProblem('unreadable'),
     );
     setPreparing(undefined);
@@ -56,7 +56,13 @@ export function PhotoField({ photo, onChange, onBusy }: Props) {
         <Button icon="camera-outline" label="Take photo" {...picker('camera')} />
         <Button icon="images-outline" label="Choose photo" {...picker('library')} />
       </View>
-      {hasPhoto && <Button variant="link" label="Remove photo" onPress={() => onChange({})} />}
+      {hasPhoto && (
+        <Button
+          variant="link"
+          label={photo.jpeg && photo.url ? 'Keep the earlier photo' : 'Remove photo'}
+          onPress={() => onChange({ url: photo.jpeg ? photo.url : null })}
+        />
+      )}
       {problem === 'denied' && (
         <Notice message="The app is not allowed to use the camera. Allow it in Settings, or choose a photo from your library.">
           <Button

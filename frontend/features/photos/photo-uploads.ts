@@ -1,31 +1,23 @@
-import { MINUTE } from '@shared-recipe-shopping/core';
-import { z } from 'zod';
+import { isRecipeId, MINUTE } from '@shared-recipe-shopping/core';
 import { createStore } from 'zustand/vanilla';
 import { recipeCalls } from '@/api/recipes';
+import { newId } from '@/device/ids';
 import type { KeyValueStore } from '@/device/key-value-store';
 import { withPhotoForm } from '@/device/photo-form';
-import { recordFormat } from '@/device/stored-record';
 import { RequestFailure } from '@/api/client';
 import type { SyncClient } from '@/sync/sync-client';
 import { hasWriteFor } from '@/sync/recipe-sync';
+import { uploadFormat, type Upload } from './upload';
 
 const RETRY_INTERVAL = MINUTE;
 
 export const uploadsPrefix = (userId: string) => `photos/${userId}/`;
 
-const uploadSchema = z.object({
-  householdId: z.string(),
-  recipeId: z.string(),
-  /** In base64. */
-  jpeg: z.string(),
-});
-const storedUpload = recordFormat(uploadSchema);
-type Upload = z.infer<typeof uploadSchema> & { failure?: RequestFailure };
-
 /** Pictures that the server does not have yet, by recipe. They stay on the device until it has. */
 export class PhotoUploads {
   readonly state = createStore<Record<string, Upload | undefined>>(() => ({}));
   private sending?: { recipeId: string; request: AbortController };
+  private readonly ownUrls = new Set<string | null>();
   private stopped = false;
   private readonly retryTimer = setInterval(() => this.retryTemporaryFailures(), RETRY_INTERVAL);
 
@@ -41,10 +33,13 @@ export class PhotoUploads {
     this.load().catch(() => {});
   }
 
-  add(upload: Upload) {
-    // On a full device the picture lasts only until the app closes, which is mostly time enough.
-    this.store.set(this.keyOf(upload.recipeId), storedUpload.encode(upload)).catch(() => {});
-    this.state.setState({ [upload.recipeId]: upload });
+  add({ householdId, recipeId, jpeg, replaces, content }: Omit<Upload, 'id'>) {
+    const upload = { id: newId(), householdId, recipeId, jpeg, replaces, content };
+    this.state.setState({ [recipeId]: upload });
+    this.store.set(this.keyOf(recipeId), uploadFormat.encode(upload)).then(
+      () => this.update(upload, { isStored: true }),
+      () => this.update(upload, { isStored: false }),
+    );
     void this.drain();
   }
 
@@ -56,7 +51,7 @@ export class PhotoUploads {
 
   retry(recipeId: string) {
     const upload = this.state.getState()[recipeId];
-    if (upload?.failure) this.state.setState({ [recipeId]: { ...upload, failure: undefined } });
+    if (upload?.failure) this.update(upload, { failure: undefined });
     void this.drain();
   }
 
@@ -65,8 +60,24 @@ export class PhotoUploads {
     clearInterval(this.retryTimer);
   }
 
-  private get uploads() {
+  get waiting() {
     return Object.values(this.state.getState()).filter((upload) => upload !== undefined);
+  }
+
+  /** Whether this run of the app uploaded the photo, which its user has then seen. */
+  isOwn(photoUrl: string | null) {
+    return this.ownUrls.has(photoUrl);
+  }
+
+  /** The user may have discarded it or chosen another picture. */
+  private isWanted({ id, recipeId }: Upload) {
+    return !this.stopped && this.state.getState()[recipeId]?.id === id;
+  }
+
+  private update(upload: Upload, changes: Partial<Upload>) {
+    const { recipeId } = upload;
+    if (this.isWanted(upload))
+      this.state.setState((held) => ({ [recipeId]: { ...upload, ...held[recipeId], ...changes } }));
   }
 
   private keyOf(recipeId: string) {
@@ -74,13 +85,13 @@ export class PhotoUploads {
   }
 
   private async load() {
-    for (const upload of await storedUpload.readAll(this.store, this.keyOf('')))
-      this.state.setState((held) => ({ [upload.recipeId]: upload, ...held }));
+    for (const upload of await uploadFormat.readAll(this.store, this.keyOf('')))
+      this.state.setState((held) => ({ [upload.recipeId]: { ...upload, isStored: true }, ...held }));
     await this.drain();
   }
 
   private retryTemporaryFailures() {
-    for (const { recipeId, failure } of this.uploads) if (failure?.isTemporary) this.retry(recipeId);
+    for (const { recipeId, failure } of this.waiting) if (failure?.isTemporary) this.retry(recipeId);
   }
 
   /** A picture follows its recipe's own writes. */
@@ -89,7 +100,7 @@ export class PhotoUploads {
   }
 
   private async drain() {
-    const next = this.uploads.find((upload) => this.isReady(upload));
+    const next = this.waiting.find((upload) => this.isReady(upload));
     if (!next || this.sending || this.stopped) return;
     this.sending = { recipeId: next.recipeId, request: new AbortController() };
     await this.send(next, this.sending.request.signal);
@@ -97,24 +108,38 @@ export class PhotoUploads {
     await this.drain();
   }
 
+  /** Follows another browser tab that has sent, discarded or replaced the picture. */
+  private async wasTakenElsewhere(upload: Upload) {
+    const stored = await this.store.get(this.keyOf(upload.recipeId)).then(uploadFormat.decode, () => upload);
+    if (stored?.id === upload.id) return false;
+    if (this.isWanted(upload))
+      this.state.setState({ [upload.recipeId]: stored && { ...stored, isStored: true } });
+    return true;
+  }
+
   private async send(upload: Upload, signal: AbortSignal) {
-    const { householdId, recipeId, jpeg } = upload;
-    let failure: RequestFailure | undefined;
-    try {
-      const { photoUrl } = await withPhotoForm(jpeg, (data) =>
-        this.sync.callOnline(recipeCalls.uploadPhoto(recipeId, data, signal)),
-      );
-      await this.sync.readResult(householdId, 'recipes', (recipe) => recipe.photoUrl === photoUrl);
-    } catch (error) {
-      failure =
-        error instanceof RequestFailure ? error : new RequestFailure('This device may be full', 'device');
+    if (upload.isStored && (await this.wasTakenElsewhere(upload))) return;
+    const { id, householdId, recipeId, jpeg } = upload;
+    const recipe = this.sync.collection(householdId, 'recipes').rows.find((row) => isRecipeId(row, recipeId));
+    // A retailer recipe that another member saved first is shown under their id.
+    if (recipe && recipe.id !== recipeId) {
+      if (!this.state.getState()[recipe.id]) this.add({ ...upload, recipeId: recipe.id });
+      return this.discard(recipeId);
     }
-    // The user may have chosen another picture meanwhile.
-    if (this.stopped || this.state.getState()[recipeId] !== upload) return;
-    // A recipe that the server refused lives on as a draft, which keeps its picture.
-    const recipeIsGone =
-      failure?.status === 404 && !hasWriteFor(this.sync.queue.state.getState().refused, recipeId);
-    if (failure && !recipeIsGone) this.state.setState({ [recipeId]: { ...upload, failure } });
-    else this.discard(recipeId);
+
+    const replaces = recipe?.photoUrl && this.isOwn(recipe.photoUrl) ? recipe.photoUrl : upload.replaces;
+    try {
+      const saved = await withPhotoForm(jpeg, (form) =>
+        this.sync.callOnline(recipeCalls.uploadPhoto(recipeId, form, { replaces, key: id, signal })),
+      );
+      // The repeat of an old upload has no reply.
+      if (saved) this.ownUrls.add(saved.photoUrl);
+      await this.sync.readResult(householdId, 'recipes', ({ photoUrl }) => photoUrl === saved?.photoUrl);
+      if (this.isWanted(upload)) this.discard(recipeId);
+    } catch (error) {
+      const failure =
+        error instanceof RequestFailure ? error : new RequestFailure('This device may be full', 'device');
+      this.update(upload, { failure });
+    }
   }
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
@@ -11,7 +10,7 @@ import { PhotoUploads, uploadsPrefix } from './photo-uploads';
 const bySession = new WeakMap<SyncClient, PhotoUploads>();
 let current: PhotoUploads | undefined;
 
-function uploadsOf(sync: SyncClient) {
+export function uploadsOf(sync: SyncClient) {
   const uploads = bySession.get(sync) ?? (current = new PhotoUploads(sync, largeStore));
   bySession.set(sync, uploads);
   return uploads;
@@ -21,13 +20,6 @@ onSignOut(({ userId, keepUnsent }) => {
   current?.stop();
   return Promise.all([forgetServerImages(), keepUnsent || removeUnder(largeStore, uploadsPrefix(userId))]);
 });
-
-/** Sends the pictures that an earlier run left waiting, whichever screen is open. */
-export function useResumePhotoUploads(sync?: SyncClient) {
-  useEffect(() => {
-    if (sync) uploadsOf(sync);
-  }, [sync]);
-}
 
 export const usePhotoUploads = () => uploadsOf(useSignedIn().sync);
 

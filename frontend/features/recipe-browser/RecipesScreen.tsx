@@ -9,6 +9,7 @@ import { IconButton } from '@/ui/IconButton';
 import { navigate } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { layout, space } from '@/ui/theme';
+import { OverwrittenNotice } from '@/features/recipes/OverwrittenNotice';
 import { RecipeList, type SearchProps } from '@/features/recipes/RecipeList';
 import { Segments } from './Segments';
 
@@ -57,6 +58,7 @@ function HouseholdRecipes(search: SearchProps) {
 function Recipes() {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Household');
   const [query, setQuery] = useState('');
+  const { rows } = useCollection('recipes');
   const List = segment === 'Household' ? HouseholdRecipes : RetailerRecipes;
   return (
     <Screen>
@@ -64,6 +66,7 @@ function Recipes() {
         <Segments choices={SEGMENTS} chosen={segment} onChoose={setSegment} />
       </View>
       <List query={query} onQueryChange={setQuery} />
+      <OverwrittenNotice recipes={rows} style={[layout.column, styles.notice]} />
     </Screen>
   );
 }
@@ -73,4 +76,7 @@ export function RecipesScreen() {
   return <Recipes key={useHousehold().id} />;
 }
 
-const styles = StyleSheet.create({ segments: { paddingTop: space.m, paddingBottom: space.s } });
+const styles = StyleSheet.create({
+  segments: { paddingTop: space.m, paddingBottom: space.s },
+  notice: { paddingVertical: space.xs },
+});

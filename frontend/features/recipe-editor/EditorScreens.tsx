@@ -1,33 +1,36 @@
-import { useState } from 'react';
-import { useStore } from 'zustand';
+import { isRecipeId } from '@shared-recipe-shopping/core';
+import { useLayoutEffect, useState } from 'react';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
+import { useDrafts } from '@/features/recipe-drafts/use-drafts';
 import { MissingRecipe } from '@/features/recipes/MissingRecipe';
-import { useCollection, useSignedIn } from '@/sync/hooks';
+import { useCollection } from '@/sync/hooks';
 import { useParams } from '@/ui/navigation';
-import { draftContent, isDraft } from './drafts';
-import { EMPTY_RECIPE } from './recipe-form';
+import { openDraft, openRecipe, type Opened } from './opened';
 import { RecipeEditor } from './RecipeEditor';
-import type { Opened } from './use-recipe-saving';
-
-const NOTHING: Opened = { drafts: [], content: EMPTY_RECIPE, photo: {} };
 
 export function NewRecipeScreen() {
-  return <RecipeEditor opened={NOTHING} />;
+  const [opened] = useState(openRecipe);
+  return <RecipeEditor opened={opened} />;
 }
 
-/** Opens a recipe, or the draft that is left of one that the server refused. */
+function Opening({ id, onOpened }: { id: string; onOpened(opened: Opened): void }) {
+  const { rows, loaded } = useCollection('recipes');
+  const { drafts, isLoaded } = useDrafts();
+  const draft = drafts.find((other) => other.id === id) ?? drafts.find((other) => other.recipeId === id);
+  const recipeId = draft ? draft.recipeId : id;
+  const recipe = rows.find((row) => isRecipeId(row, recipeId));
+  const jpeg = useWaitingPhoto(recipe?.id ?? recipeId ?? id)?.jpeg;
+  const canOpen = isLoaded && (recipe || (draft && (loaded || !recipeId)));
+
+  useLayoutEffect(() => {
+    if (canOpen) onOpened(draft ? openDraft(draft, recipe, jpeg) : openRecipe(recipe, jpeg));
+  });
+  return canOpen ? null : <MissingRecipe recipeId={id} loaded={loaded && isLoaded} />;
+}
+
+/** Takes the id of a draft or of a recipe. A recipe that has a draft opens where its author left off. */
 export function EditRecipeScreen() {
   const { recipeId } = useParams<'EditRecipe'>();
-  const { rows, loaded } = useCollection('recipes');
-  const refused = useStore(useSignedIn().sync.queue.state, (queue) => queue.refused);
-  const jpeg = useWaitingPhoto(recipeId)?.jpeg;
   const [opened, setOpened] = useState<Opened>();
-  if (opened) return <RecipeEditor opened={opened} />;
-
-  const original = rows.find(({ id }) => id === recipeId);
-  const drafts = refused.filter(isDraft).filter(({ write }) => write.recipeId === recipeId);
-  const content = draftContent(drafts, original);
-  if (content && (original || loaded))
-    setOpened({ recipeId, original, drafts, content, photo: { url: original?.photoUrl, jpeg } });
-  return <MissingRecipe loaded={loaded} />;
+  return opened ? <RecipeEditor opened={opened} /> : <Opening id={recipeId} onOpened={setOpened} />;
 }

@@ -7,10 +7,11 @@ interface Props {
   hasChanges: boolean;
   /** Set by the editor just before it leaves of its own accord. */
   finished: RefObject<boolean>;
+  onDiscard(): void;
 }
 
 /** Asks before the screen is left with changes, by its button, a swipe or the system's Back. */
-export function LeaveGuard({ hasChanges, finished }: Props) {
+export function LeaveGuard({ hasChanges, finished, onDiscard }: Props) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data: { action } }) => {
@@ -28,6 +29,7 @@ export function LeaveGuard({ hasChanges, finished }: Props) {
       cancelLabel="Keep editing"
       onConfirm={() => {
         setHeldBack(undefined);
+        onDiscard();
         navigation.dispatch(heldBack);
       }}
       onDismiss={() => setHeldBack(undefined)}

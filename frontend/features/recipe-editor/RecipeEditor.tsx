@@ -1,7 +1,8 @@
-import { labelsInUse } from '@shared-recipe-shopping/core';
-import { useMemo, useRef, useState } from 'react';
+import { isRecipeId, isSameContent, labelsInUse } from '@shared-recipe-shopping/core';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoField } from '@/features/photos/PhotoField';
+import { DRAFT_NOT_STORED, DraftNotice } from '@/features/recipe-drafts/DraftNotice';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab, goBackOr, navigate, replaceScreen } from '@/ui/navigation';
@@ -15,19 +16,19 @@ import { useFocusProps, type FieldAddress } from './focus';
 import { FormList } from './FormList';
 import { LabelsField } from './LabelsField';
 import { LeaveGuard } from './LeaveGuard';
-import { checkForm, contentAsTyped, formsDiffer, toForm, type RecipeForm } from './recipe-form';
+import type { Opened } from './opened';
+import { checkForm, type RecipeForm } from './recipe-form';
 import { RemoveButton } from './RemoveButton';
-import { useRecipeSaving, wasEdited, type Opened } from './use-recipe-saving';
-import { useRescue } from './use-rescue';
+import { useKeptDraft } from './use-kept-draft';
+import { useRecipeSaving } from './use-recipe-saving';
 
 export function RecipeEditor({ opened }: { opened: Opened }) {
   const { rows } = useCollection('recipes');
   const knownLabels = useMemo(() => labelsInUse(rows), [rows]);
-  const current = rows.find(({ id }) => id === opened.recipeId);
+  const current = rows.find((recipe) => isRecipeId(recipe, opened.recipeId));
   const saving = useRecipeSaving(opened, current);
 
-  const [initialForm] = useState(() => toForm(opened.content));
-  const [form, setForm] = useState(initialForm);
+  const [form, setForm] = useState(opened.form);
   const [photo, setPhoto] = useState(opened.photo);
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const [showErrors, setShowErrors] = useState(false);
@@ -35,15 +36,15 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
   const [focus, setFocus] = useState<FieldAddress>();
   const titleFocus = useFocusProps(focus, 'title');
   const servingsFocus = useFocusProps(focus, 'servings');
-  const finished = useRef(false);
+  const kept = useKeptDraft(opened, form, photo);
 
   const checked = showErrors ? checkForm(form, knownLabels) : undefined;
   const change = (changes: Partial<RecipeForm>) => setForm((before) => ({ ...before, ...changes }));
-  const hasChanges = photo !== opened.photo || formsDiffer(initialForm, form);
-  useRescue(opened.recipeId, () => (hasChanges && !finished.current ? contentAsTyped(form) : undefined));
+  const isUntouchedNew = !opened.recipeId && !opened.draft && !kept.hasChanges;
+  const wasEdited = opened.seen && current && !isSameContent(opened.seen, current);
 
   function save() {
-    if (finished.current) return;
+    if (kept.finished.current) return;
     const { content, problemAt } = checkForm(form, knownLabels);
     if (!content) {
       setFocus(problemAt);
@@ -51,25 +52,30 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     }
     const saved = saving.save(content, photo);
     if (saved.refusal) return setRefusal(saved.refusal);
-    finished.current = true;
+    kept.finish();
     if (!opened.recipeId) replaceScreen('Recipe', { recipeId: saved.recipeId });
-    else if (current && opened.drafts.length === 0) goBackOr('Recipe', { recipeId: current.id });
+    else if (current && !opened.draft) goBackOr('Recipe', { recipeId: current.id });
     // The page behind is not this recipe's, and may be that of the deleted one.
     else finishWith(() => navigate('Recipe', { recipeId: saved.recipeId }));
   }
 
   function finishWith(action: () => void) {
-    finished.current = true;
+    kept.finish();
     backToTab('Recipes');
     action();
   }
 
   const above = (
     <View style={styles.above}>
-      {opened.drafts.length > 0 && (
-        <Notice message={`This is a draft that was not saved. ${opened.drafts.at(-1)?.refusal}.`} />
+      {opened.draft && (
+        <Notice
+          message={
+            ['This is a draft that was not saved', opened.draft.refusal].filter(Boolean).join('. ') + '.'
+          }
+        />
       )}
-      {opened.original && !current && (
+      {isUntouchedNew && <DraftNotice onOpen={(recipeId) => replaceScreen('EditRecipe', { recipeId })} />}
+      {opened.seen && !current && !opened.draft?.refusal && (
         <Notice message="This recipe has been deleted. Saving makes a new one." />
       )}
       <TextField
@@ -109,19 +115,19 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         focus={focus}
         onChange={change}
       />
-      {opened.drafts.length > 0 && (
+      {opened.draft && (
         <RemoveButton
           verb="Discard"
           noun="draft"
           consequence="What was not saved will be lost."
-          onConfirm={() => finishWith(saving.discardDraft)}
+          onConfirm={() => finishWith(() => current || saving.discardWaitingPhoto())}
         />
       )}
       {current && (
         <RemoveButton
           verb="Delete"
           noun="recipe"
-          consequence={`${current.title} is deleted for everyone in the household. Items on the shopping list stay.`}
+          consequence={`${current.title} is deleted for everyone in the household${wasEdited ? ', with the changes that someone has just made' : ''}. Items on the shopping list stay.`}
           onConfirm={() => finishWith(() => saving.remove(current))}
         />
       )}
@@ -132,9 +138,10 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
     <Screen
       footer={
         <>
-          {opened.original && current && wasEdited(opened.original, current) && (
-            <Notice message="Someone has changed this recipe meanwhile. Saving replaces only the parts that you changed." />
+          {wasEdited && (
+            <Notice message="Someone has changed this recipe meanwhile. Saving keeps their changes too." />
           )}
+          {kept.isUnstored && <Notice danger message={DRAFT_NOT_STORED} />}
           <ErrorText centred>{checked?.problem || refusal}</ErrorText>
           <Button label="Save" busy={preparingPhoto} onPress={save} />
         </>
@@ -150,7 +157,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
         above={above}
         below={below}
       />
-      <LeaveGuard hasChanges={hasChanges} finished={finished} />
+      <LeaveGuard hasChanges={kept.hasChanges} finished={kept.finished} onDiscard={kept.abandonChanges} />
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import {
   toHeadingName,
   type Ingredient,
 } from '@shared-recipe-shopping/core';
-import { z } from 'zod';
 import { newId } from '@/device/ids';
 import { deviceLocale } from '@/device/locale';
 import {
@@ -15,21 +14,9 @@ import {
   toAmountDraft,
   type AmountRow,
 } from '@/features/quantities/amount-draft';
+import type { RecipeForm } from '@/features/recipe-drafts/draft';
 
-export const ingredientDraftSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  quantity: z.string(),
-  unit: z.string(),
-  /** Added as a heading, so it needs no colon yet. */
-  heading: z.boolean().optional(),
-  /**
-   * Whether an amount in the name moves to its own fields. Typing a name sets it. Once the row has had
-   * an amount it is false for good, so that a correction such as "7 grain bread" stands.
-   */
-  readsName: z.boolean().optional(),
-});
-export type IngredientDraft = z.infer<typeof ingredientDraftSchema>;
+export type IngredientDraft = RecipeForm['ingredients'][number];
 
 export const hasAmount = ({ quantity, unit }: IngredientDraft) => (quantity + unit).trim() !== '';
 

@@ -9,30 +9,15 @@ import {
 import type { ZodSafeParseResult } from 'zod';
 import { newId } from '@/device/ids';
 import { isBlankDraft } from '@/features/quantities/amount-draft';
+import type { RecipeForm } from '@/features/recipe-drafts/draft';
 import { changedFields } from '@/sync/changed-fields';
 import type { FieldAddress } from './focus';
-import { checkIngredientDraft, toIngredientDrafts, type IngredientDraft } from './ingredient-drafts';
+import { checkIngredientDraft, toIngredientDrafts } from './ingredient-drafts';
 
 const rules = recipeContentSchema.shape;
 
-export interface StepDraft {
-  id: string;
-  text: string;
-  minutes: string;
-}
-
-/** A recipe as it stands in the editor's fields. */
-export interface RecipeForm {
-  title: string;
-  servings: string;
-  ingredients: IngredientDraft[];
-  steps: StepDraft[];
-  labels: string[];
-  /** Typed but not yet added. Saving adds it. */
-  newLabel: string;
-}
-
-export const EMPTY_RECIPE: RecipeContent = { title: '', servings: 4, ingredients: [], steps: [], labels: [] };
+export type { RecipeForm };
+export type StepDraft = RecipeForm['steps'][number];
 
 export const newStepDraft = (): StepDraft => ({ id: newId(), text: '', minutes: '' });
 
@@ -92,22 +77,6 @@ function shownText(form: RecipeForm) {
 
 export const formsDiffer = (a: RecipeForm, b: RecipeForm) =>
   Object.keys(changedFields(shownText(a), shownText(b))).length > 0;
-
-/** For a draft, which may break the rules: no text is lost, and `toForm` opens it again. */
-export function contentAsTyped(typed: RecipeForm): RecipeContent {
-  const { title, servings, ingredients, steps, labels } = withoutEmptyRows(typed);
-  return {
-    title,
-    servings: readWholeNumber(servings) || EMPTY_RECIPE.servings,
-    ingredients: ingredients.map((draft) => {
-      const checked = checkIngredientDraft(draft);
-      const name = [draft.quantity, draft.unit, draft.name].join(' ').trim();
-      return { id: draft.id, ...(checked?.ok ? checked.row : { name, quantity: null, unit: null }) };
-    }),
-    steps: steps.map((draft, order) => ({ ...draft, order, minutes: readStep(draft).minutes || null })),
-    labels,
-  };
-}
 
 interface CheckedForm {
   errors: Partial<Pick<RecipeForm, 'title' | 'servings' | 'newLabel'>>;

@@ -1,68 +1,69 @@
-import { contentOf, type Recipe, type RecipeContent } from '@shared-recipe-shopping/core';
+import {
+  contentOf,
+  editBetween,
+  NO_PHOTO,
+  type Recipe,
+  type RecipeContent,
+} from '@shared-recipe-shopping/core';
 import { newId } from '@/device/ids';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
 import { usePhotoUploads } from '@/features/photos/use-photo-uploads';
-import { changedFields } from '@/sync/changed-fields';
-import { useHousehold, useSignedIn, useSubmit } from '@/sync/hooks';
-import type { DraftWrite } from './drafts';
-
-/** What the editor was opened on. Later changes by other members do not move it. */
-export interface Opened {
-  recipeId?: string;
-  original?: Recipe;
-  drafts: DraftWrite[];
-  content: RecipeContent;
-  photo: PhotoChoice;
-}
-
-export const wasEdited = (before: Recipe, now: Recipe) =>
-  Object.keys(changedFields(contentOf(before), contentOf(now))).length > 0;
+import { useHousehold, useSubmit } from '@/sync/hooks';
+import type { Opened } from './opened';
 
 /** `current` is the recipe as it is now. Where there is none, saving makes a new one. */
 export function useRecipeSaving(opened: Opened, current: Recipe | undefined) {
-  const { queue } = useSignedIn().sync;
   const householdId = useHousehold().id;
   const submit = useSubmit();
   const uploads = usePhotoUploads();
+  const { seenPhotoUrl } = opened;
 
-  function savePhoto(recipeId: string, title: string, photo: PhotoChoice) {
-    if (current && photo === opened.photo) return;
-    if (opened.recipeId) uploads.discard(opened.recipeId);
-    if (photo.jpeg) uploads.add({ householdId, recipeId, jpeg: photo.jpeg });
-    else if (current) submit({ type: 'removeRecipePhoto', recipeId, title });
+  function discardWaitingPhoto() {
+    const recipeId = current?.id ?? opened.recipeId;
+    if (recipeId) uploads.discard(recipeId);
+  }
+
+  function photoToRemove({ photoUrl }: Recipe, photo: PhotoChoice) {
+    const removedSeen = seenPhotoUrl && !photo.url;
+    // The picture that was waiting when the editor opened may have arrived since.
+    const arrived = photoUrl !== seenPhotoUrl && uploads.isOwn(photoUrl);
+    if (arrived && (removedSeen || opened.photo.jpeg)) return photoUrl;
+    return removedSeen ? seenPhotoUrl : null;
+  }
+
+  function savePhoto(recipeId: string, content: RecipeContent, photo: PhotoChoice) {
+    const { jpeg } = photo;
+    // Without a draft, the picture that the editor opened with is on its way already.
+    if (current && !opened.draft && jpeg && jpeg === opened.photo.jpeg) return;
+    if (jpeg || opened.photo.jpeg || !current) discardWaitingPhoto();
+    if (jpeg)
+      return uploads.add({ householdId, recipeId, jpeg, content, replaces: seenPhotoUrl ?? NO_PHOTO });
+    const replaces = current && photoToRemove(current, photo);
+    if (replaces) submit({ type: 'removeRecipePhoto', recipeId, title: content.title, replaces });
   }
 
   function saveContent(recipeId: string, content: RecipeContent) {
     if (!current) return submit({ type: 'createRecipe', recipeId, content });
-    const changes = changedFields(contentOf(opened.original ?? current), content);
-    // Amounts mean nothing without the servings that they were written for, which someone else may change.
-    if (changes.ingredients) changes.servings = content.servings;
-    if (Object.keys(changes).length > 0) return submit({ type: 'changeRecipe', recipeId, content, changes });
-  }
-
-  function discardDraft() {
-    if (opened.recipeId && !current) uploads.discard(opened.recipeId);
-    queue.remove(opened.drafts);
+    const edit = editBetween(opened.seen ?? current, content);
+    if (Object.keys(edit.changes).length > 0)
+      return submit({ type: 'changeRecipe', recipeId, content, ...edit });
   }
 
   return {
-    discardDraft,
+    discardWaitingPhoto,
 
     /** With a refusal nothing was saved. */
     save(content: RecipeContent, photo: PhotoChoice) {
       const recipeId = current?.id ?? newId();
       const refusal = saveContent(recipeId, content);
-      if (!refusal) {
-        savePhoto(recipeId, content.title, photo);
-        queue.remove(opened.drafts);
-      }
+      if (!refusal) savePhoto(recipeId, content, photo);
       return { recipeId, refusal };
     },
 
-    remove({ id: recipeId, title }: Recipe) {
-      uploads.discard(recipeId);
-      queue.remove(opened.drafts);
-      submit({ type: 'deleteRecipe', recipeId, title });
+    remove(recipe: Recipe) {
+      discardWaitingPhoto();
+      const seen = { ...contentOf(recipe), photoUrl: recipe.photoUrl };
+      submit({ type: 'deleteSeenRecipe', recipeId: recipe.id, seen });
     },
   };
 }

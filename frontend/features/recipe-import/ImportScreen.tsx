@@ -1,12 +1,13 @@
-import { normalizeCode, SHARE_CODE_LENGTH } from '@shared-recipe-shopping/core';
+import { normalizeCode, SHARE_CODE_LENGTH, toNameKey } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { recipeCalls } from '@/api/recipes';
 import { newId } from '@/device/ids';
-import { useCall, useHousehold, useReadResult } from '@/sync/hooks';
+import { useCall, useCollection, useHousehold, useReadResult } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { replaceScreen } from '@/ui/navigation';
+import { Notice } from '@/ui/Notice';
 import { ScrollScreen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -18,6 +19,7 @@ export function ImportScreen() {
   const call = useCall();
   const readResult = useReadResult('recipes');
   const householdId = useHousehold().id;
+  const { rows } = useCollection('recipes');
   const [typed, setTyped] = useState('');
 
   const lookUp = useMutation({
@@ -26,18 +28,23 @@ export function ImportScreen() {
       const preview = await call(recipeCalls.previewShare(code));
       Keyboard.dismiss();
       // Every try at importing this preview has the same key, so a lost reply does not make two copies.
-      return { code, preview, key: newId() };
+      return { code, preview, key: newId(), heldBefore: rows };
     },
   });
   const importing = useMutation({
-    async mutationFn({ code, key }: { code: string; key: string }) {
-      const { id } = await call(recipeCalls.importShare(code, householdId, key));
+    async mutationFn({ code, key, anotherCopy }: { code: string; key: string; anotherCopy: boolean }) {
+      const request = recipeCalls.importShare(code, { householdId, anotherCopy }, `${key}-${anotherCopy}`);
+      const { id } = await call(request);
       await readResult((recipe) => recipe.id === id);
       return id;
     },
   });
-
   const found = lookUp.data;
+  // The server answers a second import with the first copy, which may have another title by now.
+  const existing =
+    found?.heldBefore.find(({ id }) => id === importing.data) ??
+    found?.heldBefore.find(({ title }) => toNameKey(title) === toNameKey(found.preview.title));
+  const open = (recipeId: string) => replaceScreen('Recipe', { recipeId });
   const find = () => !lookUp.isPending && lookUp.mutate(normalizeCode(typed));
 
   function type(text: string) {
@@ -52,12 +59,20 @@ export function ImportScreen() {
         found && (
           <>
             <ErrorText centred>{importing.error?.message}</ErrorText>
+            {existing && (
+              <Notice message={`Your household has ${existing.title} already.`}>
+                <Button variant="link" label="Open it" onPress={() => open(existing.id)} />
+              </Notice>
+            )}
             <Button
               icon="download-outline"
-              label="Import"
+              label={existing ? 'Import another copy' : 'Import'}
               busy={importing.isPending}
               onPress={() =>
-                importing.mutate(found, { onSuccess: (id) => replaceScreen('Recipe', { recipeId: id }) })
+                importing.mutate(
+                  { ...found, anotherCopy: Boolean(existing) },
+                  { onSuccess: (id) => found.heldBefore.some((held) => held.id === id) || open(id) },
+                )
               }
             />
           </>

@@ -1,14 +1,17 @@
+import { DraftNotice } from '@/features/recipe-drafts/DraftNotice';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { backToTab } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
+import { layout, space } from '@/ui/theme';
 
-export function MissingRecipe({ loaded }: { loaded: boolean }) {
+export function MissingRecipe({ recipeId, loaded }: { recipeId: string; loaded: boolean }) {
   return (
     <Screen>
       <SyncNotices />
+      <DraftNotice recipeId={recipeId} style={[layout.column, { paddingVertical: space.s }]} />
       {loaded ? (
         <EmptyState
           icon="restaurant-outline"

@@ -2,7 +2,7 @@ import { countOf, type Recipe, type RetailerRecipe } from '@shared-recipe-shoppi
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/features/photos/Photo';
-import { PHOTO_NOT_SAVED } from '@/features/photos/UploadNotice';
+import { uploadStatus } from '@/features/photos/UploadNotice';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
@@ -37,7 +37,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
             {labels.join(' · ')}
           </Text>
         )}
-        {waiting?.failure && <Text variant="error">{PHOTO_NOT_SAVED}</Text>}
+        {waiting && <Text variant={waiting.failure ? 'error' : 'secondary'}>{uploadStatus(waiting)}</Text>}
       </View>
     </Card>
   );

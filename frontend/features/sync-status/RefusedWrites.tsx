@@ -1,8 +1,6 @@
 import { countOf, kindOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { DraftNotice } from '@/features/recipe-editor/DraftNotice';
-import { isDraft } from '@/features/recipe-editor/drafts';
 import { useSignedIn } from '@/sync/hooks';
 import { keyOf, type RefusedWrite } from '@/sync/write-queue';
 import { Button } from '@/ui/Button';
@@ -13,7 +11,7 @@ import { Text } from '@/ui/Text';
 
 const describe = ({ write }: RefusedWrite) => kindOf(write).describe(write);
 
-function RefusedChanges({ refused }: { refused: RefusedWrite[] }) {
+export function RefusedWrites({ refused }: { refused: RefusedWrite[] }) {
   const { queue } = useSignedIn().sync;
   const [listing, setListing] = useState(false);
   const [first] = refused;
@@ -50,17 +48,5 @@ function RefusedChanges({ refused }: { refused: RefusedWrite[] }) {
         </Dialog>
       )}
     </Notice>
-  );
-}
-
-/** Drafts of recipes come one at a time, since each needs the editor. */
-export function RefusedWrites({ refused }: { refused: RefusedWrite[] }) {
-  const draft = refused.find(isDraft);
-  const others = refused.filter((refusedWrite) => !isDraft(refusedWrite));
-  return (
-    <>
-      {draft && <DraftNotice draft={draft} />}
-      {others.length > 0 && <RefusedChanges refused={others} />}
-    </>
   );
 }

@@ -1,5 +1,11 @@
 import multipart from '@fastify/multipart';
-import { idField, recipeSchema, savedRecipe } from '@shared-recipe-shopping/core';
+import {
+  idField,
+  photoWriteSchema,
+  recipeSchema,
+  requireSeenPhoto,
+  savedRecipe,
+} from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { forMembersOfRecipe, RECIPE, recipeParams as params, requireRecipe } from '../recipes/access';
@@ -30,14 +36,18 @@ export async function photoRoutes(api: Api, context: Context) {
           summary: "Set a recipe's photo",
           description: 'The body is multipart/form-data, with a JPEG, PNG or WebP file in the field `photo`.',
           params,
+          querystring: photoWriteSchema,
           response,
         },
       },
       async (request, reply) => {
         const photo = await receivePhoto(request);
-        return writeToHousehold(context, request, reply, async (write) =>
-          savedRecipe(await setPhoto(write, await requireRecipe(write.db, request), photo)),
-        );
+        return writeToHousehold(context, request, reply, async (write) => {
+          const recipe = await requireRecipe(write.db, request);
+          // The same picture again replaces nothing.
+          if (!recipe.photoUrl?.endsWith(photo.digest)) requireSeenPhoto(recipe, request.query.replaces);
+          return savedRecipe(await setPhoto(write, recipe, photo));
+        });
       },
     );
   });

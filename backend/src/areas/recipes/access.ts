@@ -5,7 +5,8 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
 import { notFound } from '../../platform/http/errors';
 import { findEarlierWrite } from '../../sync/stored-writes';
-import { findHouseholdIdForMember, findRecipe } from './queries';
+import { findByAnyId, findByOtherId } from './other-ids';
+import { findHouseholdIdForMember } from './queries';
 
 export const RECIPE = '/recipes/:recipeId';
 export const recipeParams = z.object({ recipeId: idField });
@@ -18,6 +19,7 @@ export const forMembersOfRecipe = ({ database: { db } }: Context): FastifyContex
     const recipeId = recipeParams.safeParse(request.params).data?.recipeId;
     const householdId =
       (recipeId && (await findHouseholdIdForMember(db, recipeId, request.session.userId))) ??
+      (recipeId && (await findByOtherId(db, request.session.userId, recipeId))?.householdId) ??
       // A repeated write gets its first outcome, even when the recipe has gone since.
       (await findEarlierWrite(db, request))?.householdId;
     if (!householdId) throw recipeGone();
@@ -26,7 +28,8 @@ export const forMembersOfRecipe = ({ database: { db } }: Context): FastifyContex
 });
 
 export async function requireRecipe(db: Db, request: FastifyRequest & { params: { recipeId: string } }) {
-  const recipe = await findRecipe(db, request.household.id, 'id', request.params.recipeId);
+  const asker = { userId: request.session.userId, householdId: request.household.id };
+  const recipe = await findByAnyId(db, asker, request.params.recipeId);
   if (!recipe) throw recipeGone();
   return recipe;
 }

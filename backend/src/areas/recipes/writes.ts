@@ -1,11 +1,10 @@
 import { createRecipe, savedRecipe, type NewRecipe, type Recipe } from '@shared-recipe-shopping/core';
 import type { LockedHousehold } from '../../sync/write';
-import { countRecipes, findRecipe, insertRecipe, knownLabelsFor } from './queries';
+import { findByAnyId } from './other-ids';
+import { countRecipes, insertRecipe, knownLabelsFor } from './queries';
 
-export const loadRecipe = (
-  { db, household }: LockedHousehold,
-  { params }: { params: { recipeId: string } },
-) => findRecipe(db, household.id, 'id', params.recipeId);
+export const loadRecipe = ({ db, stamp }: LockedHousehold, { params }: { params: { recipeId: string } }) =>
+  findByAnyId(db, stamp, params.recipeId);
 
 export const needsOfNewRecipe = async (locked: LockedHousehold, recipe: Pick<Recipe, 'id' | 'labels'>) => ({
   count: await countRecipes(locked.db, locked.household.id),

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { FormList } from '@/features/recipe-editor/FormList';
-import { checkForm, EMPTY_RECIPE, toForm } from '@/features/recipe-editor/recipe-form';
+import { EMPTY_RECIPE } from '@/features/recipe-drafts/draft';
+import { checkForm, toForm } from '@/features/recipe-editor/recipe-form';
 
 const mockFieldDrawn = jest.fn();
 // Icons load their font after a test has ended.

@@ -3,6 +3,10 @@ import { createStore } from 'zustand/vanilla';
 import { PhotoUploads } from '@/features/photos/photo-uploads';
 import { offlineFailure, RequestFailure } from '@/api/client';
 import { WriteQueue } from '@/sync/write-queue';
+import format1 from './stored-photo-1.json';
+
+let mockIds = 0;
+jest.mock('@/device/ids', () => ({ newId: () => `id-${++mockIds}` }));
 
 const mockFiles = new Map();
 jest.mock('expo-file-system', () => ({
@@ -18,7 +22,7 @@ jest.mock('expo-file-system', () => ({
 }));
 
 const wait = (seconds = 0) => jest.advanceTimersByTimeAsync(seconds * 1000);
-const picture = (jpeg) => ({ householdId: 'home', recipeId: 'cake', jpeg });
+const picture = (jpeg) => ({ householdId: 'home', recipeId: 'cake', jpeg, replaces: '/old' });
 
 function memoryStore() {
   const records = new Map();
@@ -33,19 +37,23 @@ function memoryStore() {
 /** `answer` decides each upload's outcome; `sent` lists the files that went out. */
 function start({ store = memoryStore(), userId = 'cook' } = {}) {
   const sent = [];
+  const tries = [];
+  const recipe = { id: 'cake', photoUrl: '/old' };
   const answer = jest.fn(async () => ({ photoUrl: '/new' }));
   const sync = {
     environment: { userId },
     state: createStore(() => ({ socketDown: false })),
     queue: new WriteQueue(memoryStore(), userId, 'writer'),
+    collection: () => ({ rows: [recipe] }),
     readResult: async () => {},
-    callOnline({ data, signal }) {
+    callOnline({ data, signal, params, headers }) {
+      tries.push({ ...params, key: headers['idempotency-key'] });
       sent.push(mockFiles.get(data.getAll('photo')[0].uri));
       return answer(signal);
     },
   };
   const uploads = new PhotoUploads(sync, store);
-  return { sync, store, uploads, sent, answer, waiting: () => uploads.state.getState().cake };
+  return { sync, store, uploads, sent, tries, recipe, answer, waiting: () => uploads.state.getState().cake };
 }
 
 beforeEach(() => {
@@ -104,7 +112,7 @@ test('removing a picture stops its upload', async () => {
   expect(answer.mock.lastCall[0].aborted).toBe(true);
 });
 
-test('a waiting picture outlives the app, for its own user only, until its recipe turns out deleted', async () => {
+test('a waiting picture outlives the app, for its own user only, also when its recipe turns out deleted', async () => {
   const { store, uploads, answer } = start();
   answer.mockRejectedValue(offlineFailure());
   uploads.add(picture('AAAA'));
@@ -114,5 +122,55 @@ test('a waiting picture outlives the app, for its own user only, until its recip
   const [other, same] = [start({ store, userId: 'other' }), start({ store })];
   same.answer.mockRejectedValue(new RequestFailure('Deleted', 'not_found', 404));
   await wait();
-  expect([other.sent, same.sent, await store.keys()]).toEqual([[], ['base64 AAAA'], []]);
+  expect([other.sent, same.sent, await store.keys()]).toEqual([[], ['base64 AAAA'], ['photos/cook/cake']]);
+});
+
+test('every try names the photo that was seen, under one key', async () => {
+  const { uploads, tries, recipe, answer } = start();
+  answer.mockRejectedValueOnce(offlineFailure());
+  uploads.add(picture('AAAA'));
+  await wait();
+  recipe.photoUrl = '/theirs';
+  await wait(60);
+  expect(tries).toEqual([{ replaces: '/old', key: expect.any(String) }, tries[0]]);
+});
+
+test("a second picture replaces the device's own first one without a question", async () => {
+  const { uploads, tries, recipe } = start();
+  uploads.add(picture('AAAA'));
+  await wait();
+  recipe.photoUrl = '/new';
+  uploads.add(picture('BBBB'));
+  await wait();
+  expect(tries.map(({ replaces }) => replaces)).toEqual(['/old', '/new']);
+});
+
+test('a picture that another tab has discarded is not sent again', async () => {
+  const { store, uploads, sent, answer, waiting } = start();
+  answer.mockRejectedValueOnce(offlineFailure());
+  uploads.add(picture('AAAA'));
+  await wait();
+  await store.remove('photos/cook/cake');
+  await wait(60);
+  expect([sent.length, waiting()]).toEqual([1, undefined]);
+});
+
+test('a picture that the device has no room for says so, and is still sent', async () => {
+  const { uploads, answer, waiting } = start({
+    store: { ...memoryStore(), set: () => Promise.reject(new Error('full')) },
+  });
+  answer.mockRejectedValueOnce(offlineFailure());
+  uploads.add(picture('AAAA'));
+  await wait();
+  expect(waiting().isStored).toBe(false);
+  await wait(60);
+  expect([answer.mock.calls.length, waiting()]).toEqual([2, undefined]);
+});
+
+test('a picture of format 1 is sent, and replaces no photo unasked', async () => {
+  const store = memoryStore();
+  for (const [key, text] of Object.entries(format1)) await store.set(key, text);
+  const { sent, tries } = start({ store });
+  await wait();
+  expect([sent, tries[0].replaces, await store.keys()]).toEqual([['base64 AAAA'], 'none', []]);
 });

@@ -1,13 +1,7 @@
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
-import {
-  addLabel,
-  checkForm,
-  EMPTY_RECIPE,
-  formsDiffer,
-  newStepDraft,
-  toForm,
-} from '@/features/recipe-editor/recipe-form';
+import { EMPTY_RECIPE } from '@/features/recipe-drafts/draft';
+import { addLabel, checkForm, formsDiffer, newStepDraft, toForm } from '@/features/recipe-editor/recipe-form';
 
 const formWith = (fields) => ({ ...toForm({ ...EMPTY_RECIPE, title: 'Soup' }), ...fields });
 

@@ -1,0 +1,54 @@
+import { isSameContent, type WriteOf } from '@shared-recipe-shopping/core';
+import type { PhotoUploads } from '@/features/photos/photo-uploads';
+import type { Upload } from '@/features/photos/upload';
+import { keyOf, type RefusedWrite, type WriteQueue } from '@/sync/write-queue';
+import { EMPTY_RECIPE, type Draft } from './draft';
+import type { DraftStore } from './draft-store';
+
+type RefusedSave = RefusedWrite & { write: WriteOf<'createRecipe' | 'changeRecipe'> };
+
+const isSave = (refused: RefusedWrite): refused is RefusedSave =>
+  refused.write.type === 'createRecipe' ||
+  (refused.write.type === 'changeRecipe' && Object.keys(refused.write.changes).length > 0);
+
+/** An edit that was made on top of a refused one holds that one's changes too, and takes its place. */
+function draftOfSave(refused: RefusedSave, drafts: Draft[]) {
+  const { write, householdId, refusal } = refused;
+  const { recipeId, content } = write;
+  const seen = write.type === 'changeRecipe' && write.seen ? { ...content, ...write.seen } : undefined;
+  const earlier = drafts.find(
+    ({ text, ...draft }) =>
+      seen && draft.recipeId === recipeId && 'content' in text && isSameContent(text.content, seen),
+  );
+  // Named after the write, so that two browser tabs make one draft of it.
+  const id = keyOf(refused).replace('.', '-');
+  return { id, householdId, recipeId, seen, ...earlier, text: { content }, refusal };
+}
+
+function draftOfPhoto({ id, householdId, recipeId, content, jpeg, failure }: Upload, drafts: Draft[]) {
+  const own = drafts.find((draft) => draft.recipeId === recipeId && (draft.jpeg ?? jpeg) === jpeg);
+  const text = { content: content ?? EMPTY_RECIPE };
+  return { id, householdId, recipeId, text, refusal: failure?.message, ...own, jpeg };
+}
+
+/** Makes drafts of the saves that the server refuses, and of the pictures whose recipe is gone. */
+export function rescueIntoDrafts(store: DraftStore, queue: WriteQueue, uploads: PhotoUploads) {
+  async function move(draft: Omit<Draft, 'keptAt'>, removeOriginal: () => void) {
+    const kept = store.keep(draft);
+    removeOriginal();
+    // A full device has room once the original is gone.
+    if (!(await kept) && store.drafts.some(({ id }) => id === draft.id)) await store.keep(draft);
+  }
+
+  // One at a time: removing the original calls this again.
+  function rescueNext() {
+    const refused = queue.state.getState().refused.find(isSave);
+    const upload = uploads.waiting.find(({ failure }) => failure?.status === 404);
+    if (refused) void move(draftOfSave(refused, store.drafts), () => queue.remove([refused]));
+    else if (upload) void move(draftOfPhoto(upload, store.drafts), () => uploads.discard(upload.recipeId));
+  }
+
+  queue.state.subscribe(rescueNext);
+  uploads.state.subscribe(rescueNext);
+  rescueNext();
+}
