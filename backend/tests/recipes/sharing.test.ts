@@ -117,6 +117,17 @@ test('misses on every route that takes a code count toward one limit', async () 
   expect((await importing(code)).status).toBe(200);
 });
 
+test('a second import of a code gives the first copy, unless another is asked for', async () => {
+  const { code, friend, importing, imported } = await sharedCake();
+  const { body: copy } = await importing(code);
+  await friend.patch(`/recipes/${copy.id}`, { title: 'Ours' });
+  expect((await importing(code)).body).toMatchObject({ id: copy.id, title: 'Ours' });
+  expect(await imported()).toHaveLength(1);
+
+  await friend.post(`/share/${code}/import`, { householdId: copy.householdId, anotherCopy: true });
+  expect((await imported()).map(({ title }) => title).sort()).toEqual([copy.title, 'Ours']);
+});
+
 test('a repeated import makes one copy, and none goes to a household of strangers', async () => {
   const { code, home, friend, importing, imported } = await sharedCake();
   const key = withKey();

@@ -6,7 +6,7 @@ import {
   typedCodeField,
 } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { householdParams } from '../../platform/access/household-params';
@@ -19,6 +19,7 @@ import { tryCode } from '../../platform/http/typed-codes';
 import { setStoredPhoto } from '../photos/queries';
 import { photoSchema, sendPhoto } from '../photos/send';
 import { forMembersOfRecipe, RECIPE, recipeParams, requireRecipe } from '../recipes/access';
+import { findRecipe } from '../recipes/queries';
 import { addRecipe } from '../recipes/writes';
 import { writeToHousehold } from '../../sync/write';
 import { createShare, findLiveShare } from './queries';
@@ -26,6 +27,10 @@ import { createShare, findLiveShare } from './queries';
 const SHARE = '/share/:code';
 const params = z.object({ code: typedCodeField });
 const config = { access: 'user' } as const;
+
+/** A household's first copy has an id that follows from the code, so that a second import finds it. */
+const idOfFirstCopy = (householdId: string, { code, expiresAt }: { code: string; expiresAt: number }) =>
+  createHash('sha256').update([householdId, code, expiresAt].join()).digest('hex').slice(0, 32);
 
 export function sharingRoutes(api: Api, context: Context) {
   const { database } = context;
@@ -87,9 +92,11 @@ export function sharingRoutes(api: Api, context: Context) {
     {
       config,
       schema: {
-        summary: 'Copy a shared recipe to a household',
+        summary: 'Copy a shared recipe to a household, unless it has a copy',
         params,
-        body: householdParams,
+        body: householdParams.extend({
+          anotherCopy: z.boolean('anotherCopy must be true or false').optional(),
+        }),
         response: { 200: recipeSchema },
       },
     },
@@ -101,9 +108,12 @@ export function sharingRoutes(api: Api, context: Context) {
         request,
         reply,
         async (write) => {
+          const id = idOfFirstCopy(household.id, share);
+          const copy = await findRecipe(write.db, household.id, 'id', id);
+          if (copy && !request.body.anotherCopy) return { changes: { recipes: {} }, reply: copy };
           const recipe = await addRecipe(write, {
             ...share.content,
-            id: randomUUID(),
+            id: copy ? randomUUID() : id,
             origin: 'imported',
           });
           return savedRecipe(
