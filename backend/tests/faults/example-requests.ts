@@ -54,7 +54,7 @@ export function exampleBodies({ householdId, itemId }) {
     [`POST ${home}/recipes`]: { id, ...recipe },
     [`POST ${home}/recipes/from-retailer`]: { id, externalId: 'unknown' },
     'PATCH /recipes/:recipeId': recipe,
-    'POST /recipes/:recipeId/deletion': { seen: { ...recipe, photoUrl: null } },
+    'POST /recipes/:recipeId/deletion': { seen: { ...recipe, photoUrl: '/api/photo' } },
     'POST /share/:code/import': { householdId },
   };
 }
