@@ -20,6 +20,7 @@ export const LIMITS = {
   itemsPerHousehold: 5_000,
   recipesPerHousehold: 10_000,
   itemsPerSavedList: 500,
+  suggestionNames: 10_000,
   itemsPerAdd: 500,
   savedListsPerHousehold: 200,
   recipeBytesPerHousehold: 50 * 1024 * 1024,

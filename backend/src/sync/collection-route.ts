@@ -1,8 +1,8 @@
 import {
   COLLECTIONS,
   INCLUDED_WRITES_HEADER,
-  MAX_WRITERS_PER_READ,
   toEntityTag,
+  writersField,
   type CollectionName,
   type CollectionRows,
 } from '@shared-recipe-shopping/core';
@@ -14,35 +14,36 @@ import { householdParams } from '../platform/access/household-params';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import type { Api } from '../platform/http/api';
 import { requireMember } from '../platform/access/guard';
+import type { RowSource } from './changed-rows';
+import { changesRoute } from './changes-route';
 import { CACHED_BYTES, sendRendering, splitIntoPages, type Rendering, type RowSize } from './renderings';
 import { latestWriteKeys } from './stored-writes';
 
 const BYTES_PER_ID = 100;
 
-const querystring = z.object({
-  writers: z
-    .string()
-    .regex(
-      new RegExp(`^[\\w-]{1,64}(,[\\w-]{1,64}){0,${MAX_WRITERS_PER_READ - 1}}$`),
-      'The writers are not valid',
-    )
-    .optional(),
-});
+const querystring = z.object({ writers: writersField.optional() });
 
-/** Adds the GET route of one collection. Each revision is rendered once, and answers 304 to those who hold it. */
+/**
+ * Adds the two reads of one collection: its changes, and all of it. Each revision of the whole is rendered
+ * once, and answers 304 to those who hold it.
+ */
 export function collectionRoute<Name extends CollectionName>(
   api: Api,
-  { database }: Context,
+  context: Context,
   collection: {
     name: Name;
     summary: string;
     rowSchema: z.ZodType;
+    source: RowSource;
     /** The rows, or their JSON array as text. With `ids`, only those. */
     load(db: Db, householdId: string, ids?: string[]): Promise<CollectionRows[Name][] | string>;
     /** For a collection that can be too large to hold in memory. */
     sizes?(db: Db, householdId: string): Promise<RowSize[]>;
   },
 ) {
+  changesRoute(api, context, collection);
+
+  const { database } = context;
   const { name, summary, rowSchema, load, sizes } = collection;
   const renderings = new LRUCache<string, Rendering>({
     maxSize: CACHED_BYTES,

@@ -76,16 +76,22 @@ async function* piecesOf({ head, pages, rowBytes }: Paged, loadPage: LoadPage) {
   yield ']}';
 }
 
-export async function sendRendering(reply: FastifyReply, rendering: Rendering, loadPage: LoadPage) {
+/** Readies the reply for JSON, and says whether the client takes it compressed. */
+function negotiateGzip(reply: FastifyReply) {
   reply.type(JSON_TYPE).header('vary', 'accept-encoding');
-  const takesGzip = /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(reply.request.headers['accept-encoding'] ?? '');
-  if ('pages' in rendering) {
-    const json = Readable.from(piecesOf(rendering, loadPage), { objectMode: false });
-    if (!takesGzip) return reply.send(json);
-    // A failure reaches Fastify through the last stream.
-    return reply.header('content-encoding', 'gzip').send(pipeline(json, createGzip(FAST), () => {}));
-  }
-  if (!takesGzip || rendering.json.length < COMPRESS_FROM_BYTES) return reply.send(rendering.json);
-  rendering.gzipped ??= promisify(gzip)(rendering.json, FAST);
-  return reply.header('content-encoding', 'gzip').send(await rendering.gzipped);
+  return /\bgzip\b(?!;\s*q=0(?!\.\d*[1-9]))/.test(reply.request.headers['accept-encoding'] ?? '');
+}
+
+export async function sendJson(reply: FastifyReply, whole: Whole) {
+  if (!negotiateGzip(reply) || whole.json.length < COMPRESS_FROM_BYTES) return reply.send(whole.json);
+  whole.gzipped ??= promisify(gzip)(whole.json, FAST);
+  return reply.header('content-encoding', 'gzip').send(await whole.gzipped);
+}
+
+export async function sendRendering(reply: FastifyReply, rendering: Rendering, loadPage: LoadPage) {
+  if (!('pages' in rendering)) return sendJson(reply, rendering);
+  const json = Readable.from(piecesOf(rendering, loadPage), { objectMode: false });
+  if (!negotiateGzip(reply)) return reply.send(json);
+  // A failure reaches Fastify through the last stream.
+  return reply.header('content-encoding', 'gzip').send(pipeline(json, createGzip(FAST), () => {}));
 }

@@ -3,15 +3,24 @@ import type { Context } from '../platform/context';
 import { compiledOnce } from '../platform/database/compiled-once';
 import type { Transaction } from '../platform/database/database';
 import type { HouseholdRow } from '../platform/database/tables/households';
+import { endEpoch, recordRemoval } from './history';
 
 const saveRevisions = compiledOnce(
   (
     db,
-    { id, revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision }: HouseholdRow,
+    {
+      id,
+      epoch,
+      revision,
+      itemsRevision,
+      frequenciesRevision,
+      savedListsRevision,
+      recipesRevision,
+    }: HouseholdRow,
   ) =>
     db
       .updateTable('households')
-      .set({ revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision })
+      .set({ epoch, revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision })
       .where('id', '=', id),
 );
 
@@ -24,22 +33,31 @@ export const nextRevision = (locked: HouseholdRow) => locked.revision + 1;
 
 /** Raises a locked household's revision and pushes the change to its sockets after commit. */
 export async function publishChange(
-  { database }: Context,
+  { database, now }: Context,
   transaction: Transaction,
   locked: HouseholdRow,
   { changes = {}, household, write }: HouseholdChange,
+  epoch = database.epoch(),
 ) {
   const revision = nextRevision(locked);
-  const raised = { ...locked, revision };
+  const raised = { ...locked, epoch, revision };
+  if (epoch !== locked.epoch) await endEpoch(transaction.db, locked.id);
   const since: ChangeMessage['since'] = {};
   for (const name of Object.keys(changes) as CollectionName[]) {
     since[name] = locked[`${name}Revision`];
     raised[`${name}Revision`] = revision;
+    const { removed = [] } = changes[name] ?? {};
+    if (removed.length > 0)
+      await recordRemoval(
+        transaction.db,
+        { householdId: locked.id, collection: name, revision, madeAt: now() },
+        removed,
+      );
   }
   await saveRevisions(transaction.db, raised);
   const message: ChangeMessage = {
     type: 'change',
-    epoch: database.epoch(),
+    epoch,
     revision,
     write,
     changes,

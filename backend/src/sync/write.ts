@@ -71,10 +71,11 @@ export async function writeToHousehold<Reply extends FastifyReply>(
   const key = idempotencyKeyOf(request);
 
   const json = await context.database.transact(async (transaction) => {
-    // They run in this order, so the second sees whatever the first has waited for.
-    const [household, earlier] = await Promise.all([
+    // They run in this order, so the others see whatever the first has waited for.
+    const [household, earlier, epoch] = await Promise.all([
       lockHouseholdOfMember(transaction.db, householdId, userId),
       findEarlierWrite(transaction.db, request),
+      context.database.epochIn(transaction.db),
     ]);
     if (!household) throw notAMember();
     if (earlier) {
@@ -85,10 +86,16 @@ export async function writeToHousehold<Reply extends FastifyReply>(
     const stamp = { householdId, userId, at: new Date(context.now()).toISOString() };
     const outcome = await work({ ...transaction, household, stamp });
     if (addsData(request, outcome) && !context.database.hasRoom()) throw storageFull();
-    await publishChange(context, transaction, household, {
-      ...outcome,
-      write: key ? { userId, key } : undefined,
-    });
+    await publishChange(
+      context,
+      transaction,
+      household,
+      {
+        ...outcome,
+        write: key ? { userId, key } : undefined,
+      },
+      epoch,
+    );
     const json = outcome.reply === undefined ? null : JSON.stringify(outcome.reply);
     await rememberReply(context, transaction, request, household, json);
     return json;

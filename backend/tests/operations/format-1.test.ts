@@ -75,6 +75,13 @@ test('a database of format 1 opens whole', async () => {
     expect((await readPhoto(cook, recipe.photoUrl)).body.toString('hex')).toMatch(/^ffd8.+ffd9$/);
   }
 
+  // A device that held the rows of before the migration, at revision 7, has to read them anew.
+  expect(await read('changes/items?epoch=95cd928cb178&revision=7')).toMatchObject({
+    startedOver: 'outdated',
+    upserted: { length: 2 },
+  });
+  expect((await read('recipes')).revision).toBe(8);
+
   // The first key was used before the upgrade.
   for (const key of ['phone.1', 'phone.2'])
     await cook.post(`${path}/items`, { items: [newItem(key)] }, withKey(key));

@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startPostgresCluster } from '../../../scripts/lib/postgres-cluster.js';
+import { follower } from '../support/changes';
 import { apiClient, newItem, withKey } from '../support/client';
 import { runOnPostgres, SECRET_KEY } from '../support/databases';
 import { eventually, freshDeployment, namesOn } from '../support/deployment';
@@ -114,6 +115,31 @@ test('phones follow a dump that is restored under running servers', async () => 
   await eventually(() => expect(phone.names()).toContain('After'));
   run('pg_restore', '--clean', '--if-exists', '--single-transaction', dump);
   await expectPhoneToCatchUp(['Before']);
+});
+
+test('a restart costs no rows, and a restore is noticed even when a write follows it at once', async () => {
+  const { env, schema, startWithHousehold } = await freshDeployment(cluster.url);
+  const { client, home } = await startWithHousehold();
+  const add = (name, key = withKey()) =>
+    eventually(async () =>
+      expect((await client.post(`${home.path}/items`, { items: [newItem(name)] }, key)).status).toBe(200),
+    );
+  const dump = join(env.DATA_DIR, 'backup.dump');
+  const run = (name, ...args) => execFileSync(cluster.program(name), [`--dbname=${cluster.url}`, ...args]);
+  const copy = follower(home, 'items');
+
+  await add('Before');
+  await copy.readAll(client);
+  cluster.restart();
+  expect(await eventually(() => copy.readPage(client))).toMatchObject({ upserted: [] });
+  await add('Kept');
+  run('pg_dump', '--format=custom', `--schema=${schema}`, `--file=${dump}`);
+  await add('Lost');
+  expect((await copy.readPage(client)).upserted).toHaveLength(2);
+  run('pg_restore', '--clean', '--if-exists', '--single-transaction', dump);
+  await add('Next');
+  expect((await copy.readPage(client)).startedOver).toBe('restored');
+  expect([...copy.rows.values()].map(({ name }) => name)).toEqual(['Before', 'Kept', 'Next']);
 });
 
 test('a database that cannot hold all text is refused at the start', async () => {

@@ -1,9 +1,12 @@
+import { z } from 'zod';
+import { storedContentSchema } from '../recipes/stored-content';
+import { optionalText } from './fields';
 import type { Household } from './households';
-import type { Recipe } from './recipes';
-import type { SavedList } from './saved-lists';
-import type { ItemFrequency, ShoppingItem } from './shopping';
+import { recipeSchema, type Recipe } from './recipes';
+import { savedListSchema, type SavedList } from './saved-lists';
+import { itemFrequencySchema, shoppingItemSchema, type ItemFrequency, type ShoppingItem } from './shopping';
 
-/** The parts of a household that are read whole and kept current by pushes. */
+/** The parts of a household that devices hold a copy of. */
 export interface CollectionRows {
   items: ShoppingItem;
   frequencies: ItemFrequency;
@@ -13,12 +16,25 @@ export interface CollectionRows {
 export type CollectionName = keyof CollectionRows;
 
 export const COLLECTIONS: {
-  [Name in CollectionName]: { path: string; keyOf(row: CollectionRows[Name]): string };
+  [Name in CollectionName]: {
+    path: string;
+    keyOf(row: CollectionRows[Name]): string;
+    /** A row as a device stores it: its shape without the rules for new input, which older rows may break. */
+    storedRow: z.ZodType<CollectionRows[Name]>;
+  };
 } = {
-  items: { path: 'items', keyOf: (item) => item.id },
-  frequencies: { path: 'frequencies', keyOf: (frequency) => frequency.nameKey },
-  savedLists: { path: 'saved-lists', keyOf: (list) => list.id },
-  recipes: { path: 'recipes', keyOf: (recipe) => recipe.id },
+  items: { path: 'items', keyOf: (item) => item.id, storedRow: shoppingItemSchema },
+  frequencies: {
+    path: 'frequencies',
+    keyOf: (frequency) => frequency.nameKey,
+    storedRow: itemFrequencySchema,
+  },
+  savedLists: { path: 'saved-lists', keyOf: (list) => list.id, storedRow: savedListSchema },
+  recipes: {
+    path: 'recipes',
+    keyOf: (recipe) => recipe.id,
+    storedRow: recipeSchema.extend(storedContentSchema.shape),
+  },
 };
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
@@ -39,11 +55,40 @@ export type CollectionChanges = { [Name in CollectionName]?: RowChanges<Collecti
 export const INCLUDED_WRITES_HEADER = 'included-writes';
 export const MAX_WRITERS_PER_READ = 100;
 
-export type CollectionReply<Name extends CollectionName> = {
-  epoch: string;
-  /** The household's revision at the last write to this collection. */
-  revision: number;
-} & Record<Name, CollectionRows[Name][]>;
+export const writersField = z
+  .string()
+  .regex(
+    new RegExp(`^[\\w-]{1,64}(,[\\w-]{1,64}){0,${MAX_WRITERS_PER_READ - 1}}$`),
+    'The writers are not valid',
+  );
+
+/** How far a client has read a collection. Each page says it, and the next read sends it back. */
+export const syncPositionSchema = z.object({
+  epoch: z
+    .string()
+    .regex(/^[\w-]{1,64}$/, 'The epoch is not valid')
+    .describe("That of the household's last write."),
+  revision: z.int().nonnegative().describe("The household's revision."),
+  after: optionalText('The place', 1_000)
+    .regex(/^\d{1,15}\./, 'The place is not valid')
+    .optional()
+    .describe('Where the next page starts. The last page has none.'),
+});
+export type SyncPosition = z.infer<typeof syncPositionSchema>;
+
+export const changesPageSchema = <Row extends z.ZodType>(row: Row) =>
+  syncPositionSchema.extend({
+    startedOver: z
+      .enum(['restored', 'outdated'])
+      .optional()
+      .describe('The changes since the position are not known, so this is the first page of all rows.'),
+    removed: z.array(z.string()).describe('Apply these before `upserted`.'),
+    upserted: z.array(row),
+    included: z.array(z.string()).describe("On the last page: the key of each named writer's latest write."),
+  });
+export type ChangesPage<Name extends CollectionName> = z.infer<
+  ReturnType<typeof changesPageSchema<z.ZodType<CollectionRows[Name]>>>
+>;
 
 export const toEntityTag = (epoch: string, revision: number) => `W/"${epoch}-${revision}"`;
 

@@ -1,5 +1,6 @@
 import type { ItemFrequency, NameCount } from '../api/shopping';
 import { DAY } from '../durations';
+import { LIMITS } from '../limits';
 import { foodOf } from '../quantities/show-ingredient';
 import { compareText, foldForSearch, toNameKey } from '../text';
 
@@ -44,6 +45,19 @@ export function uncountAdds(known: ItemFrequency[], names: NameCount[]) {
 
 const suggestionScore = ({ count, lastAddedAt }: ItemFrequency, now: number) =>
   count * 0.5 ** (Math.max(0, now - Date.parse(lastAddedAt)) / DAY / HALF_LIFE_DAYS);
+
+// Low enough that what is bought once a year is still known the next year.
+const FADED_SCORE = 1e-4;
+/** How long a name that was added once takes to fade. */
+export const SOONEST_FADING = -Math.log2(FADED_SCORE) * HALF_LIFE_DAYS * DAY;
+
+/** The keys of the names that have decayed to nothing, and of the weakest ones past the limit. */
+export const fadedNames = (frequencies: ItemFrequency[], now: number) =>
+  frequencies
+    .map((frequency) => ({ nameKey: frequency.nameKey, score: suggestionScore(frequency, now) }))
+    .sort((a, b) => b.score - a.score)
+    .filter(({ score }, rank) => score < FADED_SCORE || rank >= LIMITS.suggestionNames)
+    .map(({ nameKey }) => nameKey);
 
 // Each word gets a space in front, so that "starts a word" is a plain substring test.
 const toWords = (text: string) =>

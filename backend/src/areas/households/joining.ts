@@ -44,6 +44,8 @@ export function createHousehold(context: Context, request: FastifyRequest, name:
       creatorId: userId,
       inviteCode: await unusedInviteCode(db),
       createdAt: new Date(context.now()).toISOString(),
+      epoch: context.database.epoch(),
+      historyFrom: 0,
       revision: 0,
       itemsRevision: 0,
       frequenciesRevision: 0,

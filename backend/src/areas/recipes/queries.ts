@@ -1,8 +1,17 @@
 import { labelKey, type Recipe } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/errors';
+import { rowSource } from '../../sync/changed-rows';
+import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 import { requireRoom } from './room';
+
+export const RECIPE_ROWS = rowSource({
+  table: 'recipes',
+  key: 'id',
+  large: 'json',
+  toJson: ({ json }) => json,
+});
 
 const recipesOf = (db: Db, householdId: string) =>
   db.selectFrom('recipes').where('householdId', '=', householdId);
@@ -79,7 +88,7 @@ export async function insertRecipe(locked: LockedHousehold, recipe: Recipe) {
   await requireRoom(locked, 'recipes', text);
   await db
     .insertInto('recipes')
-    .values({ id, householdId, externalId, ...text })
+    .values({ id, householdId, externalId, ...text, revision: nextRevision(locked.household) })
     .onConflict((conflict) => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => new ApiError(409, 'id_taken', 'A recipe with this id exists already'));
@@ -91,7 +100,11 @@ export async function updateRecipe(locked: LockedHousehold, recipe: Recipe) {
   const text = textOf(recipe);
   const old = await db.selectFrom('recipes').select('bytes').where('id', '=', recipe.id).executeTakeFirst();
   await requireRoom(locked, 'recipes', { ...text, replaces: old?.bytes });
-  await db.updateTable('recipes').set(text).where('id', '=', recipe.id).execute();
+  await db
+    .updateTable('recipes')
+    .set({ ...text, revision: nextRevision(locked.household) })
+    .where('id', '=', recipe.id)
+    .execute();
   await indexLabels(db, recipe);
 }
 

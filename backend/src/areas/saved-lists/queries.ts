@@ -1,11 +1,20 @@
 import type { RowChanges, SavedList } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
 import type { SavedListTables } from '../../platform/database/tables/saved-lists';
+import { rowSource } from '../../sync/changed-rows';
+import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 
-const toSavedList = (row: SavedListTables['savedLists']): SavedList => ({
+const toSavedList = ({ revision: _revision, ...row }: SavedListTables['savedLists']): SavedList => ({
   ...row,
   items: JSON.parse(row.items),
+});
+
+export const SAVED_LIST_ROWS = rowSource({
+  table: 'savedLists',
+  key: 'id',
+  large: 'items',
+  toJson: (row) => JSON.stringify(toSavedList(row)),
 });
 
 const listsOf = (db: Db, householdId: string) =>
@@ -24,7 +33,7 @@ export async function saveSavedLists(
   { upserted = [], removed = [] }: RowChanges<SavedList>,
 ) {
   for (const list of upserted) {
-    const row = { ...list, items: JSON.stringify(list.items) };
+    const row = { ...list, items: JSON.stringify(list.items), revision: nextRevision(household) };
     await db
       .insertInto('savedLists')
       .values(row)

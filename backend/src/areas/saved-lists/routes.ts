@@ -4,7 +4,7 @@ import type { Api } from '../../platform/http/api';
 import { collectionRoute } from '../../sync/collection-route';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { findSavedList, listSavedLists, saveSavedLists } from './queries';
+import { findSavedList, listSavedLists, SAVED_LIST_ROWS, saveSavedLists } from './queries';
 
 const load = ({ db, household }: LockedHousehold, { params }: { params: { listId: string } }) =>
   findSavedList(db, household.id, params.listId);
@@ -18,6 +18,7 @@ export function savedListRoutes(api: Api, context: Context) {
     summary: 'Read the saved lists',
     rowSchema: savedListSchema,
     load: listSavedLists,
+    source: SAVED_LIST_ROWS,
   });
 
   writeRoute(api, context, 'createSavedList', {

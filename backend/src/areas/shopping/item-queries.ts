@@ -8,16 +8,29 @@ import {
 import { compiledInBatches, compiledOnce } from '../../platform/database/compiled-once';
 import type { Db } from '../../platform/database/database';
 import type { ShoppingTables } from '../../platform/database/tables/shopping';
+import { rowSource } from '../../sync/changed-rows';
+import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 
 type ItemRow = ShoppingTables['items'];
 type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
 
-const toItem = (row: ItemRow): ShoppingItem => ({ ...row, parts: row.parts ? JSON.parse(row.parts) : [] });
+const toItem = ({ revision: _revision, ...row }: ItemRow): ShoppingItem => ({
+  ...row,
+  parts: row.parts ? JSON.parse(row.parts) : [],
+});
 
-const toRow = (item: ShoppingItem): ItemRow => ({
+const toRow = (item: ShoppingItem, revision: number): ItemRow => ({
   ...item,
+  revision,
   parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null,
+});
+
+export const ITEM_ROWS = rowSource({
+  table: 'items',
+  key: 'id',
+  large: 'parts',
+  toJson: (row) => JSON.stringify(toItem(row)),
 });
 
 const itemsOf = (db: Db, householdId: string) =>
@@ -125,13 +138,22 @@ const CHANGEABLE = [
   'boughtAt',
   'updatedAt',
   'parts',
+  'revision',
 ] as const;
 const COLUMNS = ['householdId', 'id', ...CHANGEABLE] as const;
 
 const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
   db
     .insertInto('items')
-    .values(rows.map((row) => Object.fromEntries(COLUMNS.map((column) => [column, row[column]])) as ItemRow))
+    .values(
+      rows.map(
+        (row) =>
+          Object.fromEntries(COLUMNS.map((column) => [column, row[column]])) as Pick<
+            ItemRow,
+            (typeof COLUMNS)[number]
+          >,
+      ),
+    )
     .onConflict((conflict) =>
       conflict
         .columns(['householdId', 'id'])
@@ -145,7 +167,10 @@ export async function saveItems(
   { db, household }: LockedHousehold,
   { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
 ) {
-  await upsertItems(db, upserted.map(toRow));
+  await upsertItems(
+    db,
+    upserted.map((item) => toRow(item, nextRevision(household))),
+  );
   if (removed.length > 0)
     await db.deleteFrom('items').where('householdId', '=', household.id).where('id', 'in', removed).execute();
 }

@@ -12,8 +12,15 @@ import { collectionRoute } from '../../sync/collection-route';
 import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { addToFrequencies, frequenciesNamed, listFrequencies, saveFrequencies } from './frequency-queries';
 import {
+  addToFrequencies,
+  frequenciesNamed,
+  FREQUENCY_ROWS,
+  listFrequencies,
+  saveFrequencies,
+} from './frequency-queries';
+import {
+  ITEM_ROWS,
   itemsAnswering,
   itemsAround,
   itemsRelatedTo,
@@ -33,12 +40,14 @@ export function shoppingRoutes(api: Api, context: Context) {
     summary: 'Read the shopping list',
     rowSchema: shoppingItemSchema,
     load: listItems,
+    source: ITEM_ROWS,
   });
   collectionRoute(api, context, {
     name: 'frequencies',
     summary: 'Read how often each name was added',
     rowSchema: itemFrequencySchema,
     load: listFrequencies,
+    source: FREQUENCY_ROWS,
   });
 
   writeRoute(api, context, 'addItems', {

@@ -17,6 +17,8 @@ export interface Database {
   feed: LiveFeed;
   /** Changes whenever the data could have been put back to an earlier state. */
   epoch(): string;
+  /** The epoch as this transaction finds it. `epoch()` can be a moment behind a restore. */
+  epochIn(db: Db): Promise<string>;
   /**
    * A writing transaction. Lock rows with `forNoKeyUpdate()`: users before households. Name the household
    * that it locks, so that its waiting writes hold up no other. A statement without `returning` reports

@@ -1,4 +1,6 @@
+import { COLLECTION_NAMES } from '@shared-recipe-shopping/core';
 import { sql } from 'kysely';
+import { randomBytes } from 'node:crypto';
 import { StartupError } from '../settings';
 import type { Database, Db } from './database';
 import { firstRelease } from './migrations/001-first-release';
@@ -7,6 +9,20 @@ import { secondRelease } from './migrations/002-second-release';
 /** Append only: a released migration never changes. */
 const MIGRATIONS: ((db: Db, engine: Database['engine']) => Promise<void>)[] = [firstRelease, secondRelease];
 const MIGRATION_LOCK = 7_274_601;
+
+/** A migration may have changed any row, so it counts as a write to everything, after which devices read anew. */
+async function outdateDeviceCopies(db: Db) {
+  const raised = sql<number>`revision + 1`;
+  await db
+    .updateTable('households')
+    .set({
+      ...Object.fromEntries(COLLECTION_NAMES.map((name) => [`${name}Revision`, raised])),
+      revision: raised,
+      historyFrom: raised,
+      epoch: randomBytes(6).toString('hex'),
+    })
+    .execute();
+}
 
 // Kysely's own migrator takes no lock and opens no transaction on SQLite.
 export function migrate(database: Pick<Database, 'engine' | 'transact'>) {
@@ -32,5 +48,6 @@ export function migrate(database: Pick<Database, 'engine' | 'transact'>) {
         .values({ version: applied + index + 1 })
         .execute();
     }
+    if (applied < MIGRATIONS.length) await outdateDeviceCopies(db);
   });
 }

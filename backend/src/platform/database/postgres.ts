@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import pg from 'pg';
 import { takingTurns } from '../turns';
 import { DatabaseUnavailable, type Database, type Db } from './database';
@@ -81,6 +81,8 @@ export async function openPostgres(url: string, prepare: Preparation): Promise<D
     db,
     feed,
     epoch: () => epoch,
+    epochIn: async (db) =>
+      (await db.executeQuery<{ epoch: string }>(CompiledQuery.raw(EPOCH_QUERY))).rows[0]!.epoch,
     transact: takingFairTurns(transact),
     snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
     hasRoom: () => true,

@@ -86,6 +86,7 @@ export function openSqlite(path: string): Database {
     db,
     feed,
     epoch: () => epoch,
+    epochIn: async () => epoch,
     transact: groupCommits(db, feed, disk),
     snapshot: (work) => db.transaction().setAccessMode('read only').execute(work),
     hasRoom: () => disk.hasRoom(),

@@ -1,6 +1,12 @@
 import type { CollectionName, Household } from '@shared-recipe-shopping/core';
 
-export type HouseholdRow = Omit<Household, 'members'> & Record<`${CollectionName}Revision`, number>;
+export type HouseholdRow = Omit<Household, 'members'> &
+  Record<`${CollectionName}Revision`, number> & {
+    /** The database's epoch at the household's last write. */
+    epoch: string;
+    /** The changes since this revision are known, and no earlier ones. */
+    historyFrom: number;
+  };
 
 export interface HouseholdTables {
   households: HouseholdRow;

@@ -1,3 +1,5 @@
+import type { CollectionName } from '@shared-recipe-shopping/core';
+
 export interface SyncTables {
   /** One row per Idempotency-Key. `target` is the method and route; `reply` is JSON, or null for 204 and once it is trimmed. */
   writes: {
@@ -10,4 +12,19 @@ export interface SyncTables {
     reply: string | null;
     madeAt: number;
   };
+  /** How far a household came in each epoch before its present one. */
+  pastEpochs: { householdId: string; epoch: string; lastRevision: number };
+  /** One row per write and collection that removed rows. `keys` is JSON. */
+  removals: {
+    householdId: string;
+    collection: CollectionName;
+    revision: number;
+    madeAt: number;
+    keys: string;
+  };
+}
+
+/** On each row of a collection: the revision of the write that last changed it. */
+export interface Revised {
+  revision: number;
 }

@@ -1,5 +1,6 @@
 import type { Database, Db } from '../../database';
 import { extendAccountTables } from './accounts';
+import { createHistory } from './history';
 import { storeEqualThingsOnce } from './stored-once';
 import { indexStoredWrites } from './stored-writes';
 
@@ -7,4 +8,5 @@ export async function secondRelease(db: Db, engine: Database['engine']) {
   await extendAccountTables(db);
   await storeEqualThingsOnce(db, engine);
   await indexStoredWrites(db);
+  await createHistory(db);
 }
