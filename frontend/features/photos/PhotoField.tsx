@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { CameraDenied, pickPhoto, toJpeg, type PhotoSource } from '@/device/photo-picker';
+import { CameraDenied, isHeic, pickPhoto, toJpeg, type PhotoSource } from '@/device/photo-picker';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ErrorText } from '@/ui/Text';
@@ -22,20 +22,20 @@ interface Props {
 
 export function PhotoField({ photo, onChange, onBusy }: Props) {
   const [preparing, setPreparing] = useState<PhotoSource>();
-  const [problem, setProblem] = useState<'denied' | 'unreadable'>();
+  const [problem, setProblem] = useState<'denied' | 'unreadable' | 'heic'>();
   const hasPhoto = Boolean(photo.jpeg ?? photo.url);
 
   async function pick(source: PhotoSource) {
     setProblem(undefined);
-    const uri = await pickPhoto(source).catch((error) =>
+    const picked = await pickPhoto(source).catch((error) =>
       setProblem(error instanceof CameraDenied ? 'denied' : 'unreadable'),
     );
-    if (!uri) return;
+    if (!picked) return;
     setPreparing(source);
     onBusy(true);
-    await toJpeg(uri).then(
+    await toJpeg(picked).then(
       (jpeg) => onChange({ ...photo, jpeg }),
-      () => setProblem('unreadable'),
+      () => setProblem(isHeic(picked) ? 'heic' : 'unreadable'),
     );
     setPreparing(undefined);
     onBusy(false);
@@ -75,6 +75,10 @@ export function PhotoField({ photo, onChange, onBusy }: Props) {
       )}
       <ErrorText>
         {problem === 'unreadable' && 'That picture could not be opened. Try another one.'}
+      </ErrorText>
+      <ErrorText>
+        {problem === 'heic' &&
+          'That picture is in the HEIC format, which cannot be opened here. Save it as a JPEG and choose that.'}
       </ErrorText>
     </View>
   );

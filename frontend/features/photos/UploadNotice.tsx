@@ -4,7 +4,7 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ErrorText, Text } from '@/ui/Text';
 import { layout } from '@/ui/theme';
-import { Photo } from './Photo';
+import { Thumbnail } from './Photo';
 import { metOtherPhoto, type Upload } from './upload';
 import { usePhotoUploads, useWaitingPhoto } from './use-photo-uploads';
 
@@ -23,7 +23,7 @@ export function UploadNotice({ recipeId, photoUrl }: { recipeId: string; photoUr
       {metOtherPhoto(upload) ? (
         <>
           <View style={layout.row}>
-            <Photo size="thumbnail" jpeg={upload.jpeg} />
+            <Thumbnail jpeg={upload.jpeg} />
             <Text variant="error" role="alert" style={layout.grow}>
               Your photo was not saved. {upload.failure?.message}.
             </Text>

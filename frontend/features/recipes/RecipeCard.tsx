@@ -1,7 +1,7 @@
 import { countOf, type Recipe, type RetailerRecipe } from '@shared-recipe-shopping/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Photo } from '@/features/photos/Photo';
+import { Thumbnail } from '@/features/photos/Photo';
 import { uploadStatus } from '@/features/photos/UploadNotice';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { Card } from '@/ui/Card';
@@ -20,10 +20,11 @@ interface Props {
 export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
   const { id, title, servings, ingredients, labels, photoUrl } = recipe;
   const waiting = useWaitingPhoto(id);
+  const hasPhoto = Boolean(photoUrl ?? waiting);
   return (
-    <Card onPress={() => onOpen(id)} style={styles.card}>
-      <Photo size="thumbnail" url={photoUrl} jpeg={waiting?.jpeg} />
-      <View style={[layout.grow, styles.text]}>
+    <Card onPress={() => onOpen(id)} style={[styles.card, !hasPhoto && styles.compact]}>
+      {hasPhoto && <Thumbnail url={photoUrl} jpeg={waiting?.jpeg} />}
+      <View style={[layout.grow, hasPhoto && styles.text]}>
         <Text variant="heading" testID="recipe-title">
           {title}
         </Text>
@@ -33,7 +34,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
             .join(' · ')}
         </Text>
         {labels.length > 0 && (
-          <Text variant="secondary" numberOfLines={2} style={styles.labels}>
+          <Text variant="secondary" numberOfLines={hasPhoto ? 2 : 1} style={styles.labels}>
             {labels.join(' · ')}
           </Text>
         )}
@@ -44,7 +45,8 @@ export const RecipeCard = memo(function RecipeCard({ recipe, onOpen }: Props) {
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', marginTop: space.m },
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: space.s },
+  compact: { paddingHorizontal: space.l, paddingVertical: space.s },
   text: { gap: space.xs },
   labels: { color: colors.title },
 });

@@ -133,11 +133,12 @@ describe('Android', () => {
     ]);
   });
 
-  test('the live-timer module is linked', async () => {
-    expect(
-      (await linkedModules('android')).find(({ packageName }) => packageName === 'live-timer'),
-    ).toMatchObject({
-      projects: [{ modules: [{ classifier: 'expo.modules.livetimer.LiveTimerModule' }] }],
+  test.each([
+    ['live-timer', 'expo.modules.livetimer.LiveTimerModule'],
+    ['jpeg-on-white', 'expo.modules.jpegonwhite.JpegOnWhiteModule'],
+  ])('the %s module is linked', async (name, classifier) => {
+    expect((await linkedModules('android')).find(({ packageName }) => packageName === name)).toMatchObject({
+      projects: [{ modules: [{ classifier }] }],
     });
   });
 });

@@ -36,14 +36,15 @@ test("the app and the widget agree on the activity's attributes", () => {
 });
 
 test.each([
-  ['ios/LiveTimerModule.swift', ['canScheduleExactAlarms', 'openExactAlarmSettings']],
-  ['android/src/main/java/expo/modules/livetimer/LiveTimerModule.kt', []],
-])('%s defines each function that the app calls, as async or not', (path, absent) => {
-  const declared = [...read('modules/live-timer/index.ts').matchAll(/^ +(\w+)\(.*\): (Promise)?/gm)]
+  ['live-timer', 'ios/LiveTimerModule.swift', ['canScheduleExactAlarms', 'openExactAlarmSettings']],
+  ['live-timer', 'android/src/main/java/expo/modules/livetimer/LiveTimerModule.kt', []],
+  ['jpeg-on-white', 'android/src/main/java/expo/modules/jpegonwhite/JpegOnWhiteModule.kt', []],
+])('%s: %s defines each function that the app calls, as async or not', (folder, path, absent) => {
+  const declared = [...read(`modules/${folder}/index.ts`).matchAll(/^ +(\w+)\(.*\): (Promise)?/gm)]
     .filter(([, name]) => !absent.includes(name))
     .map(([, name, isAsync]) => [name, Boolean(isAsync)]);
   const defined = [
-    ...read(`modules/live-timer/${path}`).matchAll(/(Async)?Function(?:<.*>)?\("(\w+)"\)/g),
+    ...read(`modules/${folder}/${path}`).matchAll(/(Async)?Function(?:<.*>)?\("(\w+)"\)/g),
   ].map(([, isAsync, name]) => [name, Boolean(isAsync)]);
   expect(declared.length).toBeGreaterThan(0);
   expect(defined).toEqual(declared);

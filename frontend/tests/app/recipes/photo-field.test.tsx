@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from '@jest/globals';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { SignedInContext } from '@/sync/hooks';
 
@@ -14,6 +14,13 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: jest.fn() },
+}));
+jest.mock('@/modules/jpeg-on-white', () => ({
+  JpegOnWhiteModule: jest
+    .requireActual('react-native')
+    .Platform.select({
+      android: { encode: async ({ width }, quality) => `on white ${width} at ${quality}` },
+    }),
 }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('@/device/server-address', () => ({ serverOrigin: () => 'https://home.example' }));
@@ -49,7 +56,9 @@ beforeEach(() => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   // The picker's own idea of the size is not to be trusted.
   for (const launch of [launchCameraAsync, launchImageLibraryAsync])
-    launch.mockResolvedValue({ assets: [{ uri: 'file:///picked.heic', width: 0, height: 0 }] });
+    launch.mockResolvedValue({
+      assets: [{ uri: 'file:///picked.jpg', mimeType: 'image/jpeg', width: 0, height: 0 }],
+    });
   pictureOf(4032, 3024);
 });
 
@@ -115,4 +124,39 @@ test("the server's picture is read with the token in a header", async () => {
     uri: 'https://home.example/api/recipes/cake/photo/abc?size=full',
     headers: { authorization: 'Bearer secret' },
   });
+});
+
+test('a picture that cannot be read is named as HEIC when it is one', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'blob:1', fileName: 'IMG_0001.HEIC' }] });
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: () => Promise.reject(new Error('Not an image')),
+  });
+  await show();
+  await press('Choose photo');
+  expect(screen.getByText(/in the HEIC format/)).toBeTruthy();
+});
+
+test('a picture that may be transparent is laid on white by Android, where it would turn black', async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///picked.png', mimeType: 'image/png' }],
+  });
+  await show();
+  await press('Choose photo');
+  const jpeg = Platform.OS === 'android' ? 'on white 1600 at 80' : 'jpeg 1600x1200';
+  expect(onChange.mock.calls).toEqual([[{ jpeg }]]);
+});
+
+test('a picture that failed to load is asked for again, less and less often', async () => {
+  await show({ url: '/api/recipes/cake/photo/abc' });
+  jest.useFakeTimers();
+  const image = () => screen.UNSAFE_getByType('ExpoImage');
+  for (const wait of [1000, 2000, 4000]) {
+    const failed = image();
+    act(() => failed.props.onError());
+    act(() => jest.advanceTimersByTime(wait - 1));
+    expect(image() === failed).toBe(true);
+    act(() => jest.advanceTimersByTime(1));
+    expect(image() === failed).toBe(false);
+  }
+  jest.useRealTimers();
 });
