@@ -2,7 +2,7 @@ import { recipeIn } from '../../backend/tests/support/recipes';
 import { expect, openTab } from './fixtures';
 import { button } from './locators';
 
-export const searchField = (page) => page.getByLabel('Search by title or ingredient');
+export const searchField = (page) => page.getByLabel('Search by title, label or ingredient');
 export const listedTitles = (page) => page.getByTestId('recipe-title');
 export const rowsOf = (page, name) => page.getByRole('list', { name }).getByRole('listitem');
 

@@ -26,8 +26,10 @@ export function RecipeList({ recipes, onOpen, query, onQueryChange, empty, actio
   const [chosenKeys, setChosenKeys] = useState<string[]>([]);
   const sorted = useMemo(() => sortByTitle(recipes), [recipes]);
   const labels = useMemo(() => labelsInUse(recipes), [recipes]);
-  // A label that has gone out of use has no chip left to switch it off, so it filters nothing.
   const chosen = labels.filter((label) => chosenKeys.includes(labelKey(label)));
+  const others = labels.filter((label) => !chosen.includes(label));
+  // A label that goes out of use is switched off, so that it hides nothing when it comes back.
+  if (chosen.length < chosenKeys.length) setChosenKeys(chosen.map(labelKey));
   const found = searchRecipes(sorted, useDeferredValue(query), chosen);
 
   function toggle(label: string) {
@@ -41,10 +43,10 @@ export function RecipeList({ recipes, onOpen, query, onQueryChange, empty, actio
   }
 
   const filters = recipes.length > 0 && (
-    <View style={styles.filters}>
+    <View style={[layout.column, styles.filters]}>
       <View style={layout.row}>
         <TextField
-          label="Search by title or ingredient"
+          label="Search by title, label or ingredient"
           placeholder="Search recipes"
           hideLabel
           round
@@ -60,17 +62,23 @@ export function RecipeList({ recipes, onOpen, query, onQueryChange, empty, actio
         />
         {actions}
       </View>
-      {labels.length > 0 && (
+      {others.length > 0 && (
         <FlatList
           horizontal
-          data={labels}
+          data={others}
           keyExtractor={labelKey}
-          renderItem={({ item }) => (
-            <Chip label={item} selected={chosen.includes(item)} onPress={() => toggle(item)} />
-          )}
+          renderItem={({ item }) => <Chip label={item} selected={false} onPress={() => toggle(item)} />}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.chips}
         />
+      )}
+      {/* These wrap rather than scroll, so that none filters out of sight. */}
+      {chosen.length > 0 && (
+        <View style={styles.chosen}>
+          {chosen.map((label) => (
+            <Chip key={labelKey(label)} label={label} selected icon="close" onPress={() => toggle(label)} />
+          ))}
+        </View>
       )}
     </View>
   );
@@ -82,21 +90,24 @@ export function RecipeList({ recipes, onOpen, query, onQueryChange, empty, actio
   );
 
   return (
-    <FlatList
-      data={found}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <RecipeCard recipe={item} onOpen={onOpen} />}
-      ListHeaderComponent={filters || null}
-      ListEmptyComponent={recipes.length > 0 ? nothingFound : empty}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, styles.content]}
-    />
+    <>
+      {filters}
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RecipeCard recipe={item} onOpen={onOpen} />}
+        ListEmptyComponent={recipes.length > 0 ? nothingFound : empty}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[layout.column, styles.content]}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: space.l },
-  filters: { gap: space.s, paddingTop: space.xs },
+  filters: { gap: space.xs, paddingVertical: space.xs },
   chips: { gap: space.s },
+  chosen: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
 });

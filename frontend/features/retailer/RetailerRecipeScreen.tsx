@@ -3,7 +3,8 @@ import { newId } from '@/device/ids';
 import { RecipePage } from '@/features/recipes/RecipePage';
 import { useCollection, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
-import { useParams } from '@/ui/navigation';
+import { MenuButton } from '@/ui/MenuButton';
+import { navigate, useParams } from '@/ui/navigation';
 import { showToast } from '@/ui/Toast';
 import { RetailerUnavailable } from './RetailerUnavailable';
 import { useRetailerRecipes } from './use-retailer-recipes';
@@ -11,7 +12,7 @@ import { useRetailerRecipes } from './use-retailer-recipes';
 function SaveButton({ recipe }: { recipe: RetailerRecipe }) {
   const { externalId } = recipe;
   const submit = useSubmit();
-  const isSaved = useCollection('recipes').rows.some((copy) => copy.externalId === externalId);
+  const copy = useCollection('recipes').rows.find((row) => row.externalId === externalId);
 
   function save() {
     const refusal = submit({
@@ -23,22 +24,23 @@ function SaveButton({ recipe }: { recipe: RetailerRecipe }) {
     if (refusal) showToast(refusal);
   }
 
-  return (
-    <Button
-      variant="soft"
-      icon={isSaved ? 'checkmark' : 'bookmark-outline'}
-      label={isSaved ? 'Saved to household' : 'Save to household'}
-      disabled={isSaved}
-      onPress={save}
+  return copy ? (
+    <MenuButton
+      icon="checkmark"
+      label="Saved to household"
+      detail="Open your copy"
+      onPress={() => navigate('Recipe', { recipeId: copy.id })}
     />
+  ) : (
+    <Button variant="soft" icon="bookmark-outline" label="Save to household" onPress={save} />
   );
 }
 
 export function RetailerRecipeScreen() {
   const { externalId } = useParams<'RetailerRecipe'>();
-  const { data, isFetching, refetch } = useRetailerRecipes();
-  const recipe = data?.find((listed) => listed.externalId === externalId);
-  if (!recipe) return <RetailerUnavailable loading={isFetching} onRetry={refetch} />;
+  const { recipes, isLoading, retry } = useRetailerRecipes();
+  const recipe = recipes.find((listed) => listed.externalId === externalId);
+  if (!recipe) return <RetailerUnavailable loading={isLoading} onRetry={retry} />;
   return (
     <RecipePage recipe={recipe}>
       <SaveButton recipe={recipe} />
