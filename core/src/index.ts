@@ -39,6 +39,7 @@ export * from './recipes/labels';
 export { puttingBack } from './recipes/merge';
 export * from './recipes/recipe';
 export * from './recipes/search';
+export * from './recipes/step-durations';
 export * from './recipes/stored-content';
 export * from './writes';
 export * from './writes/kind';

@@ -4,10 +4,12 @@ import { Vibration } from 'react-native';
 
 const player = once(() => createAudioPlayer(require('@/assets/sounds/timer.wav')));
 
-/** Rings inside the app, which needs no permission. */
+/** Rings once inside the app, which needs no permission. */
 export async function ring() {
   Vibration.vibrate();
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   await player().seekTo(0);
   player().play();
 }
+
+export const silence = () => player().pause();

@@ -2,6 +2,7 @@ import once from 'lodash/once';
 import BEEP from '@/assets/sounds/timer-beep.json';
 
 const audio = once(() => new AudioContext());
+let volume: GainNode | undefined;
 const resume = () => void audio().resume();
 
 /** Browsers allow sound only after a gesture. After a reload there has been none, so the next one counts. */
@@ -15,7 +16,7 @@ export async function ring() {
   const context = audio();
   // A blocked context would hold the beeps and play them at some later tap.
   if (context.state !== 'running') return;
-  const volume = new GainNode(context, { gain: BEEP.volume });
+  volume = new GainNode(context, { gain: BEEP.volume });
   volume.connect(context.destination);
   for (const offset of BEEP.startsSec) {
     const tone = new OscillatorNode(context, { frequency: BEEP.hertz });
@@ -24,3 +25,5 @@ export async function ring() {
     tone.stop(context.currentTime + offset + BEEP.lengthSec);
   }
 }
+
+export const silence = () => volume?.disconnect();

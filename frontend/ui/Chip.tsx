@@ -11,9 +11,11 @@ interface Props {
   selected?: boolean;
   icon?: IconName;
   spokenLabel?: string;
+  /** Quick taps all count. */
+  repeatable?: boolean;
 }
 
-export function Chip({ label, onPress, selected, icon, spokenLabel }: Props) {
+export function Chip({ label, onPress, selected, icon, spokenLabel, repeatable }: Props) {
   return (
     <Pressable
       role="button"
@@ -21,7 +23,7 @@ export function Chip({ label, onPress, selected, icon, spokenLabel }: Props) {
       // The first is for browsers and the second for phones.
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      onPress={onFirstTap(onPress)}
+      onPress={repeatable ? onPress : onFirstTap(onPress)}
       style={styles.target}
     >
       {({ pressed }) => (

@@ -1,28 +1,35 @@
 import { scaledShoppingItems, type RecipeContent } from '@shared-recipe-shopping/core';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { newId } from '@/device/ids';
+import { useStayAwake } from '@/device/stay-awake';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
 import { useServings } from '@/features/quantities/recipe-scales';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
 import { servingsText } from '@/features/quantities/servings-text';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
-import { StartTimerButton } from '@/features/timers/StartTimerButton';
+import { StepTimer } from '@/features/timers/StepTimer';
 import { Button } from '@/ui/Button';
 import { ScrollScreen } from '@/ui/Screen';
 import { RecipeHeading } from './RecipeParts';
 import { RecipeSteps } from './RecipeSteps';
 import { useAtHome } from './use-at-home';
+import { useRecipeHeader } from './use-recipe-header';
 
 interface Props {
   recipe: RecipeContent & { id: string };
   photo?: PhotoChoice;
-  /** What can be done with the recipe; stands under its heading. */
+  /** Icon buttons for the header. */
+  actions?: ReactNode;
+  /** Stands under the heading. */
   children: ReactNode;
 }
 
 /** A recipe to cook and shop from, the household's or the retailer's. */
-export function RecipePage({ recipe, photo, children }: Props) {
+export function RecipePage({ recipe, photo, actions, children }: Props) {
+  useRecipeHeader(recipe.title, actions);
+  useStayAwake(useIsFocused());
   const [servings, setServings] = useServings(recipe);
   const atHome = useAtHome(recipe.id);
   const toBuy = recipe.ingredients.filter(({ id }) => !atHome.ids.has(id));
@@ -56,13 +63,7 @@ export function RecipePage({ recipe, photo, children }: Props) {
       <RecipeSteps
         recipe={recipe}
         servings={servings}
-        renderTimer={(number, minutes) => (
-          <StartTimerButton
-            label={`Step ${number}, ${recipe.title}`}
-            minutes={minutes}
-            recipeId={recipe.id}
-          />
-        )}
+        renderTimer={(step, number) => <StepTimer recipe={recipe} step={step} number={number} />}
       />
     </ScrollScreen>
   );

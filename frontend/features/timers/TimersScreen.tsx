@@ -12,10 +12,19 @@ export function TimersScreen() {
   const timers = useTimerStore((store) => store.timers);
   const finished = timers.filter(({ state }) => state === 'done');
   const unfinished = timers.filter(isUnfinished);
+  const lastFinished = finished.at(-1);
   const [creating, setCreating] = useState(false);
 
   return (
-    <ScrollScreen footer={<Button label="New timer" icon="add" onPress={() => setCreating(true)} />}>
+    <ScrollScreen
+      footer={
+        <>
+          {/* At the foot it is in sight however far the list is scrolled, and covers nothing. */}
+          {lastFinished && <FinishedTimerCard key={lastFinished.id} timer={lastFinished} />}
+          <Button label="New timer" icon="add" onPress={() => setCreating(true)} />
+        </>
+      }
+    >
       {finished.length + unfinished.length === 0 && (
         <EmptyState
           icon="timer-outline"
@@ -23,7 +32,7 @@ export function TimersScreen() {
           hint="Start one here, or from a step of a recipe."
         />
       )}
-      {finished.map((timer) => (
+      {finished.slice(0, -1).map((timer) => (
         <FinishedTimerCard key={timer.id} timer={timer} />
       ))}
       {unfinished.length > 0 && <AlertNotice />}

@@ -1,16 +1,14 @@
-import { SECOND } from '@shared-recipe-shopping/core';
 import unionBy from 'lodash/unionBy';
 import { create } from 'zustand';
 import { reportError } from '@/device/crash-reports';
 import { newId } from '@/device/ids';
-import { ring } from '@/device/timer-sound';
 import { showToast } from '@/ui/Toast';
 import { endOrphans, mirror } from './system-mirror';
 import {
   cancelled,
   durationProblem,
+  extended,
   finishedIfDue,
-  isTicking,
   MAX_TIMERS,
   paused,
   resumed,
@@ -19,9 +17,6 @@ import {
   type TimerRequest,
 } from './timer';
 import { loadTimers, saveTimers } from './timer-storage';
-
-/** A timer that ended longer ago than this did so while the app was away, and is shown without a sound. */
-const RING_WITHIN = 10 * SECOND;
 
 export const useTimerStore = create<{ timers: Timer[] }>(() => ({ timers: [] }));
 
@@ -38,7 +33,9 @@ function commit(timers: Timer[]) {
 /** A cancelled timer is stored until its alert is withdrawn, so the next launch can finish the job. */
 async function publish(timer: Timer) {
   await mirror(timer);
-  if (timer.state === 'cancelled') await commit(allTimers().filter(({ id }) => id !== timer.id));
+  // An undo may have brought it back meanwhile.
+  if (timer.state === 'cancelled')
+    await commit(allTimers().filter(({ id, state }) => id !== timer.id || state !== 'cancelled'));
 }
 
 async function change(step: (timer: Timer, now: number) => Timer) {
@@ -53,7 +50,24 @@ const changeOne = (step: (timer: Timer, now: number) => Timer) => (id: string) =
 
 export const pauseTimer = changeOne(paused);
 export const resumeTimer = changeOne(resumed);
-export const cancelTimer = changeOne(cancelled);
+export const addMinute = changeOne(extended);
+export const dismissTimer = changeOne(cancelled);
+
+/** Undo brings it back in its place, as if it had run on meanwhile. */
+export function cancelTimer(id: string) {
+  const place = allTimers().findIndex((timer) => timer.id === id);
+  const timer = allTimers()[place];
+  if (!timer || timer.state === 'cancelled') return;
+  void dismissTimer(id);
+  showToast(`Cancelled ${timer.label}`, {
+    undo() {
+      const others = allTimers().filter((other) => other.id !== id);
+      const restored = finishedIfDue(timer, Date.now());
+      void commit([...others.slice(0, place), restored, ...others.slice(place)]);
+      void publish(restored);
+    },
+  });
+}
 
 /** Returns why the timer was not started, or null. */
 export function addTimer(request: TimerRequest) {
@@ -66,17 +80,7 @@ export function addTimer(request: TimerRequest) {
   return null;
 }
 
-function ringForJustEnded(now: number) {
-  const justEnded = (timer: Timer) =>
-    isTicking(timer) && timer.endsAt <= now && now - timer.endsAt < RING_WITHIN;
-  if (allTimers().some(justEnded)) ring().catch(reportError);
-}
-
-export function finishDueTimers() {
-  const now = Date.now();
-  ringForJustEnded(now);
-  void change((timer) => finishedIfDue(timer, now));
-}
+export const finishDueTimers = () => void change(finishedIfDue);
 
 /** Sets every alert and lock-screen countdown afresh. */
 export function republishTimers() {
@@ -109,8 +113,6 @@ export async function forgetTimers() {
 /** When another browser tab has changed the timers. */
 export async function adoptStoredTimers() {
   const stored = await loadTimers();
-  // That tab may have finished a timer a moment sooner, and may not be allowed to make a sound.
-  ringForJustEnded(Date.now());
   useTimerStore.setState({ timers: stored });
   stored.forEach(mirror);
 }

@@ -1,4 +1,4 @@
-import { DAY, SECOND } from '@shared-recipe-shopping/core';
+import { DAY, MINUTE, SECOND } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 
 // iOS keeps 64 pending alerts for an app, and some Android phones show 24 notifications.
@@ -16,9 +16,11 @@ export const timerSchema = z.object({
   remainingSec: z.int().nonnegative(),
   state: z.enum(['running', 'paused', 'done', 'cancelled']),
   recipeId: z.string().nullable(),
+  /** The step that it was started from. */
+  stepId: z.string().optional(),
 });
 export type Timer = z.infer<typeof timerSchema>;
-export type TimerRequest = Pick<Timer, 'label' | 'durationSec' | 'recipeId'>;
+export type TimerRequest = Pick<Timer, 'label' | 'durationSec' | 'recipeId' | 'stepId'>;
 
 export const isTicking = (timer: Timer): timer is Timer & { endsAt: number } =>
   timer.state === 'running' && timer.endsAt !== null;
@@ -64,13 +66,37 @@ export const resumed = (timer: Timer, now: number): Timer =>
     ? { ...timer, state: 'running', endsAt: now + timer.remainingSec * SECOND }
     : timer;
 
+/** The whole duration grows too, since the lock screen counts from a duration before the end. */
+export const extended = (timer: Timer, now: number): Timer =>
+  isUnfinished(timer) && !durationProblem(timer.durationSec + 60)
+    ? {
+        ...timer,
+        durationSec: timer.durationSec + 60,
+        endsAt: timer.endsAt === null ? null : timer.endsAt + MINUTE,
+        remainingSec: secondsLeft(timer, now) + 60,
+      }
+    : timer;
+
 export const cancelled = (timer: Timer): Timer =>
   timer.state === 'cancelled' ? timer : { ...timer, state: 'cancelled', endsAt: null };
 
+const partsOf = (total: number) => ({
+  hours: Math.floor(total / 3600),
+  minutes: Math.floor(total / 60) % 60,
+  seconds: total % 60,
+});
+
 /** "0:59", "12:00", "1:05:00". */
-export function formatClock(seconds: number) {
+export function formatClock(totalSec: number) {
+  const { hours, minutes, seconds } = partsOf(totalSec);
   const twoDigits = (part: number) => String(part).padStart(2, '0');
-  const hours = Math.floor(seconds / 3600);
-  const minutes = Math.floor(seconds / 60) % 60;
-  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds)}`;
+}
+
+/** "30 s", "12 min", "1 h 5 min". */
+export function formatDuration(totalSec: number) {
+  const { hours, minutes, seconds } = partsOf(totalSec);
+  return [hours && `${hours} h`, minutes && `${minutes} min`, seconds && `${seconds} s`]
+    .filter(Boolean)
+    .join(' ');
 }

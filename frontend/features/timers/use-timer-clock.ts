@@ -1,13 +1,15 @@
 import { DAY, SECOND } from '@shared-recipe-shopping/core';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStayAwake } from '@/device/stay-awake';
 import { onStoredElsewhere } from '@/device/storage-changes';
 import { checkAlertAccess } from './alert-access';
 import { isTicking } from './timer';
 import { TIMERS_KEY } from './timer-storage';
 import { adoptStoredTimers, finishDueTimers, restoreTimers, useTimerStore } from './timer-store';
+import { useRinging } from './use-ringing';
 
-/** Restores the timers at launch, and finishes each one when its time comes. */
+/** Restores the timers at launch, keeps the screen on while one runs, and rings when its time comes. */
 export function useTimerClock() {
   useEffect(() => {
     void restoreTimers().then(checkAlertAccess);
@@ -26,6 +28,9 @@ export function useTimerClock() {
   const nextEnd = useTimerStore(({ timers }) =>
     Math.min(...timers.filter(isTicking).map(({ endsAt }) => endsAt)),
   );
+
+  useStayAwake(nextEnd < Infinity);
+  useRinging();
 
   useEffect(() => {
     if (nextEnd === Infinity) return;

@@ -8,6 +8,8 @@ const freshPhone = () => ({
   alerts: new Map(),
   lockScreen: new Map(),
   rings: 0,
+  isSounding: false,
+  keptAwakeBy: new Set(),
 });
 
 export const phone = freshPhone();
@@ -42,5 +44,14 @@ export const LiveTimerModule = {
 
 export const audio = {
   setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => void (phone.rings += 1) }),
+  createAudioPlayer: () => ({
+    seekTo: async () => {},
+    play: () => void Object.assign(phone, { rings: phone.rings + 1, isSounding: true }),
+    pause: () => void (phone.isSounding = false),
+  }),
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: async (tag) => void phone.keptAwakeBy.add(tag),
+  deactivateKeepAwake: async (tag) => void phone.keptAwakeBy.delete(tag),
 };

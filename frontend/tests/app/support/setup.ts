@@ -7,6 +7,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-notifications', () => jest.requireActual('./fake-phone').notifications);
 jest.mock('expo-audio', () => jest.requireActual('./fake-phone').audio);
+jest.mock('expo-keep-awake', () => jest.requireActual('./fake-phone').keepAwake);
 jest.mock('@/modules/live-timer', () => jest.requireActual('./fake-phone'));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-linking', () => ({

@@ -19,6 +19,12 @@ const METRICS = {
   insets: { top: 47, left: 0, right: 0, bottom: 34 },
 };
 
+const foregroundListeners = new Set();
+AppState.addEventListener.mockImplementation((_, listener) => {
+  foregroundListeners.add(listener);
+  return { remove: () => foregroundListeners.delete(listener) };
+});
+
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOON });
   resetPhone();
@@ -51,8 +57,7 @@ export async function relaunchAfter(seconds) {
 }
 
 export async function returnToApp() {
-  const [, onChange] = AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change');
-  await act(async () => onChange('active'));
+  await act(async () => foregroundListeners.forEach((listener) => listener('active')));
   await wait();
 }
 

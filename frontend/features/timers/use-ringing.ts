@@ -1,0 +1,27 @@
+import { MINUTE, SECOND } from '@shared-recipe-shopping/core';
+import { useEffect } from 'react';
+import { reportError } from '@/device/crash-reports';
+import { ring, silence } from '@/device/timer-sound';
+import { useTimerStore } from './timer-store';
+
+const RINGS_FOR = MINUTE;
+const RINGS_EVERY = 4 * SECOND;
+
+/** Sounds until every finished timer is dismissed, or ended a minute ago. */
+export function useRinging() {
+  const lastEnd = useTimerStore(({ timers }) =>
+    Math.max(0, ...timers.map(({ state, endsAt }) => (state === 'done' ? (endsAt ?? 0) : 0))),
+  );
+
+  useEffect(() => {
+    const isRinging = () => Date.now() < lastEnd + RINGS_FOR;
+    if (!isRinging()) return;
+    const ringOnce = () => void ring().catch(reportError);
+    ringOnce();
+    const repeat = setInterval(() => (isRinging() ? ringOnce() : clearInterval(repeat)), RINGS_EVERY);
+    return () => {
+      clearInterval(repeat);
+      silence();
+    };
+  }, [lastEnd]);
+}
