@@ -1,22 +1,11 @@
 import { DAY } from '@shared-recipe-shopping/core';
-import { createSession } from '../backend/src/platform/access/sessions';
-import { apiClient, householdOf, newItem } from '../backend/tests/support/client';
+import { householdOf, newItem } from '../backend/tests/support/client';
+import { anotherDevice, openAccount } from './support/account';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/locators';
 import { codeField, signInThroughScreen } from './support/sign-in';
 
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
-
-async function openAccount(page, entry?) {
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name: /^Account/ }).click();
-  if (entry) await button(page, entry).click();
-}
-
-async function anotherDevice(server, { user }, name, lastUsedAt = server.clock.now()) {
-  const token = await createSession(server.context.database.db, user.id, lastUsedAt, name);
-  return { ...apiClient(server.origin, token), user };
-}
 
 test('with no household, Account shows the address and the name made from it, and signs out', async ({
   server,
@@ -77,8 +66,10 @@ test('devices are listed with their last use, and one or all others can be signe
   const lastUsed = Date.now() - 3 * DAY;
   const oldPhone = await anotherDevice(server, family.first, 'Old phone', lastUsed);
   const tablet = await phoneOf(await anotherDevice(server, family.first, 'Tablet'));
+  for (let twins = 0; twins < 2; twins++) await anotherDevice(server, family.first, 'iPhone');
   const page = await phoneOf(family.first);
   await openAccount(page, 'Signed-in devices');
+  await expect(page.getByRole('button', { name: /^Sign out iPhone \([0-9A-F]{4}\)$/ })).toHaveCount(2);
   await expect(page.getByText('This device, in use now')).toBeVisible();
   await expect(
     page.getByText(`Last used ${new Date(lastUsed).toLocaleDateString('en-US', { dateStyle: 'medium' })}`),
@@ -93,6 +84,7 @@ test('devices are listed with their last use, and one or all others can be signe
 
   await button(page, 'Sign out all other devices').click();
   await confirm();
+  await expect(tablet.getByText('That was done from another of your devices.')).toBeVisible();
   await expect(tablet.getByText('This device was signed out.')).toBeVisible();
   await expect(shown(page, 'Tablet')).toBeHidden();
   await expect(page.getByText('This device, in use now')).toBeVisible();

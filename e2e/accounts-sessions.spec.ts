@@ -109,8 +109,9 @@ test('a session that has lain unused for 90 days leads to Sign-in', async ({ ser
   const page = await phoneOf(family.first);
   await page.goto('about:blank');
   server.clock.advance(90 * DAY);
+  await page.clock.setSystemTime(server.clock.now());
   await page.goto(server.origin);
-  await expect(page.getByText('This device was signed out.')).toBeVisible();
+  await expect(page.getByText('This device was signed out. It was not used for 90 days.')).toBeVisible();
 });
 
 test("a second tab's unsent changes are warned of, and that tab follows a sign-out and a sign-in", async ({

@@ -1,8 +1,10 @@
 import type {
+  AgreedExits,
   CodeSent,
   DeviceList,
-  NewSession,
   profileSchema,
+  SessionCheck,
+  SignInReply,
   signInSchema,
   User,
 } from '@shared-recipe-shopping/core';
@@ -11,14 +13,14 @@ import type { Call } from './call';
 
 export const accountCalls = {
   sendSignInCode: (email: string): Call<CodeSent> => ({ method: 'POST', url: '/auth/code', data: { email } }),
-  signIn: (data: z.input<typeof signInSchema>): Call<NewSession> => ({
+  signIn: (data: z.input<typeof signInSchema>): Call<SignInReply> => ({
     method: 'POST',
     url: '/auth/verify',
     data,
   }),
   signOut: (): Call => ({ method: 'POST', url: '/auth/sign-out' }),
 
-  readUser: (): Call<User> => ({ url: '/me' }),
+  checkSession: (): Call<SessionCheck> => ({ url: '/auth/session' }),
   changeProfile: (data: z.input<typeof profileSchema>): Call<User> => ({ method: 'PATCH', url: '/me', data }),
 
   listDevices: (): Call<DeviceList> => ({ url: '/me/sessions' }),
@@ -47,5 +49,9 @@ export const accountCalls = {
   }),
 
   sendDeletionCode: (): Call<CodeSent> => ({ method: 'POST', url: '/me/deletion/code' }),
-  deleteAccount: (code: string): Call => ({ method: 'POST', url: '/me/deletion', data: { code } }),
+  deleteAccount: (code: string, agreed: AgreedExits): Call => ({
+    method: 'POST',
+    url: '/me/deletion',
+    data: { code, agreed },
+  }),
 };

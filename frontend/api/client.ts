@@ -1,4 +1,10 @@
-import { API_HEADER, errorReplySchema, SECOND } from '@shared-recipe-shopping/core';
+import {
+  API_HEADER,
+  errorReplySchema,
+  SECOND,
+  tokenRefusalSchema,
+  type TokenRefusal,
+} from '@shared-recipe-shopping/core';
 import { create as createAxios, type AxiosResponse, type CreateAxiosDefaults } from 'axios';
 import type { Call } from './call';
 
@@ -60,7 +66,8 @@ export type ApiClient = <Reply>(call: Call<Reply>) => Promise<AxiosResponse<Repl
 interface Options extends Pick<CreateAxiosDefaults, 'adapter'> {
   origin: string;
   token?: string;
-  onSessionEnded?(): void;
+  /** Called for a 401. It may give the failure to report instead, if the session is not really over. */
+  onSessionEnded?(refusal?: TokenRefusal): RequestFailure | void;
 }
 
 /** Resolves only for the API's own 2xx and 304 replies, and rejects only with a RequestFailure. */
@@ -82,7 +89,8 @@ export function createApiClient({ origin, token, adapter, onSessionEnded }: Opti
     if (!response.headers[API_HEADER]) throw new ProxyFailure(response.status);
     if (response.status < 400) return response;
     const failure = failureOf(response);
-    if (failure.status === 401) onSessionEnded?.();
-    throw failure;
+    if (failure.status !== 401) throw failure;
+    const instead = onSessionEnded?.(tokenRefusalSchema.safeParse(response.data).data);
+    throw instead instanceof RequestFailure ? instead : failure;
   };
 }

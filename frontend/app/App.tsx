@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { queryClient } from '@/api/query-client';
 import { watchConnectivity } from '@/device/connectivity';
 import { startCrashReports } from '@/device/crash-reports';
+import { SessionWatch } from '@/features/account/SessionWatch';
 import { CrashBoundary } from '@/features/crash/CrashBoundary';
 import { useDepartureNotice } from '@/features/households/use-departure-notice';
 import { useFollowLink } from '@/features/links/use-follow-link';
@@ -51,6 +52,7 @@ function SessionScreens() {
     <SignedInContext value={signedIn}>
       <HouseholdContext value={household}>
         <RootStack visitor={household ? 'member' : signedIn ? 'user' : 'guest'} />
+        <SessionWatch />
         <TimerAlerts />
         <OtherServerLink />
       </HouseholdContext>

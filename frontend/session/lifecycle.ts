@@ -11,8 +11,10 @@ type Starter = (session: NewSession & { api: ApiClient }) => Promise<SessionWork
 
 export interface SessionEnd {
   userId: string;
-  /** True when the server ended the session: what the user has not sent waits for their return. */
+  /** What the user has not sent waits for their return. */
   keepUnsent: boolean;
+  /** The user did not ask for it on this device, and may be in the middle of cooking. */
+  forced?: boolean;
 }
 
 const starters: Starter[] = [];

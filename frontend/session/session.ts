@@ -1,15 +1,16 @@
-import type { NewSession, User } from '@shared-recipe-shopping/core';
+import type { TokenRefusal, User } from '@shared-recipe-shopping/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { accountCalls } from '@/api/accounts';
 import { reportError } from '@/device/crash-reports';
 import { serverOrigin } from '@/device/server-address';
 import { createLane, oneAtATime } from '@/device/timing';
-import { createApiClient, type ApiClient } from '@/api/client';
+import { createApiClient, RequestFailure } from '@/api/client';
 import { queryClient } from '@/api/query-client';
-import { removeDataOf, startWork, type SessionWork } from './lifecycle';
+import { removeDataOf, startWork, type SessionEnd } from './lifecycle';
 import { revokeAtNextContact, sendRevocations } from './revocations';
+import { isSuspension, noticeOf } from './sign-out-notice';
+import { useSession, type SignedIn } from './state';
 import {
   isStoredUserUnreadable,
   onSessionStoredElsewhere,
@@ -17,41 +18,46 @@ import {
   readStoredUser,
   removeStoredToken,
   removeStoredUser,
+  storedNotice,
   storeSession,
   storeUser,
+  type StoredSession,
 } from './stored-session';
 
-export interface SignedIn extends NewSession {
-  /** Sends the token, and ends the session on a 401. */
-  api: ApiClient;
-  work: SessionWork;
-}
+export { useSession, type SignedIn };
 
-interface SessionState {
-  restored: boolean;
-  signedIn?: SignedIn;
-  /** Set from a 401 until the next sign-in. */
-  endedByServer?: { unsent: number };
-}
-
-export const useSession = create<SessionState>(() => ({ restored: false }));
 const current = () => useSession.getState().signedIn;
 
 /** Keeps the clearing of one session from running into the start of the next. */
 const inTurn = createLane(reportError);
 
-async function open({ token, user }: NewSession) {
-  const onSessionEnded = () =>
-    // In turn, since the first 401 can come before this function has finished.
-    inTurn(async () => {
-      const ended = current();
-      if (ended?.token !== token) return;
-      useSession.setState({ endedByServer: { unsent: ended.work.countUnsent() } });
-      void endSession({ keepUnsent: true });
-    });
+/** In turn, since the first 401 can come before the session has finished opening. */
+const endOnRefusal = (token: string, refusal?: TokenRefusal) =>
+  inTurn(async () => {
+    const ended = current();
+    if (ended?.token !== token) return;
+    const keepUnsent = refusal?.ended?.reason !== 'accountDeleted';
+    const notice = noticeOf(refusal, keepUnsent ? ended.work.countUnsent() : 0);
+    useSession.setState({ endedByServer: notice });
+    close(ended);
+    await storedNotice.write(notice).catch(reportError);
+    if (!isSuspension(notice)) await removeFromDevice(ended, { keepUnsent, forced: true });
+  });
+
+async function open(session: StoredSession) {
+  const { token, user } = session;
+  function onSessionEnded(refusal?: TokenRefusal) {
+    const databaseId = current()?.databaseId ?? session.databaseId;
+    if (!refusal || refusal.ended || !databaseId || refusal.databaseId === databaseId)
+      return void endOnRefusal(token, refusal);
+    useSession.setState({ otherDatabase: true });
+    // Without a status it counts as temporary, so the queue and the cache wait for the right database.
+    return new RequestFailure('The server is running on another database', 'other_database');
+  }
   const api = createApiClient({ origin: serverOrigin(), token, onSessionEnded });
+  useSession.setState({ otherDatabase: false, checkFailed: false });
   const work = await startWork({ user, token, api });
-  useSession.setState({ signedIn: { user, token, api, work }, endedByServer: undefined });
+  useSession.setState({ signedIn: { ...session, api, work }, endedByServer: undefined });
 }
 
 function close({ token, work }: SignedIn) {
@@ -61,37 +67,52 @@ function close({ token, work }: SignedIn) {
   queryClient.clear();
 }
 
-function showUser(user: User) {
-  const signedIn = current();
-  if (signedIn?.user.id !== user.id || shallow(signedIn.user, user)) return false;
-  useSession.setState({ signedIn: { ...signedIn, user } });
-  return true;
+/** Gives the session if this changed it. */
+function show({ user, databaseId }: Omit<StoredSession, 'token'>) {
+  const before = current();
+  if (before?.user.id !== user.id || (shallow(before.user, user) && before.databaseId === databaseId)) return;
+  const signedIn = { ...before, user, databaseId };
+  useSession.setState({ signedIn });
+  return signedIn;
 }
 
 /** Shows a new name or address everywhere, other tabs and the next start included. */
-export function updateUser(user: User) {
-  if (showUser(user)) void inTurn(() => storeUser(user));
+export function updateUser(user: User, databaseId = current()?.databaseId) {
+  const changed = show({ user, databaseId });
+  if (changed) void inTurn(() => storeUser(changed));
 }
 
+async function resumeIfAccepted() {
+  const { token } = await readStoredSession();
+  if (!token) return;
+  await createApiClient({ origin: serverOrigin(), token })(accountCalls.checkSession());
+  await inTurn(() => storedNotice.remove().then(adoptStored));
+}
+
+/** Asks the server how the session stands: whether it lasts, and the user's name and address. */
 export const refreshUser = oneAtATime(async () => {
-  const asking = current();
-  const reply = await asking?.api(accountCalls.readUser()).catch(() => undefined);
+  const { signedIn: asking, endedByServer } = useSession.getState();
+  if (!asking) return isSuspension(endedByServer) ? resumeIfAccepted().catch(() => {}) : undefined;
+  const reply = await asking.api(accountCalls.checkSession()).catch(() => undefined);
   // A reply that was on its way during a change would undo it.
-  if (reply && current() === asking) updateUser(reply.data);
+  if (current() !== asking) return;
+  useSession.setState(reply ? { checkFailed: false, otherDatabase: false } : { checkFailed: true });
+  if (reply) updateUser(reply.data.user, reply.data.databaseId);
 });
 
 /** Follows the stored session, which another tab may have changed. */
 async function adoptStored() {
-  const { token, user } = await readStoredSession();
+  const { token, user, databaseId } = await readStoredSession();
   const signedIn = current();
   if (signedIn && signedIn.token !== token) {
     close(signedIn);
     // The other tab has dealt with unsent changes, but this one may have saved its cache again since.
-    await removeDataOf({ userId: signedIn.user.id, keepUnsent: true });
+    await removeDataOf({ userId: signedIn.user.id, keepUnsent: true, forced: true });
   }
-  if (!token || !user) return;
-  if (current()) showUser(user);
-  else await open({ token, user });
+  if (current()) return void (user && show({ user, databaseId }));
+  const endedByServer = await storedNotice.read();
+  if (token && user && !isSuspension(endedByServer)) await open({ token, user, databaseId });
+  else useSession.setState({ endedByServer });
 }
 
 /** iOS keeps the secure store through a reinstall, and a backup restores everything but the secure store. */
@@ -102,7 +123,7 @@ async function dropHalfSession() {
     await removeStoredToken();
   }
   if (user && !token) {
-    await removeDataOf({ userId: user.id, keepUnsent: true });
+    await removeDataOf({ userId: user.id, keepUnsent: true, forced: true });
     await removeStoredUser();
   }
 }
@@ -125,7 +146,7 @@ export async function restoreSession() {
   });
 }
 
-export async function beginSession(session: NewSession) {
+export async function beginSession(session: StoredSession) {
   await inTurn(async () => {
     const replaced = current();
     if (replaced) close(replaced);
@@ -133,25 +154,30 @@ export async function beginSession(session: NewSession) {
     if (earlier && earlier.id !== session.user.id)
       await removeDataOf({ userId: earlier.id, keepUnsent: true });
     // The code is spent, so a store that fails must cost no more than signing in again at the next start.
-    await storeSession(session.token, session.user).catch(reportError);
+    await storeSession(session).catch(reportError);
     await open(session);
   });
   void sendRevocations();
   if (!current()) throw new Error("This device's storage cannot be read. Restart the app and try again.");
 }
 
-/** Takes a session off the device. Name it where a 401 may have ended it first, as after deleting the account. */
+async function removeFromDevice({ token: ending, user }: SignedIn, end: Omit<SessionEnd, 'userId'>) {
+  // Another tab may have stored a newer session by now.
+  const { token } = await readStoredSession().catch(() => ({ token: ending }));
+  const isOwn = !token || token === ending;
+  if (isOwn) await removeStoredToken().catch(reportError);
+  await removeDataOf({ userId: user.id, ...end });
+  if (isOwn) await removeStoredUser();
+}
+
+/** Takes a session off the device at the user's wish. Name it where a 401 may have ended it first. */
 export async function endSession({ keepUnsent }: { keepUnsent: boolean }, ending = current()) {
   if (!ending) return;
   close(ending);
-  if (!keepUnsent) useSession.setState({ endedByServer: undefined });
   await inTurn(async () => {
-    // Another tab may have stored a newer session by now.
-    const { token } = await readStoredSession().catch(() => ending);
-    const isOwn = !token || token === ending.token;
-    if (isOwn) await removeStoredToken().catch(reportError);
-    await removeDataOf({ userId: ending.user.id, keepUnsent });
-    if (isOwn) await removeStoredUser();
+    useSession.setState({ endedByServer: undefined });
+    await storedNotice.remove().catch(reportError);
+    await removeFromDevice(ending, { keepUnsent });
   });
 }
 

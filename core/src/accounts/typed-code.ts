@@ -29,7 +29,8 @@ export function longCodeIn(text: string) {
 
 /** What an edit put into a field. Digits can match those beside them, so the cursor's place is tried first. */
 function insertedText(before: string, after: string, cursor: number) {
-  const places = [cursor, ...Array(before.length + 1).keys()];
+  // A phone may report the cursor's new place before the new text.
+  const places = [Math.min(cursor, before.length), ...Array(before.length + 1).keys()];
   const at = places.find(
     (at) => after.startsWith(before.slice(0, at)) && after.slice(at).endsWith(before.slice(at)),
   );
@@ -38,13 +39,13 @@ function insertedText(before: string, after: string, cursor: number) {
 
 /**
  * What a code field shows after an edit. A whole code that is pasted or filled in replaces what was typed,
- * wherever the cursor stood. In a field for the long code, other text stays as it is typed.
+ * wherever the cursor stood. A typed letter begins a long code, which stays as it is typed.
  */
 export function codeAfterEdit(before: string, after: string, kind: 'short' | 'long', cursor = before.length) {
   const inserted = insertedText(before, after, cursor);
   const longCode = longCodeIn(inserted) ?? longCodeIn(after);
   if (longCode) return longCode;
-  if (kind === 'long') return after;
   const pasted = codeDigitsIn(inserted);
-  return pasted.length === ONE_TIME_CODE.length ? pasted : codeDigitsIn(after);
+  if (pasted.length === ONE_TIME_CODE.length && !(kind === 'long' && /[a-z]/i.test(inserted))) return pasted;
+  return kind === 'long' || /^[a-z]$/i.test(inserted) ? after : codeDigitsIn(after);
 }

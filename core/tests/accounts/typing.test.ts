@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { codeAfterEdit, codeDigitsIn, codeSchema, emailField } from '../../src';
+import { codeAfterEdit, codeDigitsIn, codeSchema, emailField, suggestAddress } from '../../src';
 
 test.each([
   [' Anna.Berg+Shop@Example.COM ', 'anna.berg+shop@example.com'],
@@ -83,6 +83,8 @@ test.each([
   ['12', '12654 321', 'short', '654321'],
   ['12', `12${LONG}`, 'short', LONG],
   ['', `Enter this code:\n\n123456\n\nor this one:\n\n${LONG}\n\nIt works once`, 'short', LONG],
+  ['23', '23a', 'short', '23a'],
+  ['ab', 'ab654321', 'long', '654321'],
   ['ab2d', 'ab2d-e', 'long', 'ab2d-e'],
   ['ab2d ef3h jk4m np5', 'ab2d ef3h jk4m np5r', 'long', LONG],
   ['ZZZZ-ZZZZ-ZZZZ-ZZZZ', `ZZZZ-ZZZZ-ZZZZ-ZZZZ${LONG}`, 'long', LONG],
@@ -96,7 +98,7 @@ test('a pasted code replaces what was typed, wherever the cursor is', () => {
   fc.assert(
     fc.property(digits(0, 6), fc.nat(6), digits(6, 6), (typed, cursor, code) => {
       const after = typed.slice(0, cursor) + code + typed.slice(cursor);
-      expect(codeAfterEdit(typed, after, 'short', Math.min(cursor, typed.length))).toBe(code);
+      expect(codeAfterEdit(typed, after, 'short', cursor)).toBe(code);
     }),
     { numRuns: 2000 },
   );
@@ -107,4 +109,27 @@ test('a long code is taken in any case and spacing, and a misread one is told fr
   const faultOf = (code) => codeSchema.safeParse({ code }).error?.issues[0]?.message;
   expect(faultOf('AB2D-EF3H-JK4M-NP0R')).toMatch(/long code has 16/);
   expect(faultOf('12345')).toBe('The code has 6 digits');
+});
+
+test.each([
+  ['gmial.com', 'gmail.com'],
+  ['gmai.com', 'gmail.com'],
+  ['gnail.con', 'gmail.com'],
+  ['GMAIL.co ', 'gmail.com'],
+  ['gmail,com', 'gmail.com'],
+  ['gmailcom', 'gmail.com'],
+  ['hotmial.co.uk', 'hotmail.co.uk'],
+  ['outlok.com', 'outlook.com'],
+  ['yahooo.com', 'yahoo.com'],
+  ['icloud.cmo', 'icloud.com'],
+  ['aol.con', 'aol.com'],
+])('for anna@%s, %s is suggested', (typed, meant) =>
+  expect(suggestAddress(`anna@${typed}`)).toBe(`anna@${meant}`),
+);
+
+test('nothing is suggested for a real provider, a domain of its own, or half an address', () => {
+  const domains = `gmail.com mail.com email.com ymail.com hotmail.de hotmail.ca hotmail.co.nz hotmail.fi yahoo.co.jp
+    yahoo.ca outlook.de yandex.ua gmx.at gmx.com love.com my.com aon.com example.com protonmail.ch gmail gm`;
+  for (const domain of [...domains.split(/\s+/), ''])
+    expect(suggestAddress(`anna@${domain}`), domain).toBeUndefined();
 });

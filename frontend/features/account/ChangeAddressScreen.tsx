@@ -1,40 +1,56 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { accountCalls } from '@/api/accounts';
 import { AddressForm } from '@/features/sign-in/AddressForm';
-import { requestCode, type CodeRequest } from '@/features/sign-in/code-request';
+import { requestCode } from '@/features/sign-in/code-request';
 import { CodeForm } from '@/features/sign-in/CodeForm';
-import { useCall, useSignedIn } from '@/sync/hooks';
 import { updateUser } from '@/session/session';
+import { useSessionChecks } from '@/session/use-session-checks';
+import { useCall, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
+import { Loading } from '@/ui/EmptyState';
 import { backTo } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+import { addressChangeStep, type AddressChange } from './kept-steps';
+import { explainLastStep } from './last-step';
 
 export function ChangeAddressScreen() {
   const { user } = useSignedIn();
   const call = useCall();
-  const [newAddress, setNewAddress] = useState('');
-  const [awaited, setAwaited] = useState<{ from: 'current' | 'new'; request: CodeRequest }>();
+  const { loaded, step, setStep } = addressChangeStep.useStep();
+  const [lastTyped, setLastTyped] = useState('');
+  const restarts = useRef(0);
+  const isLastStep = step !== undefined && step.email !== step.oldAddress;
+  useSessionChecks(isLastStep);
 
-  const askCurrent = (email: string) =>
-    requestCode(user.email, () => call(accountCalls.sendApprovalCode(email)));
-  const askNew = () => requestCode(newAddress, () => call(accountCalls.sendAddressCode(newAddress)));
-
-  async function approve(code: string) {
-    await call(accountCalls.approveAddress(newAddress, code));
-    setAwaited({ from: 'new', request: await askNew() });
-  }
-
-  async function change(code: string) {
-    const changed = await call(accountCalls.changeAddress(newAddress, code));
-    updateUser(changed);
-    showToast(`Your address is now ${changed.email}`);
+  // The address itself tells that it is done, whether a reply, a later check or a restart brought the news.
+  const [addressAtOpening] = useState(user.email);
+  const isDone = user.email !== (step?.oldAddress ?? addressAtOpening);
+  useEffect(() => {
+    if (!isDone) return;
+    void addressChangeStep.forget();
+    showToast(`Your address is now ${user.email}`);
     backTo('Account');
+  }, [isDone, user.email]);
+
+  const askOld = (email: string) => requestCode(user.email, () => call(accountCalls.sendApprovalCode(email)));
+  const askNew = (email: string) => requestCode(email, () => call(accountCalls.sendAddressCode(email)));
+
+  async function approve({ oldAddress, newAddress }: AddressChange, code: string) {
+    const before = restarts.current;
+    await call(accountCalls.approveAddress(newAddress, code));
+    if (restarts.current !== before) return;
+    const request = await askNew(newAddress);
+    if (restarts.current === before) setStep({ ...request, oldAddress, newAddress });
   }
 
-  if (!awaited) {
+  const change = ({ newAddress }: AddressChange, code: string) =>
+    call(accountCalls.changeAddress(newAddress, code)).then(updateUser, explainLastStep);
+
+  if (!loaded || isDone) return <Loading />;
+  if (!step) {
     return (
       <ScrollScreen>
         <Text>
@@ -44,44 +60,37 @@ export function ChangeAddressScreen() {
         <AddressForm
           label="New e-mail address"
           hint="One code goes to your current address, then one to the new."
-          initialAddress={newAddress}
-          request={askCurrent}
-          onRequested={(request, email) => {
-            setNewAddress(email);
-            setAwaited({ from: 'current', request });
-          }}
+          initialAddress={lastTyped}
+          request={askOld}
+          onRequested={(request, newAddress) => setStep({ ...request, oldAddress: user.email, newAddress })}
         />
       </ScrollScreen>
     );
   }
 
-  const { from, request } = awaited;
-  const step = {
-    current: {
-      heading: '1 of 2: your current address',
-      submitLabel: 'Continue',
-      resend: () => askCurrent(newAddress),
-      submit: approve,
-    },
-    new: {
-      heading: '2 of 2: your new address',
-      submitLabel: 'Change address',
-      resend: askNew,
-      submit: change,
-    },
-  }[from];
+  const { oldAddress, newAddress } = step;
   return (
     <ScrollScreen>
-      <SectionHeading>{step.heading}</SectionHeading>
+      <SectionHeading>
+        {isLastStep ? '2 of 2: your new address' : '1 of 2: your current address'}
+      </SectionHeading>
       <CodeForm
-        key={from}
-        request={request}
-        resend={step.resend}
-        onResent={(again) => setAwaited({ from, request: again })}
-        submitLabel={step.submitLabel}
-        submit={step.submit}
+        key={step.email}
+        request={step}
+        resend={() => (isLastStep ? askNew : askOld)(newAddress)}
+        onResent={(again) => setStep({ ...again, oldAddress, newAddress })}
+        submitLabel={isLastStep ? 'Change address' : 'Continue'}
+        submit={(code) => (isLastStep ? change : approve)(step, code)}
       />
-      <Button variant="link" label="Start again" onPress={() => setAwaited(undefined)} />
+      <Button
+        variant="link"
+        label="Start again"
+        onPress={() => {
+          restarts.current++;
+          setLastTyped(newAddress);
+          setStep(undefined);
+        }}
+      />
     </ScrollScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { FORMER_MEMBER, successorOf, type Household } from '@shared-recipe-shopping/core';
 import { View } from 'react-native';
-import { useHouseholds, useSignedIn } from '@/sync/hooks';
+import { useSignedIn } from '@/sync/hooks';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { layout, space } from '@/ui/theme';
@@ -13,9 +13,8 @@ function outcomeFor({ members, creatorId }: Household, userId: string) {
 }
 
 /** What deleting the account does to each household. */
-export function DeletionOutcomes() {
+export function DeletionOutcomes({ households }: { households: Household[] }) {
   const { user } = useSignedIn();
-  const households = useHouseholds() ?? [];
   if (households.length === 0) return <Text variant="secondary">You belong to no household.</Text>;
   return (
     <View role="list" style={layout.stack}>

@@ -6,11 +6,15 @@ import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { layout } from '@/ui/theme';
 
-const DATE = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-const DATE_AND_TIME = { ...DATE, hour: 'numeric', minute: '2-digit' } as const;
+const DATE_AND_TIME = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+} as const;
 
-const written = (time: string, format: Intl.DateTimeFormatOptions) =>
-  new Date(time).toLocaleString(deviceLocale(), format);
+const written = (time: string) => new Date(time).toLocaleString(deviceLocale(), DATE_AND_TIME);
 
 export function DeviceRow({ device, onSignOut }: { device: Device; onSignOut(): void }) {
   return (
@@ -18,11 +22,9 @@ export function DeviceRow({ device, onSignOut }: { device: Device; onSignOut(): 
       <View style={layout.grow}>
         <Text variant="name">{device.name}</Text>
         <Text variant="secondary">
-          {device.current
-            ? 'This device, in use now'
-            : `Last used ${written(device.lastUsedAt, DATE_AND_TIME)}`}
+          {device.current ? 'This device, in use now' : `Last used ${written(device.lastUsedAt)}`}
         </Text>
-        <Text variant="secondary">{`Signed in ${written(device.createdAt, DATE)}`}</Text>
+        <Text variant="secondary">{`Signed in ${written(device.createdAt)}`}</Text>
       </View>
       {!device.current && (
         <Button

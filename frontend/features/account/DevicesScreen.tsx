@@ -15,6 +15,14 @@ import { Text } from '@/ui/Text';
 import { layout } from '@/ui/theme';
 import { DeviceRow } from './DeviceRow';
 
+/** Devices of one name each get a tag, which stays the same and which each shows for itself as "This device". */
+const withDistinctNames = (devices: Device[]) =>
+  devices.map((device) =>
+    devices.some(({ id, name }) => name === device.name && id !== device.id)
+      ? { ...device, name: `${device.name} (${device.id.slice(0, 4).toUpperCase()})` }
+      : device,
+  );
+
 const endingOne = ({ id, name }: Device) => ({
   title: 'Sign out this device?',
   message: `${name} will need a new code to sign in.`,
@@ -32,7 +40,7 @@ export function DevicesScreen() {
   const [asked, setAsked] = useState<typeof ENDING_OTHERS>();
   const devices = useQuery({
     queryKey: ['devices'],
-    queryFn: async () => (await call(accountCalls.listDevices())).sessions,
+    queryFn: async () => withDistinctNames((await call(accountCalls.listDevices())).sessions),
   });
   const ending = useMutation({
     async mutationFn({ request }: typeof ENDING_OTHERS) {

@@ -1,19 +1,37 @@
 import { countOf } from '@shared-recipe-shopping/core';
-import { useState } from 'react';
-import { useSignedIn } from '@/sync/hooks';
-import { signOut } from '@/session/session';
+import { onlineManager } from '@tanstack/react-query';
+import { use, useState } from 'react';
+import { useTimerStore } from '@/features/timers/timer-store';
+import { signOut, useSession } from '@/session/session';
+import { HouseholdContext, useIsOffline, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { space } from '@/ui/theme';
 import { countUnsent } from './unsent';
 
+function warningsFor(unsent: number, isOffline: boolean) {
+  const timers = useTimerStore
+    .getState()
+    .timers.filter(({ state }) => state === 'running' || state === 'paused');
+  return [
+    unsent > 0 &&
+      `${countOf(unsent, 'unsent change')} will be lost. To keep everything, stay signed in until all is saved.`,
+    timers.length > 0 && `${countOf(timers.length, 'timer')} will be cancelled.`,
+    isOffline && 'You are offline, and cannot see your lists or sign in again until the server is in reach.',
+  ].filter(Boolean);
+}
+
 export function SignOutButton() {
   const signedIn = useSignedIn();
-  const [atStake, setAtStake] = useState(0);
+  const syncIsOffline = useIsOffline();
+  const checkFailed = useSession((session) => Boolean(session.checkFailed));
+  const isOffline = use(HouseholdContext) ? syncIsOffline : checkFailed;
+  const [question, setQuestion] = useState<{ title: string; message: string }>();
 
   async function signOutOrAsk() {
     const unsent = await countUnsent(signedIn);
-    if (unsent > 0) setAtStake(unsent);
+    const message = warningsFor(unsent, isOffline || !onlineManager.isOnline()).join(' ');
+    if (message) setQuestion({ title: unsent > 0 ? 'Sign out and lose changes?' : 'Sign out now?', message });
     else await signOut(signedIn);
   }
 
@@ -26,14 +44,13 @@ export function SignOutButton() {
         style={{ marginTop: space.xl }}
         onPress={signOutOrAsk}
       />
-      {atStake > 0 && (
+      {question && (
         <ConfirmDialog
-          title="Sign out and lose changes?"
-          message={`${countOf(atStake, 'unsent change')} will be lost. To keep everything, stay signed in until all is saved.`}
+          {...question}
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           onConfirm={() => signOut(signedIn)}
-          onDismiss={() => setAtStake(0)}
+          onDismiss={() => setQuestion(undefined)}
         />
       )}
     </>

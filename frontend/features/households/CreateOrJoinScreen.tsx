@@ -6,6 +6,7 @@ import type { ZodType } from 'zod';
 import type { Call } from '@/api/call';
 import { householdCalls } from '@/api/households';
 import { newId } from '@/device/ids';
+import { useNameQuestion } from '@/features/account/use-display-name';
 import { forgetLink, useLinkedCode } from '@/session/opened-link';
 import { HouseholdContext, useCall, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
@@ -20,6 +21,7 @@ import { AccountLink } from './AccountLink';
 function useEntryForm(
   callWith: (text: string, key: string) => Call<Household>,
   rule: ZodType<string>,
+  saveName: () => Promise<boolean>,
   initialText = '',
 ) {
   const call = useCall();
@@ -30,12 +32,14 @@ function useEntryForm(
     async mutationFn() {
       const checked = rule.safeParse(typed.text);
       if (!checked.success) throw new Error(checked.error.issues[0]?.message);
+      if (!(await saveName())) return false;
       directory.enter(await call(callWith(checked.data, typed.key)));
+      return true;
     },
   });
   const submit = () => !entering.isPending && entering.mutate();
   return {
-    entered: entering.isSuccess,
+    entered: entering.data,
     button: { busy: entering.isPending, onPress: submit },
     field: {
       value: typed.text,
@@ -50,10 +54,16 @@ function useEntryForm(
 }
 
 /** With the code of an invite link, it offers only to join. */
-function CreateOrJoin({ linkedCode }: { linkedCode?: string }) {
+function CreateOrJoin({
+  linkedCode,
+  name,
+}: {
+  linkedCode?: string;
+  name: ReturnType<typeof useNameQuestion>;
+}) {
   const hasHousehold = Boolean(use(HouseholdContext));
-  const create = useEntryForm(householdCalls.create, householdNameSchema.shape.name);
-  const join = useEntryForm(householdCalls.join, joinHouseholdSchema.shape.code, linkedCode);
+  const create = useEntryForm(householdCalls.create, householdNameSchema.shape.name, name.save);
+  const join = useEntryForm(householdCalls.join, joinHouseholdSchema.shape.code, name.save, linkedCode);
   const entered = hasHousehold && (create.entered || join.entered);
 
   useEffect(() => {
@@ -62,6 +72,9 @@ function CreateOrJoin({ linkedCode }: { linkedCode?: string }) {
 
   return (
     <ScrollScreen>
+      {name.field && (
+        <TextField label="Your name" containerStyle={{ marginBottom: space.s }} {...name.field} />
+      )}
       {!linkedCode && (
         <View style={[layout.stack, { marginBottom: space.l }]}>
           <SectionHeading>Start a household</SectionHeading>
@@ -92,5 +105,6 @@ function CreateOrJoin({ linkedCode }: { linkedCode?: string }) {
 
 export function CreateOrJoinScreen() {
   const linkedCode = useLinkedCode('invite');
-  return <CreateOrJoin key={linkedCode} linkedCode={linkedCode} />;
+  const name = useNameQuestion();
+  return <CreateOrJoin key={linkedCode} linkedCode={linkedCode} name={name} />;
 }

@@ -1,4 +1,4 @@
-import { successorOf, type Household, type Member } from '@shared-recipe-shopping/core';
+import { exitOf, successorOf, type Household, type Member } from '@shared-recipe-shopping/core';
 import type { Call } from '@/api/call';
 import { householdCalls } from '@/api/households';
 
@@ -10,6 +10,8 @@ export interface HouseholdAction {
   request: Call<unknown>;
   /** The user is no longer a member afterwards. */
   exits?: boolean;
+  /** For when the server finds that the question no longer describes what would happen. */
+  askAgain?(changed: Household): HouseholdAction;
 }
 
 const CONTENT = 'its recipes, saved lists and shopping list';
@@ -39,7 +41,8 @@ export const leave = (household: Household, userId: string): HouseholdAction => 
   title: 'Leave this household?',
   message: whatLeavingMeans(household, userId),
   confirmLabel: 'Leave',
-  request: householdCalls.removeMember(household.id, userId),
+  request: householdCalls.removeMember(household.id, userId, exitOf(household, userId)),
+  askAgain: (changed) => leave(changed, userId),
   exits: true,
 });
 

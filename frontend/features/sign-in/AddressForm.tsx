@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TextField } from '@/ui/TextField';
 import { layout } from '@/ui/theme';
 import type { CodeRequest } from './code-request';
+import { DidYouMean } from './DidYouMean';
 import { SendCodeButtons, useFirstCode } from './FirstCode';
 
 interface Props {
@@ -18,6 +19,12 @@ export function AddressForm({ label, hint, initialAddress = '', request, onReque
   const [typed, setTyped] = useState(initialAddress);
   const [invalid, setInvalid] = useState<string>();
   const firstCode = useFirstCode(request, onRequested);
+
+  function type(text: string) {
+    setTyped(text);
+    setInvalid(undefined);
+    firstCode.clearFailure();
+  }
 
   function submit() {
     const checked = emailField.safeParse(typed);
@@ -39,12 +46,9 @@ export function AddressForm({ label, hint, initialAddress = '', request, onReque
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={submit}
-        onChangeText={(text) => {
-          setTyped(text);
-          setInvalid(undefined);
-          firstCode.clearFailure();
-        }}
+        onChangeText={type}
       />
+      <DidYouMean typed={typed} onAccept={type} />
       <SendCodeButtons firstCode={firstCode} onSend={submit} />
     </View>
   );

@@ -1,16 +1,18 @@
-import { codeDigitsIn, codeSchema, ONE_TIME_CODE } from '@shared-recipe-shopping/core';
+import { codeSchema, ONE_TIME_CODE } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { RequestFailure } from '@/api/client';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { layout } from '@/ui/theme';
 import { showToast } from '@/ui/Toast';
 import { describeFailure, type CodeRequest } from './code-request';
+import { DeliveryNotice } from './DeliveryNotice';
 import { ResendButton } from './ResendButton';
+import { useCodeField } from './use-code-field';
+import { useFailureText, useWait } from './wait';
 
 interface Props {
   request: CodeRequest;
@@ -18,84 +20,98 @@ interface Props {
   onResent(request: CodeRequest): void;
   submitLabel: string;
   submit(code: string): Promise<unknown>;
-  /** What cannot be undone waits for a tap, rather than following the sixth digit. */
+  /** What cannot be undone waits for a tap, rather than following the code's last character. */
   irreversible?: boolean;
+  /** Further fields, between the code and the button. */
+  children?: ReactNode;
 }
 
-export function CodeForm({ request, resend, onResent, submitLabel, submit, irreversible }: Props) {
-  const field = useRef<TextInput>(null);
-  const [code, setCode] = useState('');
+export function CodeForm({ request, resend, onResent, submitLabel, submit, irreversible, children }: Props) {
+  const [refusal, setRefusal] = useState<{ message: string; until?: number }>();
+  const [metLimit, setMetLimit] = useState(false);
+  const error = useFailureText(refusal?.message, refusal?.until);
+  const resendWait = useWait(request.resendAt);
+
+  const field = useCodeField((code, isWhole) => {
+    setRefusal(undefined);
+    if (request.failure && !request.limited) onResent({ ...request, failure: undefined });
+    if (isWhole && !irreversible) send(code);
+  });
 
   const submitting = useMutation({
-    async mutationFn(digits: string) {
-      const checked = codeSchema.safeParse({ code: digits });
+    async mutationFn(code: string) {
+      setRefusal(undefined);
+      const checked = codeSchema.safeParse({ code });
       if (!checked.success) throw new Error(checked.error.issues[0]?.message);
-      await submit(digits);
+      await submit(checked.data.code);
     },
-    onError(failure, digits) {
-      // A refused code makes room for the next; one that never arrived stays, to be sent again.
-      if (failure instanceof RequestFailure && (failure.status === 400 || failure.code === 'codes_burnt'))
-        setCode((shown) => (shown === digits ? '' : shown));
-      field.current?.focus();
+    onError(failure, code) {
+      const refused = failure instanceof RequestFailure ? failure : undefined;
+      // Burnt digits do not come back, however long one waits.
+      const wait = refused?.code !== 'codes_burnt' && refused?.retryAfterMs;
+      setRefusal({ message: describeFailure(failure), until: wait ? Date.now() + wait : undefined });
+      if (refused?.status === 429) setMetLimit(true);
+      if (refused?.status === 400 || refused?.status === 429) field.select(code);
     },
   });
-  const send = (digits: string) => !submitting.isPending && submitting.mutate(digits);
+  const send = (code: string) => !submitting.isPending && submitting.mutate(code);
+
+  function startOver(long?: boolean) {
+    field.clear(long);
+    setRefusal(undefined);
+  }
 
   const resending = useMutation({ mutationFn: resend });
   // Given to each call, since only such a callback is dropped when the user has moved on meanwhile.
   function afterResend(again: CodeRequest) {
     onResent({ delivery: request.delivery, ...again });
     if (again.failure) return;
-    showToast('A new code was sent');
-    setCode('');
-    submitting.reset();
-    field.current?.focus();
+    if (again.delivery === 'mail' || again.delivery === 'terminal') showToast('A new code was sent');
+    startOver();
   }
 
-  function type(text: string) {
-    const digits = codeDigitsIn(text);
-    if (digits === code) return;
-    setCode(digits);
-    if (submitting.isError) submitting.reset();
-    if (digits.length === ONE_TIME_CODE.length && !irreversible) send(digits);
-  }
-
+  const offersLongCode = metLimit || request.limited || request.delivery === 'limited';
   return (
     <View style={layout.stack}>
       <Text centred>
-        Enter the {ONE_TIME_CODE.length}-digit code {request.delivery === 'mail' ? 'that was sent to' : 'for'}{' '}
-        <Text variant="name">{request.email}</Text>
+        Enter the {field.isLong ? 'long' : `${ONE_TIME_CODE.length}-digit`} code{' '}
+        {request.delivery === 'mail' ? 'that was sent to' : 'for'} <Text variant="name">{request.email}</Text>
       </Text>
-      {request.delivery === 'terminal' && (
-        <Notice
-          icon="terminal-outline"
-          message="This server sends no mail. Look for the code in the server's terminal."
-        />
-      )}
-      {/* No maxLength: it would cut a pasted " 123 456" short before the spaces are taken out. */}
+      <DeliveryNotice delivery={request.delivery} />
+      {/* No maxLength: it would cut a pasted " 123 456" short. The key makes a phone change its keyboard. */}
       <TextField
-        ref={field}
+        key={String(field.wantsLong)}
         label="Code"
-        value={code}
-        error={submitting.error && describeFailure(submitting.error)}
-        hint={request.delivery === 'mail' ? 'No mail yet? Look in your spam folder.' : undefined}
+        {...field.props}
+        error={error}
+        hint={request.delivery === 'terminal' ? undefined : 'No mail yet? Look in your spam folder.'}
+        placeholder={field.isLong ? 'XXXX-XXXX-XXXX-XXXX' : undefined}
         autoFocus
         selectTextOnFocus
-        inputMode="numeric"
+        inputMode={field.isLong ? 'text' : 'numeric'}
         autoComplete="one-time-code"
+        autoCapitalize="characters"
         autoCorrect={false}
-        style={styles.digits}
-        onChangeText={type}
-        onSubmitEditing={() => !irreversible && send(code)}
+        style={[styles.code, !field.isLong && styles.digits]}
+        onSubmitEditing={() => !irreversible && send(field.code)}
       />
+      {offersLongCode && !field.wantsLong && (
+        <>
+          <Text variant="secondary" centred>
+            The mail also has a long code, which works however many wrong codes were tried.
+          </Text>
+          <Button variant="soft" pill label="Enter the long code" onPress={() => startOver(true)} />
+        </>
+      )}
+      {children}
       <Button
         variant={irreversible ? 'danger' : 'green'}
         pill
         label={submitLabel}
         busy={submitting.isPending}
-        onPress={() => send(code)}
+        onPress={() => send(field.code)}
       />
-      <ErrorText centred>{request.failure}</ErrorText>
+      <ErrorText centred>{request.limited && !resendWait ? undefined : request.failure}</ErrorText>
       <ResendButton
         resendAt={request.resendAt}
         busy={resending.isPending}
@@ -106,11 +122,6 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
 }
 
 const styles = StyleSheet.create({
-  digits: {
-    fontSize: 26,
-    fontWeight: '600',
-    letterSpacing: 6,
-    textAlign: 'center',
-    fontVariant: ['tabular-nums'],
-  },
+  code: { fontSize: 18, fontWeight: '600', textAlign: 'center', fontVariant: ['tabular-nums'] },
+  digits: { fontSize: 26, letterSpacing: 6 },
 });

@@ -1,20 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/ui/Button';
 import type { CodeRequest } from './code-request';
+import { useFailureText } from './wait';
 
 /** Asks for a flow's first code, and moves on only when there can be one to enter. */
 export function useFirstCode(
   request: (email: string) => Promise<CodeRequest>,
   onRequested: (request: CodeRequest, email: string) => void,
 ) {
-  const { data, variables, isPending, mutate, reset } = useMutation({
-    mutationFn: request,
-    onSuccess: (requested, email) => requested.failure ?? onRequested(requested, email),
-  });
+  const { data, variables, isPending, mutate, reset } = useMutation({ mutationFn: request });
+  // Given to each call, since only such a callback is dropped when the user has moved on meanwhile.
+  const onSuccess = (requested: CodeRequest, email: string) =>
+    requested.failure ?? onRequested(requested, email);
+  const failure = useFailureText(data?.failure, data?.limited ? data.resendAt : undefined);
   return {
     busy: isPending,
-    failure: data?.failure,
-    send: (email: string) => !isPending && mutate(email),
+    failure,
+    send: (email: string) => !isPending && mutate(email, { onSuccess }),
     clearFailure: () => data && reset(),
     enterEarlierCode: data?.limited
       ? () => onRequested({ ...data, failure: undefined }, variables)

@@ -1,15 +1,8 @@
-import { SECOND } from '@shared-recipe-shopping/core';
-import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
-import { describeWait } from './code-request';
-
-function watchClock(onTick: () => void) {
-  const ticking = setInterval(onTick, SECOND / 4);
-  return () => clearInterval(ticking);
-}
+import { useWait } from './wait';
 
 interface Props {
   resendAt: number;
@@ -17,11 +10,8 @@ interface Props {
   onPress(): void;
 }
 
-/** Counts down to a point in time, so that it stays right while the app is away. */
 export function ResendButton({ resendAt, busy, onPress }: Props) {
-  const wait = useSyncExternalStore(watchClock, () =>
-    resendAt > Date.now() ? describeWait(resendAt - Date.now()) : '',
-  );
+  const wait = useWait(resendAt);
   if (wait)
     return (
       <Text centred variant="secondary" role="timer" style={styles.wait}>{`Resend code in ${wait}`}</Text>

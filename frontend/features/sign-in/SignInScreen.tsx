@@ -1,21 +1,19 @@
-import { countOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkNotice } from '@/features/links/LinkNotice';
 import { ServerButton } from '@/features/server-choice/ServerButton';
-import { useSession } from '@/session/session';
 import { Button } from '@/ui/Button';
 import { Loading } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
-import { Notice } from '@/ui/Notice';
 import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
 import { colors, radius, space } from '@/ui/theme';
 import { AddressForm } from './AddressForm';
-import { CodeForm } from './CodeForm';
-import { requestSignInCode, signIn } from './sign-in-calls';
-import { useKeptRequest } from './use-kept-request';
+import { DidYouMean } from './DidYouMean';
+import { requestSignInCode, signInStep } from './sign-in-calls';
+import { SignedOutNotice } from './SignedOutNotice';
+import { SignInCodeForm } from './SignInCodeForm';
 
 function Welcome() {
   return (
@@ -33,16 +31,14 @@ function Welcome() {
   );
 }
 
-function SignedOutNotice() {
-  const ended = useSession((state) => state.endedByServer);
-  if (!ended) return null;
-  const kept = ended.unsent > 0 ? ` Sign in again to send ${countOf(ended.unsent, 'unsent change')}.` : '';
-  return <Notice message={`This device was signed out.${kept}`} />;
-}
-
 export function SignInScreen() {
-  const { loaded, request, setRequest } = useKeptRequest();
+  const { loaded, step: request, setStep: setRequest } = signInStep.useStep();
   const [lastAddress, setLastAddress] = useState<string>();
+
+  function goBackTo(address: string) {
+    setLastAddress(address);
+    setRequest(undefined);
+  }
 
   if (!loaded) return <Loading />;
   return (
@@ -50,21 +46,9 @@ export function SignInScreen() {
       {request ? (
         <View style={styles.form}>
           <SectionHeading>Enter your code</SectionHeading>
-          <CodeForm
-            request={request}
-            resend={() => requestSignInCode(request.email)}
-            onResent={setRequest}
-            submitLabel="Sign in"
-            submit={(code) => signIn(request.email, code)}
-          />
-          <Button
-            variant="link"
-            label="Use another address"
-            onPress={() => {
-              setLastAddress(request.email);
-              setRequest(undefined);
-            }}
-          />
+          <SignInCodeForm request={request} onResent={setRequest} />
+          <DidYouMean typed={request.email} onAccept={goBackTo} />
+          <Button variant="link" label="Use another address" onPress={() => goBackTo(request.email)} />
         </View>
       ) : (
         <View style={styles.form}>

@@ -1,12 +1,4 @@
-import {
-  codeSentSchema,
-  countOf,
-  HOUR,
-  MINUTE,
-  ONE_TIME_CODE,
-  SECOND,
-  type CodeSent,
-} from '@shared-recipe-shopping/core';
+import { codeSentSchema, ONE_TIME_CODE, type CodeSent } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import { RequestFailure } from '@/api/client';
 
@@ -22,20 +14,10 @@ export const codeRequestSchema = z.object({
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
-/** Rounded up, so that whoever waits this long is let in. */
-export function describeWait(ms: number) {
-  if (ms <= MINUTE) return countOf(Math.ceil(ms / SECOND), 'second');
-  return ms <= 2 * HOUR ? countOf(Math.ceil(ms / MINUTE), 'minute') : countOf(Math.ceil(ms / HOUR), 'hour');
-}
-
 export function describeFailure(failure: Error) {
   if (!(failure instanceof RequestFailure)) return failure.message;
-  const { code, message, retryAfterMs } = failure;
-  if (code === 'offline') return `${message}. Check your connection and try again.`;
-  // Burnt codes do not come back, however long one waits.
-  if (retryAfterMs && code !== 'codes_burnt')
-    return `${message}. Try again in ${describeWait(retryAfterMs)}.`;
-  return `${message}.`;
+  const { code, message } = failure;
+  return code === 'offline' ? `${message}. Check your connection and try again.` : `${message}.`;
 }
 
 export const requestCode = (

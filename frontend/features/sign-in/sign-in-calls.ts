@@ -1,12 +1,14 @@
-import { DEVICE_NAME_LENGTH, signInSchema } from '@shared-recipe-shopping/core';
+import { DEVICE_NAME_LENGTH, HOUR, signInSchema } from '@shared-recipe-shopping/core';
 import { accountCalls } from '@/api/accounts';
 import type { Call } from '@/api/call';
 import { deviceName } from '@/device/device-name';
 import { serverOrigin } from '@/device/server-address';
 import { createApiClient } from '@/api/client';
 import { beginSession } from '@/session/session';
-import { requestCode } from './code-request';
-import { forgetKeptRequest } from './use-kept-request';
+import { codeRequestSchema, requestCode } from './code-request';
+import { keptStep } from './kept-step';
+
+export const signInStep = keptStep('sign-in-request', codeRequestSchema, HOUR);
 
 const callAsGuest = async <Reply>(call: Call<Reply>) =>
   (await createApiClient({ origin: serverOrigin() })(call)).data;
@@ -18,8 +20,10 @@ export const requestSignInCode = (email: string) =>
 const acceptedDeviceName = () =>
   signInSchema.shape.deviceName.safeParse([...deviceName()].slice(0, DEVICE_NAME_LENGTH).join('')).data;
 
-export async function signIn(email: string, code: string) {
-  const session = await callAsGuest(accountCalls.signIn({ email, code, deviceName: acceptedDeviceName() }));
-  await forgetKeptRequest();
+export async function signIn(email: string, code: string, inviteCode?: string) {
+  const session = await callAsGuest(
+    accountCalls.signIn({ email, code, inviteCode, deviceName: acceptedDeviceName() }),
+  );
+  await signInStep.forget();
   await beginSession(session);
 }

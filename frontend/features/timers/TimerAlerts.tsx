@@ -8,7 +8,8 @@ import { forgetTimers, useTimerStore } from './timer-store';
 import { FinishedTimerCard } from './TimerCard';
 import { useTimerClock } from './use-timer-clock';
 
-onSignOut(forgetTimers);
+// What is on the stove goes on cooking when the server ends a session.
+onSignOut(({ forced }) => forced || forgetTimers());
 
 /**
  * Mount once, after the navigator. A finished timer lies over the top of any screen until it is dismissed.

@@ -35,8 +35,8 @@ export async function adapter({ url, data, headers }) {
   const reply = device.online && device.replies[url];
   if (!reply) throw new Error('Network Error');
   device.requests.push({ url, body: data && JSON.parse(data), authorization: headers.get('authorization') });
-  const { status = 200, body = null } = await reply();
-  return { status, data: JSON.stringify(body), headers: { 'recipe-shopping-api': '1' } };
+  const { status = 200, body = null, headers: extra } = await reply();
+  return { status, data: JSON.stringify(body), headers: { 'recipe-shopping-api': '1', ...extra } };
 }
 
 export const ANNA = {

@@ -1,5 +1,6 @@
 import './mocks';
 import { expect, test } from '@jest/globals';
+import { DAY } from '@shared-recipe-shopping/core';
 import { ANNA, device, secureStore } from './device';
 import format1 from './stored-session-1.json';
 
@@ -57,7 +58,7 @@ test('a user, tokens to revoke and a sign-in request of format 1 open whole', as
   expect((await launch()).signedIn()).toMatchObject({ token: TOKEN, user: ANNA });
   expect(revoked()).toEqual(['Bearer old-token']);
   jest.setSystemTime(1799236000000);
-  expect(await jest.requireActual('@/features/sign-in/use-kept-request').readKeptRequest()).toEqual({
+  expect(await jest.requireActual('@/features/sign-in/sign-in-calls').signInStep.read()).toEqual({
     email: ANNA.email,
     delivery: 'mail',
     resendAt: 1799236000000,
@@ -142,15 +143,77 @@ test('signed out offline, only the token remains, in the secure store, until the
 
 test('a name from another device shows on a return to the app, and a late reply undoes no change', async () => {
   const app = await signedInWithData();
-  device.replies['/me'] = () => ({ body: { ...ANNA, displayName: 'Annie' } });
+  device.replies['/auth/session'] = () => ({ body: { user: { ...ANNA, displayName: 'Annie' } } });
   await app.returnToApp();
   expect(app.signedIn().user.displayName).toBe('Annie');
 
-  device.replies['/me'] = () => new Promise((resolve) => setTimeout(resolve, 1000, { body: ANNA }));
+  device.replies['/auth/session'] = () =>
+    new Promise((resolve) => setTimeout(resolve, 1000, { body: { user: ANNA } }));
   await app.returnToApp();
   app.updateUser({ ...ANNA, email: 'new@example.com' });
   await settle(1000);
   expect(app.signedIn().user.email).toBe('new@example.com');
   device.online = false;
   expect((await launch()).signedIn().user.email).toBe('new@example.com');
+});
+
+function refuseToken(details) {
+  const error = { code: 'not_signed_in', message: 'Sign in to continue' };
+  device.replies['/auth/session'] = () => ({ status: 401, body: { error, databaseId: 'ours', ...details } });
+}
+const acceptToken = () =>
+  (device.replies['/auth/session'] = () => ({ body: { user: ANNA, databaseId: 'ours' } }));
+const everything = () =>
+  JSON.stringify([...device.secure, ...device.large, device.small.get('queue/anna/run.1')]);
+
+test("a session learns its database, and another one's refusal removes nothing, also after a restart", async () => {
+  acceptToken();
+  await (await signedInWithData()).returnToApp();
+  const before = everything();
+  refuseToken({ databaseId: 'another' });
+  const app = await launch();
+  expect(app.useSession.getState()).toMatchObject({ signedIn: { token: TOKEN }, otherDatabase: true });
+  expect(everything()).toBe(before);
+
+  acceptToken();
+  await app.returnToApp();
+  expect(app.useSession.getState().otherDatabase).toBe(false);
+  refuseToken();
+  await app.returnToApp();
+  expect(app.useSession.getState()).toMatchObject({
+    signedIn: undefined,
+    endedByServer: { reason: 'notOnRecord' },
+  });
+});
+
+test.each([
+  ['addressChanged', ['queue/anna/run.1', 'signed-out']],
+  ['accountDeleted', ['signed-out']],
+])('the reason %s outlasts a restart, beside %j, until the next sign-in', async (reason, kept) => {
+  const app = await signedInWithData();
+  refuseToken({ ended: { reason, endedAt: new Date().toISOString() } });
+  await app.returnToApp();
+  expect([device.secure.size, keysOutsideSecureStore()]).toEqual([0, kept]);
+
+  const restarted = await launch();
+  expect(restarted.useSession.getState().endedByServer.reason).toBe(reason);
+  await restarted.beginSession({ token: 'second-token', user: ANNA });
+  expect(device.small.has('signed-out')).toBe(false);
+});
+
+test("a session that ended only by a server's clock that is ahead comes back when the clock is right", async () => {
+  const app = await signedInWithData();
+  const before = everything();
+  refuseToken({ ended: { reason: 'idle', endedAt: new Date(Date.now() + 90 * DAY).toISOString() } });
+  await app.returnToApp();
+  expect(app.signedIn()).toBeUndefined();
+  const restarted = await launch();
+  expect([restarted.signedIn(), everything()]).toEqual([undefined, before]);
+
+  acceptToken();
+  await restarted.returnToApp();
+  expect(restarted.useSession.getState()).toMatchObject({
+    signedIn: { token: TOKEN },
+    endedByServer: undefined,
+  });
 });

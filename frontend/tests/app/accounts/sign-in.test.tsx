@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { describeWait } from '@/features/sign-in/code-request';
+import { describeWait } from '@/features/sign-in/wait';
 import { SignInScreen } from '@/features/sign-in/SignInScreen';
 import { queryClient } from '@/api/query-client';
 import { endSession, useSession } from '@/session/session';
@@ -132,6 +132,64 @@ test('with no connection the typed address stays', async () => {
   await askForCode();
   expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(' Anna@Example.com');
+});
+
+const refusal = (status, code, message, wait?) => () => ({
+  status,
+  body: { error: { code, message } },
+  headers: { 'retry-after': wait },
+});
+
+test('a wrong code stays, selected, and its error goes with the next key', async () => {
+  device.replies['/auth/verify'] = refusal(400, 'wrong_code', 'Not right');
+  await askForCode();
+  await type('Code', '123456');
+  expect(screen.getByLabelText('Code').props).toMatchObject({
+    value: '123456',
+    selection: { start: 0, end: 6 },
+  });
+  expect(screen.getByRole('alert')).toHaveTextContent('Not right.');
+  await type('Code', '7');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('7');
+  expect(screen.getByLabelText('Code')).not.toHaveProp('selection');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a wait counts down and clears, and meanwhile the long code can be typed on a keyboard with letters', async () => {
+  device.replies['/auth/verify'] = refusal(429, 'too_many_tries', 'Too many', '20');
+  await askForCode();
+  await type('Code', '123456');
+  await wait(5.5);
+  expect(screen.getByRole('alert')).toHaveTextContent('Too many. Try again in 15 seconds.');
+  await wait(16);
+  expect(screen.queryByRole('alert')).toBeNull();
+
+  await press('Enter the long code');
+  expect(screen.getByLabelText('Code').props).toMatchObject({
+    value: '',
+    inputMode: 'text',
+    autoFocus: true,
+  });
+  const typed = 'ab2d-ef3h-jk4m-np5r';
+  for (let length = 1; length <= typed.length; length++) await type('Code', typed.slice(0, length));
+  expect(verifications().map(({ code }) => code)).toEqual(['123456', 'AB2DEF3HJK4MNP5R']);
+});
+
+test('a mistyped common domain is offered its correction, and can be sent to all the same', async () => {
+  await type('E-mail address', 'anna@gmial.com');
+  expect(screen.getByRole('button', { name: 'Did you mean anna@gmail.com?' })).toBeVisible();
+  await press('Send code');
+  expect(device.requests.at(-1).body).toEqual({ email: 'anna@gmial.com' });
+  await press('Did you mean anna@gmail.com?');
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('anna@gmail.com');
+});
+
+test('a mail that the mail server has not confirmed leads to the field', async () => {
+  device.replies['/auth/code'] = () => ({ body: { delivery: 'unconfirmed' } });
+  await askForCode();
+  expect(screen.getByText(/has not confirmed this mail/)).toBeVisible();
+  await type('Code', '123456');
+  expect(useSession.getState().signedIn.user).toEqual(ANNA);
 });
 
 test.each([

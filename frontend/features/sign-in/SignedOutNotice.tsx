@@ -1,0 +1,32 @@
+import { countOf, DAY, SESSION_IDLE_LIMIT } from '@shared-recipe-shopping/core';
+import { useSession } from '@/session/session';
+import type { SignOutNotice } from '@/session/sign-out-notice';
+import { Notice } from '@/ui/Notice';
+
+const IDLE_DAYS = SESSION_IDLE_LIMIT / DAY;
+
+function explain({ reason, newAddress }: SignOutNotice) {
+  switch (reason) {
+    case 'endedElsewhere':
+      return 'That was done from another of your devices.';
+    case 'addressChanged':
+      return `Your account has a new address, ${newAddress}. Sign in with that one: the old address would start an empty account.`;
+    case 'accountDeleted':
+      return 'Your account was deleted.';
+    case 'idle':
+      return `It was not used for ${IDLE_DAYS} days.`;
+    case 'clockAhead':
+      return `By the server's clock it was not used for ${IDLE_DAYS} days, but that clock is ahead of this device's. If the server's is put right, you are signed in again.`;
+    case 'notOnRecord':
+      return 'The server has no record of it, as happens when a backup is restored.';
+  }
+}
+
+export function SignedOutNotice() {
+  const notice = useSession((state) => state.endedByServer);
+  if (!notice) return null;
+  const kept = notice.unsent > 0 && `Sign in again to send ${countOf(notice.unsent, 'unsent change')}.`;
+  return (
+    <Notice message={['This device was signed out.', explain(notice), kept].filter(Boolean).join(' ')} />
+  );
+}
