@@ -9,7 +9,12 @@ export default defineConfig(
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'frontend' } } },
   },
-  { ignores: ['frontend/**'], extends: [typescript.configs.recommended] },
+  {
+    ignores: ['frontend/**'],
+    extends: [typescript.configs.recommended],
+    // Naming a field beside a rest is how it is left out.
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
   {
     files: ['frontend/**/*.js', 'frontend/tests/**'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
