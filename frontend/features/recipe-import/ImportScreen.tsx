@@ -1,9 +1,10 @@
 import { normalizeCode, SHARE_CODE_LENGTH, toNameKey } from '@shared-recipe-shopping/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { recipeCalls } from '@/api/recipes';
 import { newId } from '@/device/ids';
+import { useLinkedCode } from '@/session/opened-link';
 import { useCall, useCollection, useHousehold, useReadResult } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { replaceScreen } from '@/ui/navigation';
@@ -15,12 +16,12 @@ import { ImportPreview } from './ImportPreview';
 
 const WHOLE_CODE = new RegExp(`^[A-Z\\d]{${SHARE_CODE_LENGTH}}$`);
 
-export function ImportScreen() {
+function Import({ linkedCode }: { linkedCode?: string }) {
   const call = useCall();
   const readResult = useReadResult('recipes');
   const householdId = useHousehold().id;
-  const { rows } = useCollection('recipes');
-  const [typed, setTyped] = useState('');
+  const { rows, loaded } = useCollection('recipes');
+  const [typed, setTyped] = useState(linkedCode ?? '');
 
   const lookUp = useMutation({
     async mutationFn(code: string) {
@@ -46,6 +47,11 @@ export function ImportScreen() {
     found?.heldBefore.find(({ title }) => toNameKey(title) === toNameKey(found.preview.title));
   const open = (recipeId: string) => replaceScreen('Recipe', { recipeId });
   const find = () => !lookUp.isPending && lookUp.mutate(normalizeCode(typed));
+
+  const { mutate: preview } = lookUp;
+  useEffect(() => {
+    if (linkedCode && loaded) preview(linkedCode);
+  }, [linkedCode, loaded, preview]);
 
   function type(text: string) {
     setTyped(text);
@@ -86,7 +92,7 @@ export function ImportScreen() {
         onChangeText={type}
         onSubmitEditing={find}
         error={lookUp.error?.message}
-        autoFocus
+        autoFocus={!linkedCode}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
@@ -99,4 +105,9 @@ export function ImportScreen() {
       )}
     </ScrollScreen>
   );
+}
+
+export function ImportScreen() {
+  const linkedCode = useLinkedCode('share');
+  return <Import key={linkedCode} linkedCode={linkedCode} />;
 }
