@@ -9,8 +9,8 @@ function toAsciiDigit(digit: string) {
   return String(code - Math.max(...ZEROS.filter((zero) => zero <= code)));
 }
 
-/** Every character that is, or starts, a number; for use inside a regular expression's brackets. */
-export const NUMERALS = `\\d０-９¼-¾⅐-⅞⁰¹²³⁴-⁹₀-₉${OTHER_DIGITS}`;
+/** The digits of every script that is read; for use inside a regular expression's brackets. */
+export const DIGITS = `\\d０-９${OTHER_DIGITS}`;
 
 /** Writes any digits, fractions, slashes, dashes and spaces in ASCII: "１½" becomes "1 1/2". */
 export const toPlainNumerals = (text: string) =>

@@ -10,8 +10,10 @@ const MAX_LENGTH = 700;
 const NOT_A_NUMBER = 'Type a number, such as 2, 1.5 or 1 1/2';
 const typedQuantity = quantityField(LIMITS.typedQuantity);
 
-/** The number, or why there is none. */
-type Reading = number | string;
+type NumberOrFault = number | string;
+
+/** A single point or comma before exactly three digits, which may be a decimal mark or group thousands. */
+export const AMBIGUOUS_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Whether the one mark in a number such as 1,250 groups thousands. */
 function groupsThousands(text: string, mark: string, locale: string) {
@@ -20,8 +22,8 @@ function groupsThousands(text: string, mark: string, locale: string) {
   return mark !== decimal && (mark === group || text.endsWith('0'));
 }
 
-function readDecimal(text: string, locale: string): Reading {
-  const ambiguous = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
+function readDecimal(text: string, locale: string): NumberOrFault {
+  const ambiguous = AMBIGUOUS_MARK.exec(text)?.[1];
   if (ambiguous) return Number(text.replace(ambiguous, groupsThousands(text, ambiguous, locale) ? '' : '.'));
   if (/^(\d+([.,]\d*)?|[.,]\d+)$/.test(text)) return Number(text.replace(',', '.'));
 
@@ -34,7 +36,8 @@ function readDecimal(text: string, locale: string): Reading {
     : NOT_A_NUMBER;
 }
 
-function readNumber(text: string, locale: string): Reading {
+/** Reads one number, written in plain numerals. */
+export function readNumber(text: string, locale: string): NumberOrFault {
   const fraction = /^(?:(\d+)(?: |- ?| ?[&+] ?| and ))?(\d+)\/(\d+)$/i.exec(text);
   if (!fraction) return readDecimal(text, locale);
   const [whole = 0, numerator = 0, denominator = 0] = fraction.slice(1).map((digits) => Number(digits ?? 0));

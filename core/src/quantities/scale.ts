@@ -1,7 +1,3 @@
-import type { Recipe } from '../api/recipes';
-import type { NewItem } from '../api/shopping';
-import { isHeading } from './headings';
-
 export interface Amount {
   quantity: number | null;
   /** The upper end, when the amount is a range. */
@@ -26,25 +22,6 @@ export function scaleQuantity(
   return Math.max((quantity * servings) / baseServings, Math.min(quantity, Number.MIN_VALUE));
 }
 
-export const scaleAmount = (amount: Amount, baseServings: number, servings: number): Amount => ({
-  quantity: scaleQuantity(amount.quantity, baseServings, servings),
-  quantityMax: scaleQuantity(amount.quantityMax ?? null, baseServings, servings) ?? undefined,
-  unit: amount.unit,
-});
-
-/** What a recipe puts on the shopping list: unrounded amounts, and of a range the upper end. */
-export const scaledShoppingItems = (
-  recipe: Pick<Recipe, 'id' | 'title' | 'servings' | 'ingredients'>,
-  servings: number,
-  newId: () => string,
-): NewItem[] =>
-  recipe.ingredients
-    .filter((row) => !isHeading(row))
-    .map(({ name, quantity, quantityMax, unit }) => ({
-      id: newId(),
-      name,
-      quantity: scaleQuantity(quantityMax ?? quantity, recipe.servings, servings),
-      unit,
-      sourceRecipeId: recipe.id,
-      sourceRecipeTitle: recipe.title,
-    }));
+/** The quantity of an amount, or the two ends of its range. */
+export const endsOf = ({ quantity, quantityMax }: Omit<Amount, 'unit'>) =>
+  [quantity, quantityMax].filter((end) => typeof end === 'number');

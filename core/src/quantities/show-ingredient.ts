@@ -1,57 +1,109 @@
-import { formatAmount, speakAmount } from './format';
+import { exactFigure, joinWordings, toFigure, withUnit, type Figure } from './figures';
 import { fromHeadingName, isHeading } from './headings';
-import { amountHint, speakHint } from './hints';
-import { scaleAmount, type Row } from './scale';
-import { showStep } from './show-step';
-
-export const UNIT_SYSTEMS = ['asWritten', 'metric', 'us'] as const;
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+import { findHint, type Kitchen, type UnitSystem } from './hints/find-hint';
+import type { Hint } from './hints/hint';
+import { pintOf } from './hints/pints';
+import { NO_BREAK, wordHint } from './hints/wording';
+import { countPacks } from './packs';
+import { endsOf, scaleQuantity, type Row } from './scale';
+import type { Span } from './text/food-and-note';
+import { readName, type ReadName } from './text/read-name';
+import { rewriter, textOf } from './text/rewrite';
+import { findUnit, isMetric } from './units';
 
 export interface ShownIngredient {
   food: string;
+  /** What the name says besides the food, such as "finely chopped" or "240 g". Empty when there is nothing. */
   note: string;
   amount: string;
   hint: string | null;
+  /** Whether the name holds an amount that was left as written because it is in doubt. */
   hasUnscaled: boolean;
   isHeading: boolean;
   spokenAmount: string;
   spokenHint: string | null;
 }
 
-export const foodOf = (name: string) => name.split(/[,(]/)[0]?.trim() || name;
+export function wordName(name: ReadName, ratio: number, locale: string) {
+  const { tokens } = name;
+  const rewrite = rewriter(name, ratio, locale);
+  const textIn = ([from, to]: Span) => textOf(rewrite(tokens.offset(from), tokens.offset(to))).trim();
+  return { food: name.food.map(textIn).join(' '), note: name.notes.map(textIn).join(', ') };
+}
 
-export const showIngredient: (
-  row: Row,
+/** The units that a row's hint is in. */
+export function kitchenFor(row: Row, units: UnitSystem, recipeRows?: readonly Row[]): Kitchen {
+  const { tokens, mentions, food } = readName(row);
+  const saysSoItself = mentions.some(
+    ({ verdict, measures }) =>
+      verdict === 'scales' &&
+      measures.some(({ unit }) => unit?.size && isMetric(unit) === (units === 'metric')),
+  );
+  // "2 oz gin" is a volume.
+  const mayBeFluid = findUnit(row.unit)?.key === 'oz' && tokens.is((food.at(-1)?.[1] ?? 0) - 1, 'liquid');
+  return { units: saysSoItself || mayBeFluid ? 'asWritten' : units, pint: pintOf(row, recipeRows) };
+}
+
+/** One end of an amount. */
+export interface End {
+  figure: Figure;
+  hint?: Hint;
+}
+
+/** The amount and its hint. Where only one end of a range has a hint, the other keeps its figure. */
+export function wordAmount(ends: End[], unit: string | null, locale: string) {
+  const amount = withUnit(
+    ends.map(({ figure }) => figure),
+    unit,
+  );
+  const hints = ends.map(({ figure, hint }) =>
+    hint ? wordHint(hint, locale, NO_BREAK) : withUnit([figure], unit, NO_BREAK),
+  );
+  const hint = ends.some((end) => end.hint)
+    ? joinWordings(hints[0]?.text === hints[1]?.text ? hints.slice(1) : hints, ' to ', ' to ')
+    : undefined;
+  return {
+    amount: amount.text,
+    spokenAmount: amount.spoken,
+    hint: hint?.text ?? null,
+    spokenHint: hint?.spoken ?? null,
+  };
+}
+
+/** An ingredient for the chosen servings. The recipe's other rows can show whose pint it means. */
+export function showIngredient(
+  ingredient: Row,
   baseServings: number,
   servings: number,
   locale: string,
-  units?: UnitSystem,
+  units: UnitSystem = 'asWritten',
   recipeRows?: readonly Row[],
-) => ShownIngredient = (row, baseServings, servings, locale) => {
-  const amount = scaleAmount(row, baseServings, servings);
-  const hint = amountHint(amount);
-  const food = foodOf(row.name);
-  const note = showStep(
-    row.name.slice(food.length).replace(/^[, ]+/, ''),
-    [],
-    baseServings,
-    servings,
-    locale,
-  );
-  return {
-    food: isHeading(row) ? fromHeadingName(food) : food,
-    note: note.text,
-    amount: formatAmount(amount),
-    hint,
-    hasUnscaled: note.hasUnscaled || (servings !== baseServings && /\d/.test(food)),
-    isHeading: isHeading(row),
-    spokenAmount: speakAmount(amount),
-    spokenHint: hint && speakHint(hint),
-  };
-};
+): ShownIngredient {
+  const isScaled = servings !== baseServings;
+  if (isHeading(ingredient)) {
+    const hasUnscaled =
+      isScaled && readName(ingredient).mentions.some(({ verdict, unit }) => verdict === 'doubt' && unit);
+    return {
+      food: fromHeadingName(ingredient.name),
+      note: '',
+      hasUnscaled,
+      isHeading: true,
+      ...wordAmount([], null, locale),
+    };
+  }
 
-export const showItem = (
-  item: Row & { sourceRecipeId?: string | null },
-  locale: string,
-  units?: UnitSystem,
-) => showIngredient(item, 1, 1, locale, units);
+  const row = countPacks(ingredient);
+  const name = readName(row);
+  const kitchen = kitchenFor(row, units, recipeRows);
+  const ends = endsOf(row).map((stored) => {
+    const quantity = scaleQuantity(stored, baseServings, servings) ?? stored;
+    const figure = isScaled ? toFigure(quantity, locale) : exactFigure(quantity, row.unit, locale);
+    return { figure, hint: findHint(quantity, row.unit, kitchen, figure.value) };
+  });
+  return {
+    ...wordName(name, servings / baseServings, locale),
+    ...wordAmount(ends, row.unit, locale),
+    hasUnscaled: isScaled && name.hasDoubt,
+    isHeading: false,
+  };
+}

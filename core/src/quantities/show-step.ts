@@ -1,35 +1,27 @@
-import { formatAmount } from './format';
-import { takeMeasure } from './measures';
-import { scaleAmount, type Row } from './scale';
+import type { Row } from './scale';
+import { readStep } from './text/read-step';
+import { rewriter, textOf, type Segment } from './text/rewrite';
 
-export interface Segment {
+export type { Segment };
+
+export interface ShownStep {
   text: string;
-  /** What the recipe says, where `text` is a scaled amount. */
-  written?: string;
+  /** The same text in pieces, so that scaled amounts can be set off. */
+  segments: Segment[];
+  /** Whether it holds an amount that was left as written because it is in doubt. */
+  hasUnscaled: boolean;
 }
 
+/** A step for the chosen servings. Pass the same array of ingredients each time, and the text is read only once. */
 export function showStep(
   text: string,
-  _ingredients: readonly Row[],
+  ingredients: readonly Row[],
   baseServings: number,
   servings: number,
   locale: string,
-) {
-  const segments: Segment[] = [];
-  let end = 0;
-  let hasUnscaled = false;
-  for (const { index } of servings === baseServings ? [] : text.matchAll(/[\d¼-¾⅐-⅞]+/g)) {
-    const measure = index < end ? undefined : takeMeasure(text.slice(index), locale);
-    if (!measure?.unit.size) continue;
-    if (/\b(each|per|at a time|dish|tin|pan)\b/.test(measure.rest.slice(0, 30))) {
-      hasUnscaled = true;
-      continue;
-    }
-    const scaled = formatAmount(scaleAmount({ ...measure, unit: measure.typed }, baseServings, servings));
-    segments.push({ text: text.slice(end, index) });
-    end = text.length - measure.rest.length;
-    segments.push({ text: scaled, written: text.slice(index, end) });
-  }
-  segments.push({ text: text.slice(end) });
-  return { text: segments.map((segment) => segment.text).join(''), hasUnscaled, segments };
+): ShownStep {
+  if (servings === baseServings) return { text, segments: [{ text }], hasUnscaled: false };
+  const step = readStep(text, ingredients);
+  const segments = rewriter(step, servings / baseServings, locale)();
+  return { text: textOf(segments), segments, hasUnscaled: step.hasDoubt };
 }

@@ -1,100 +1,114 @@
 import { toNameKey } from '../text';
+import { LANGUAGES } from './words/dictionary';
+import { formsOf, listed } from './words/language';
 
-/** Amounts convert only within one family. */
+/** Amounts add up only within one family. */
 export type Family = 'metricWeight' | 'metricVolume' | 'usWeight' | 'usVolume';
 
 export interface Unit {
   key: string;
-  /** Singular and plural of each spelled-out name; the first pair is what screen readers hear. */
-  words: (readonly [string, string])[];
-  abbreviations: string[];
-  kind: Family | 'length' | 'spoon' | 'count';
+  /** A spoon here has no fixed size, a container is sold in one size, and a dash is too vague to divide. */
+  kind: Family | 'length' | 'spoon' | 'container' | 'dash' | 'count';
   /** In grams, millilitres, ounces or teaspoons, by family. */
   size?: number;
+  /** Singular and plural of each spelled-out name. Screen readers say the first pair. */
+  words: [string, string][];
+  abbreviations: string[];
 }
 
-const IRREGULAR_PLURALS: Record<string, string> = { loaf: 'loaves', dozen: 'dozen' };
-const pluralOf = (word: string) => IRREGULAR_PLURALS[word] ?? word + (/(ch|sh|s|x)$/.test(word) ? 'es' : 's');
-const listed = (text: string) => (text ? text.split(', ') : []);
+const SIZES: Record<Family, Record<string, number>> = {
+  metricWeight: { mg: 0.001, g: 1, kg: 1000 },
+  metricVolume: { ml: 1, cl: 10, dl: 100, l: 1000 },
+  usWeight: { oz: 1, lb: 16 },
+  usVolume: { tsp: 1, tbsp: 3, 'fl oz': 6, cup: 48, pint: 96, quart: 192, gallon: 768 },
+};
 
-const unit = (key: string, kind: Unit['kind'], words: string, abbreviations = '', size?: number): Unit => ({
+export const GRAMS_PER_OUNCE = 28.349523125;
+export const MILLILITRES_PER_TEASPOON = 4.92892159375;
+
+const UNSIZED = {
+  length: 'mm, cm, inch',
+  spoon: `dsp, el, tl, msk, tsk, krm, cas, cac, cucharada, cucharadita, colher, colherinha, taza, cucchiaio,
+    cucchiaino`,
+  container: `bag, bar, block, bottle, box, can, carton, container, envelope, jar, pack, package, packet, pot,
+    pouch, punnet, sachet, tin, tub, tube`,
+  dash: 'dash, drop, knob, pinch, splash',
+  count: `bulb, bunch, clove, cube, dozen, ear, glass, handful, head, loaf, piece, rasher, rib, scoop, sheet,
+    slice, sprig, stalk, stick, strip, wedge`,
+};
+
+const unit = (key: string, kind: string, size?: number): Unit => ({
   key,
-  kind,
+  kind: kind as Unit['kind'],
   size,
-  words: listed(words).map((word) => [word, pluralOf(word)]),
-  abbreviations: listed(abbreviations),
+  words: LANGUAGES.flatMap(({ unitNames }) => listed(unitNames?.[key]).map(formsOf)),
+  abbreviations: LANGUAGES.flatMap(({ abbreviations }) => listed(abbreviations?.[key])),
 });
 
-const PLAIN_COUNTS =
-  `bag, bar, block, bottle, box, bulb, bunch, can, carton, clove, container, cube, dash, drop,
-  ear, envelope, glass, handful, head, jar, knob, loaf, pack, pinch, pot, pouch, punnet, rasher, rib, sachet,
-  scoop, sheet, slice, splash, sprig, stalk, stick, strip, tin, tub, tube, wedge`.split(/,\s+/);
-
 export const UNITS: Unit[] = [
-  unit('mg', 'metricWeight', 'milligram, milligramme', 'mg', 0.001),
-  unit('g', 'metricWeight', 'gram, gramme', 'g, gr, gm, gms, grs', 1),
-  unit('kg', 'metricWeight', 'kilogram, kilogramme, kilo', 'kg, kgs', 1000),
-  unit('ml', 'metricVolume', 'millilitre, milliliter', 'ml, mls, cc', 1),
-  unit('cl', 'metricVolume', 'centilitre, centiliter', 'cl', 10),
-  unit('dl', 'metricVolume', 'decilitre, deciliter', 'dl', 100),
-  unit('l', 'metricVolume', 'litre, liter', 'l, lt, ltr, ltrs', 1000),
-  unit('oz', 'usWeight', 'ounce', 'oz, ozs', 1),
-  unit('lb', 'usWeight', 'pound', 'lb, lbs', 16),
-  unit('tsp', 'usVolume', 'teaspoon, teaspoonful', 'tsp, tsps, tspn, teasp, t', 1),
-  unit(
-    'tbsp',
-    'usVolume',
-    'tablespoon, tablespoonful',
-    'tbsp, tbsps, tbs, tbl, tbls, tblsp, tbspn, tb, T',
-    3,
+  ...Object.entries(SIZES).flatMap(([kind, sizes]) =>
+    Object.entries(sizes).map(([key, size]) => unit(key, kind, size)),
   ),
-  unit('fl oz', 'usVolume', 'fluid ounce, fl ounce', 'fl oz, fluid oz', 6),
-  unit('cup', 'usVolume', 'cup, cupful', 'c', 48),
-  unit('pint', 'usVolume', 'pint', 'pt, pts', 96),
-  unit('quart', 'usVolume', 'quart', 'qt, qts', 192),
-  unit('gallon', 'usVolume', 'gallon', 'gal, gals', 768),
-  unit('mm', 'length', 'millimetre, millimeter', 'mm'),
-  unit('cm', 'length', 'centimetre, centimeter', 'cm'),
-  unit('inch', 'length', 'inch', 'in'),
-  // Spoons of no US size: they scale and merge, and get no hint.
-  unit('dsp', 'spoon', 'dessertspoon', 'dsp, dstsp'),
-  ...['el', 'tl', 'msk', 'tsk'].map((key) => unit(key, 'spoon', '', key)),
-  unit('dozen', 'count', 'dozen', 'doz, dz'),
-  unit('package', 'count', 'package', 'pkg, pkgs'),
-  unit('packet', 'count', 'packet', 'pkt, pkts'),
-  unit('piece', 'count', 'piece', 'pc, pcs'),
-  ...PLAIN_COUNTS.map((word) => unit(word, 'count', word)),
+  ...Object.entries(UNSIZED).flatMap(([kind, keys]) => listed(keys).map((key) => unit(key, kind))),
 ];
 
 export const spellingsOf = ({ words, abbreviations }: Unit) => [...words.flat(), ...abbreviations];
 
+export const UNIT_BY_SPELLING: ReadonlyMap<string, Unit> = new Map(
+  UNITS.flatMap((unit) => spellingsOf(unit).map((spelling) => [spelling, unit])),
+);
+
 /** Case, dots, spaces and "(s)" make no difference, except that T is a tablespoon and t a teaspoon. */
 function fold(spelling: string) {
-  const bare = spelling.normalize('NFKC').replace(/[\s.-]|\(e?s\)/gi, '');
+  const bare = spelling
+    .normalize('NFKC')
+    .replace(/\(e?[sn]\)/gi, '')
+    .replace(/[\s.-]+/g, ' ')
+    .trim();
   return bare === 'T' ? bare : bare.toLowerCase();
 }
 
-const BY_SPELLING = new Map(UNITS.flatMap((unit) => spellingsOf(unit).map((text) => [fold(text), unit])));
-
 export const findUnit = (spelling: string | null) =>
-  spelling ? (BY_SPELLING.get(spelling) ?? BY_SPELLING.get(fold(spelling))) : undefined;
+  spelling ? (UNIT_BY_SPELLING.get(spelling) ?? UNIT_BY_SPELLING.get(fold(spelling))) : undefined;
 
 /** What makes two units the same on a list. It never converts: g and kg differ. */
 export const unitKey = (unit: string | null): string | null =>
   findUnit(unit)?.key ?? (toNameKey(unit ?? '') || null);
 
-/** The unit in the spelling and case that was typed, but in the given number. Unknown units stay as they are. */
-export function inflectUnit(typed: string, plural: boolean) {
-  const unit = findUnit(typed);
-  if (!unit) return typed;
-  const folded = fold(typed);
-  const word = unit.words.find((pair) => pair.some((form) => form.replace(' ', '') === folded))?.[
-    plural ? 1 : 0
-  ];
-  // "tbs" is short for one tablespoon; every other abbreviation that ends in s is a plural.
-  if (!word) return plural || folded === 'tbs' ? typed : typed.replace(/s(\.?)$/i, '$1');
+export const sizeOf = (spelling: string) => findUnit(spelling)?.size ?? 1;
+
+export const isWeight = (unit?: Unit) => unit?.kind === 'metricWeight' || unit?.kind === 'usWeight';
+export const isMetric = (unit?: Unit) => unit?.kind === 'metricWeight' || unit?.kind === 'metricVolume';
+/** Whether it weighs or measures, as opposed to counting things. */
+export const isMeasuring = (unit?: Unit) => unit?.size !== undefined || unit?.kind === 'spoon';
+export const isCounting = (unit?: Unit) => unit !== undefined && !isMeasuring(unit) && unit.kind !== 'length';
+/** Whether packs are labelled in it. Nobody sells a can by the tablespoon. */
+export const isOnLabels = (unit?: Unit) => isWeight(unit) || isMetric(unit) || unit?.key === 'fl oz';
+
+/** In grams for a weight, and in millilitres for a volume. */
+export const inMetric = (quantity: number, { kind, size = 1 }: Unit) =>
+  quantity *
+  size *
+  (kind === 'usWeight' ? GRAMS_PER_OUNCE : kind === 'usVolume' ? MILLILITRES_PER_TEASPOON : 1);
+
+/** A word in the letter case of the one that it replaces. */
+export function inCaseOf(typed: string, word: string) {
   if (typed === typed.toUpperCase()) return word.toUpperCase();
-  return /^[A-Z]/.test(typed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+  return /^\p{Lu}/u.test(typed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
-export const sizeOf = (spelling: string) => findUnit(spelling)?.size ?? 1;
+/** The spelled-out name that was typed, in both numbers. Undefined for an abbreviation or an unknown unit. */
+export function spelledForms(typed: string) {
+  const folded = fold(typed);
+  return findUnit(typed)?.words.find((pair) => pair.includes(folded));
+}
+
+/** The unit in the spelling and case that was typed, but in the given number. Unknown units stay as they are. */
+export function inflectUnit(typed: string, plural: boolean) {
+  const word = spelledForms(typed)?.[plural ? 1 : 0];
+  if (word) return inCaseOf(typed, word);
+  // "lbs" is a plural, but "tbs" is short for one tablespoon.
+  const singular = typed.replace(/s(\.?)$/i, '$1');
+  const isPlural = fold(typed) !== 'tbs' && findUnit(typed) && findUnit(singular) === findUnit(typed);
+  return isPlural && !plural ? singular : typed;
+}

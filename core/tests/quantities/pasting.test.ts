@@ -45,6 +45,19 @@ describe('a pasted line', () => {
     ['Quinces x3', 3, null, 'Quinces'],
     ['3x quinces', 3, null, 'quinces'],
     ['1. 3 quinces', 3, null, 'quinces'],
+    ['1 cup plus 20 g rye', 1, 'cup', 'rye (plus 20 g)'],
+    ['Rye 1 lb 2oz', 1.125, 'lb', 'Rye'],
+    ['Swede: 300 g, grated', 300, 'g', 'Swede, grated'],
+    ['2/3rds cup rye', 2 / 3, 'cup', 'rye'],
+    ['\u200d50 g rye', 50, 'g', 'rye'],
+    ['🍋 2 yuzu', 2, null, 'yuzu'],
+    ['An onion', 1, null, 'onion'],
+    ['Juice of half a lime', 0.5, null, 'Juice of lime'],
+    ['1 pound cake flour', 1, 'pound', 'cake flour'],
+    ['1 pound cake, sliced', 1, null, 'pound cake, sliced'],
+    ['For the glaze: 1 cup sugar', 1, 'cup', 'sugar (For the glaze)'],
+    ["2 c. à soupe d'huile", 2, 'c. à soupe', 'huile'],
+    ['500 g g Tomaten', 500, 'g', 'Tomaten'],
   ])('%s', (line, quantity, unit, name) => {
     expect(read(line)).toStrictEqual({ name, quantity, unit });
   });
@@ -54,6 +67,11 @@ describe('a pasted line', () => {
     ['two or three tsp sumac', 2, 3, 'tsp'],
     ['1½ to 2 tsp sumac', 1.5, 2, 'tsp'],
     ['10g-15g sumac', 10, 15, 'g'],
+    ['2 bis 3 EL sumac', 2, 3, 'EL'],
+    ['30 à 40 g de sumac', 30, 40, 'g'],
+    ['2 tot 3 el sumac', 2, 3, 'el'],
+    ['1 eller 2 msk sumac', 1, 2, 'msk'],
+    ['sumac, 3-5', 3, 5, null],
   ])('%s is a range', (line, quantity, quantityMax, unit) => {
     expect(read(line)).toEqual({ name: 'sumac', quantity, quantityMax, unit });
   });
@@ -74,10 +92,6 @@ describe('a pasted line', () => {
     '9 x 13 inch pan',
     '9-inch pie crust',
     '11/2 cups rye',
-    '2 bis 3 EL Öl',
-    '3 à 4 oeufs',
-    '2 tot 3 uien',
-    '1 eller 2 ägg',
     '1 e ½ tazza di latte',
     '2 или 3 яйца',
     '1e3 g rye',
@@ -89,7 +103,6 @@ describe('a pasted line', () => {
     '2 150 g fillets',
     '2 1/2-pound lobsters',
     '500 g - 1 kg swede',
-    '1 cup plus 20 g rye',
     'Saffron soaked in 2 tbsp',
     'Hake fillets (6 oz each)',
     '200 g',
@@ -97,7 +110,6 @@ describe('a pasted line', () => {
     '1, 5 kg rye',
     '1 4 cup rye',
     'Oven 180C',
-    'Rye 1 lb 2oz',
     '2 thirds cup rye',
     '1 1/2 1/4 cup rye',
   ])('%s stays whole', (line) => {

@@ -1,17 +1,26 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  formatAmount,
   formatQuantity,
   parseQuantity,
   scaledShoppingItems,
   scaleQuantity,
-  speakAmount,
+  showIngredient,
   unitKey,
 } from '../../src';
 import { findUnit, spellingsOf, UNITS } from '../../src/quantities/units';
 
 const read = (typed) => parseQuantity(typed, 'en-US').quantity;
+
+/** An amount as it shows after scaling to it from twice as much. */
+const scaled = ({ quantity, quantityMax = undefined, unit }) =>
+  showIngredient(
+    { name: 'rye', quantity: quantity && quantity * 2, quantityMax: quantityMax && quantityMax * 2, unit },
+    2,
+    1,
+    'en-US',
+  );
+const formatAmount = (amount) => scaled(amount).amount;
 
 /** The rule again, in whole numbers only. */
 function exactFigure(numerator: bigint, denominator: bigint) {
@@ -136,7 +145,7 @@ describe('amounts', () => {
     [null, undefined, null, '', ''],
   ])('%s to %s %s shows as "%s"', (quantity, quantityMax, unit, shown, spoken) => {
     expect(formatAmount({ quantity, quantityMax, unit })).toBe(shown);
-    expect(speakAmount({ quantity, quantityMax, unit })).toBe(spoken);
+    expect(scaled({ quantity, quantityMax, unit }).spokenAmount).toBe(spoken);
   });
 });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseQuantity, quantityToText } from '../../src';
+import { parseQuantity, parseWholeNumber, quantityToText } from '../../src';
 
 const LOCALES = [
   'en-US',
@@ -150,4 +150,17 @@ describe('opening and saving', () => {
       { numRuns: 1000 },
     );
   });
+});
+
+it.each([
+  [' 12 ', 12],
+  ['١٢', 12],
+  ['۱۲', 12],
+  ['１２', 12],
+  ['', null],
+  ['1.5', null],
+  ['-1', null],
+  ['1e2', null],
+])('reads "%s" as the whole number %s', (text, number) => {
+  expect(parseWholeNumber(text)).toBe(number);
 });

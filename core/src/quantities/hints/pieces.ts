@@ -1,0 +1,34 @@
+import { findUnit, isMeasuring } from '../units';
+import { errorOf, filledTo, isWhole, nearest, roughly, TOLERANCE, type Hint } from './hint';
+
+const PARTS = [1 / 8, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 5 / 4, 3 / 2, 2];
+/** Above this, nobody halves one more. */
+const MOST_HALVED = 5;
+
+const isSimple = (figure: number) =>
+  isWhole(figure) ||
+  (figure < MOST_HALVED && isWhole(figure * 2)) ||
+  PARTS.some((part) => Math.abs(part - figure) < 1e-9);
+
+/** A whole number or a simple part, in the amount's own unit. It serves counted things, and measures of no known size. */
+export function pieceHint(quantity: number, figure: number, unit: string | null): Hint | undefined {
+  const known = findUnit(unit);
+  const isVague = known?.kind === 'dash';
+  if (isVague ? isWhole(figure) : isSimple(figure) || (isMeasuring(known) && isWhole(figure * 4)))
+    return undefined;
+  const least = isVague ? 1 : 1 / 8;
+  if (quantity < least && errorOf(least, quantity) > TOLERANCE) {
+    return { fit: known?.kind === 'spoon' ? 'pinch' : 'little', parts: [] };
+  }
+  const whole = Math.round(quantity);
+  const count = isVague
+    ? whole
+    : ([whole, Math.round(quantity * 2) / 2].find((value) => errorOf(value, quantity) <= TOLERANCE) ??
+      nearest(PARTS, quantity));
+  return { fit: (isMeasuring(known) ? filledTo : roughly)(count, quantity), parts: [{ count, unit }] };
+}
+
+/** Shops sell whole things, so a list rounds up. */
+export function buyingHint(quantity: number, figure: number, unit: string | null): Hint | undefined {
+  return isWhole(figure) ? undefined : { fit: 'buy', parts: [{ count: Math.ceil(quantity), unit }] };
+}

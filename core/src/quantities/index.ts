@@ -1,0 +1,14 @@
+export { formatQuantity } from './figures';
+export { COMMON_FRACTIONS } from './fractions';
+export { fromHeadingName, isHeading, toHeadingName } from './headings';
+export { UNIT_SYSTEMS, type UnitSystem } from './hints/find-hint';
+export { kitchenHint } from './hints/wording';
+export { LINE_BREAK, parseIngredientLine, parseIngredientLines } from './lines/parse-line';
+export { foodOf, mergeNameKey, nameAfterSumming, scaledShoppingItems, showItem } from './list-items';
+export { parseQuantity, parseWholeNumber, type ParsedQuantity } from './parse-quantity';
+export { quantityToText } from './quantity-text';
+export { scaleQuantity, type Amount, type Row } from './scale';
+export { servingsFromAmount, type FoundServings } from './servings-from-amount';
+export { showIngredient, type ShownIngredient } from './show-ingredient';
+export { showStep, type Segment, type ShownStep } from './show-step';
+export { unitKey } from './units';

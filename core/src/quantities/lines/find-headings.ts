@@ -1,0 +1,119 @@
+import type { Row } from '../scale';
+import { stemOf } from '../text/stems';
+import type { Tokens } from '../text/tokens';
+
+export interface PastedLine {
+  row: Row;
+  tokens: Tokens;
+  hasBullet: boolean;
+  /** Written as a Markdown heading, or in bold. */
+  isEmphasised: boolean;
+}
+
+/** A line that is not blank, with what the lines around it show. */
+interface Placed extends PastedLine {
+  line: PastedLine;
+  followsGap: boolean;
+  /** The position after its words, without a closing bracket such as "(optional)". */
+  end: number;
+}
+
+const MOST_WORDS = 8;
+/** How many lines below a heading may name its food again: "Salmon", then "4 salmon fillets". */
+const SECTION_LENGTH = 8;
+
+const hasAmount = (line?: PastedLine) => line !== undefined && line.row.quantity !== null;
+const isShouted = ({ tokens: { text } }: PastedLine) => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
+const share = (lines: Placed[], test: (line: Placed) => boolean) => lines.filter(test).length / lines.length;
+
+/** Short, and with no amount or note: "Butter, for frying" is no title. */
+const couldBeTitle = (line: Placed) =>
+  !hasAmount(line) &&
+  line.end > 0 &&
+  line.end <= MOST_WORDS &&
+  line.tokens.find(0, line.end, (index) => {
+    const { tokens } = line;
+    const isNote = index > 0 && tokens.is(index, 'opensNote') && !tokens.is(0, 'opensHeading', 'section');
+    const isAmount = tokens.isNumber(index) && !tokens.is(index - 1, 'label');
+    return isNote || isAmount || tokens.is(index, 'comma', 'colon');
+  }) === line.end;
+
+/** Whether its own words make it a heading: "For the pastry", "Dry ingredients", "Topping". */
+function saysItIsHeading({ tokens, end, isEmphasised }: Placed) {
+  // "To serve lemon wedges" names a food.
+  const opens =
+    tokens.is(0, 'opensHeading') && (end === 1 || !/^to (?!make|assemble|cook)/.test(tokens.at(0).key));
+  const isAllSections = tokens.skip(0, 'section', 'definite', 'and', 'slash') >= end;
+  return isEmphasised || opens || isAllSections || /^ingredients?$/.test(tokens.at(end - 1).key);
+}
+
+/** Whether a line below names the same food with an amount. */
+function isNamedBelow({ tokens, end }: Placed, below: Placed[]) {
+  const stem = stemOf(tokens.at(end - 1).key);
+  return below.some(
+    (line) =>
+      hasAmount(line) &&
+      line.tokens.find(0, line.end, (index) => stemOf(line.tokens.at(index).key) === stem) < line.end,
+  );
+}
+
+function place(lines: PastedLine[]): Placed[] {
+  return lines.flatMap((line, index) => {
+    if (line.row.name === '') return [];
+    const { tokens } = line;
+    const open = tokens.find(0, tokens.length, (at) => tokens.is(at, 'open'));
+    const end =
+      tokens.skipBack(
+        (hasAmount(line) || tokens.closing(open) < tokens.length - 1 ? tokens.length : open) - 1,
+        'colon',
+        'dash',
+        'stop',
+      ) + 1;
+    return [{ ...line, line, end, followsGap: lines[index - 1]?.row.name === '' }];
+  });
+}
+
+/** Whether the paste sets this line off from its ingredients: by capitals, by a gap, or by a missing bullet. */
+function layoutOf(lines: Placed[]) {
+  const amounts = lines.filter(hasAmount);
+  const areShouted = share(amounts, isShouted) > 0.5;
+  const haveBullets = share(amounts, (line) => line.hasBullet) > 0.9;
+  const followGaps = share(amounts, (line) => line.followsGap) > 0.2;
+  return (line: Placed) =>
+    (isShouted(line) && !areShouted) || (haveBullets && !line.hasBullet) || (line.followsGap && !followGaps);
+}
+
+/** The lines of a paste that head a section. A food that is taken for one never gets bought, so doubt means no. */
+export function findHeadings(pasted: PastedLine[]): Set<PastedLine> {
+  const lines = place(pasted);
+  const isSetOff = layoutOf(lines);
+  const headings = new Set<PastedLine>();
+  const possible: PastedLine[] = [];
+
+  for (const [index, line] of lines.entries()) {
+    if (!couldBeTitle(line)) continue;
+    const { tokens, end } = line;
+    const isLast = index > 0 && index === lines.length - 1;
+    if (tokens.is(tokens.length - 1, 'colon') || (saysItIsHeading(line) && !isLast)) {
+      headings.add(line.line);
+      continue;
+    }
+    const below = lines.slice(index + 1, index + 1 + SECTION_LENGTH);
+    if (!hasAmount(below[0]) || !/^\P{Ll}/u.test(tokens.text) || end < tokens.length) continue;
+    if (
+      tokens.at(tokens.skip(0, 'article', 'size')).unit ||
+      (tokens.is(0, 'preparation', 'manner') && !tokens.is(end - 1, 'dish', 'section'))
+    )
+      continue;
+
+    const endsLikeDish = tokens.is(end - 1, 'section', 'dish');
+    const isStaple = endsLikeDish ? end === 2 && tokens.is(0, 'staple') : tokens.has(0, end, 'staple');
+    if (isStaple) continue;
+    const opensRun = hasAmount(below[1]);
+    if (isSetOff(line) || (opensRun && tokens.is(end - 1, 'section'))) headings.add(line.line);
+    else if (index === 0 || (opensRun && (endsLikeDish || isNamedBelow(line, below))))
+      possible.push(line.line);
+  }
+  // Sections come in twos at least, so a title that is only possible needs another.
+  return headings.size + possible.length > 1 ? new Set([...headings, ...possible]) : headings;
+}

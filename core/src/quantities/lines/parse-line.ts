@@ -1,0 +1,73 @@
+import { toHeadingName } from '../headings';
+import type { Row } from '../scale';
+import { readName } from '../text/read-name';
+import { Tokens } from '../text/tokens';
+import { findHeadings, type PastedLine } from './find-headings';
+import { readLaterAmount } from './later-amount';
+import { readLeadingAmount } from './leading-amount';
+
+/** A longer line is no ingredient. It stays whole, which also bounds the work per line. */
+const MAX_LINE_LENGTH = 500;
+
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2064\ufeff]/g;
+const PICTURES = '\\u2600-\\u27bf\\u2b50\\u{1f000}-\\u{1faff}\\ufe0f\\u200c\\u200d';
+const BULLETS = new RegExp(
+  `^(?:[-–—*＊+>•·‣⁃◦∙・■-◿→\\uf0a7\\uf0b7${PICTURES} ]|\\[[ x]?\\]|\\(?\\d{1,3}[.)] )+`,
+  'iu',
+);
+const EMPHASIS = /^(?:#{1,6} ?(?!\d)(.+)|(?:\*\*|__)([^*_]+)(?:\*\*|__)(:?)|[-=]{2,} ?([^-=]+)[-=]{2,})$/;
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+
+const tidy = (line: string) =>
+  line
+    .replace(INVISIBLE, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** An aside goes after the name, or after the food if it could be taken for part of another amount. */
+function withAside(row: Row, aside: string) {
+  const { tokens, mentions, food } = readName(row);
+  const foodEnd = food.at(-1)?.[1] ?? tokens.length;
+  const hasOtherAmount = mentions.some(({ from, verdict }) => from >= foodEnd && verdict !== 'fixed');
+  const at = hasOtherAmount ? tokens.at(foodEnd - 1).end : row.name.length;
+  return `${row.name.slice(0, at)} (${aside})${row.name.slice(at)}`;
+}
+
+function readRow(tokens: Tokens, locale: string): Row | undefined {
+  const parts = readLeadingAmount(tokens, 0, locale) ?? readLaterAmount(tokens, locale);
+  if (!parts || !/\p{L}/u.test(parts.food)) return undefined;
+  const { quantity, quantityMax, unit, food, asides } = parts;
+  const aside = asides.filter(Boolean).join(', ');
+  return {
+    name: aside ? withAside({ name: food, quantity, unit }, aside) : food,
+    quantity,
+    ...(quantityMax ? { quantityMax } : {}),
+    unit,
+  };
+}
+
+function readLine(line: string, locale: string): PastedLine {
+  const tidied = tidy(line);
+  const start = tidied.slice(0, MAX_LINE_LENGTH);
+  const emphasised = start === tidied ? EMPHASIS.exec(tidied)?.slice(1).join('').trim() : undefined;
+  const bullet = emphasised ? '' : (BULLETS.exec(start)?.[0] ?? '');
+  const name = emphasised ?? tidied.slice(bullet.length);
+  const tokens = new Tokens(name.length > MAX_LINE_LENGTH ? '' : name);
+  const row = readRow(tokens, locale) ?? { name, quantity: null, unit: null };
+  return { row, tokens, hasBullet: bullet !== '', isEmphasised: !!emphasised };
+}
+
+/** One row for each line of a paste that holds more than a bullet. A line whose amount is in doubt stays whole. */
+export function parseIngredientLines(text: string, locale: string): Row[] {
+  return toRows(text.split(LINE_BREAK).map((line) => readLine(line, locale)));
+}
+
+export const parseIngredientLine = (line: string, locale: string): Row =>
+  toRows([readLine(line, locale)])[0] ?? { name: '', quantity: null, unit: null };
+
+function toRows(lines: PastedLine[]) {
+  const headings = findHeadings(lines);
+  return lines
+    .filter(({ row }) => row.name !== '')
+    .map((line) => (headings.has(line) ? { ...line.row, name: toHeadingName(line.row.name) } : line.row));
+}

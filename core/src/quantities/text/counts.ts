@@ -1,0 +1,88 @@
+import { LIMITS } from '../../limits';
+import { marksOf, toPlainNumerals } from '../numerals';
+import { AMBIGUOUS_MARK, readNumber } from '../parse-quantity';
+import type { Tokens } from './tokens';
+
+/** A number or a range. The quantity is NaN where the text is no usable number, as in "11/2" or "80/20". */
+export interface Count {
+  quantity: number;
+  quantityMax?: number;
+  /** The position after it. */
+  next: number;
+}
+
+const WIDEST_RANGE = 8;
+
+/** Stored text has no locale, so its unit tells what "1.500" is: grams come by the thousand, and cups do not. */
+function readByUnit(written: string, tokens: Tokens, next: number) {
+  if (!['g', 'ml'].includes(tokens.at(next).unit?.key ?? '')) return Number(written.replace(',', '.'));
+  return /,|0$/.test(written) ? Number(written.replace(/\D/, '')) : NaN;
+}
+
+function valueOf(tokens: Tokens, index: number, locale?: string) {
+  const { text } = tokens.at(index);
+  if (/^[1-9]\d*$/.test(text)) return Number(text);
+  const plain = toPlainNumerals(text.replace(/[a-z]+$/, ''));
+  // "11/2" is a 1½ that lost its space on the way, and "00" is a flour.
+  const [, numerator, denominator] = /(?:^|\D)(\d\d+)\/(\d+)/.exec(plain) ?? [];
+  if (Number(numerator) >= Number(denominator) || /^0\d/.test(plain)) return NaN;
+  if (!locale && AMBIGUOUS_MARK.test(plain)) return readByUnit(plain, tokens, index + 1);
+  const value = readNumber(plain, locale ?? 'en');
+  return typeof value === 'number' ? value : NaN;
+}
+
+/** "half", "a third", "one-quarter". */
+function readPartWord(tokens: Tokens, from: number): Count | undefined {
+  const hasLead = tokens.is(from, 'article') || tokens.at(from).value === 1;
+  const index = hasLead ? from + (tokens.isHyphen(from + 1) ? 2 : 1) : from;
+  const { value = 1 } = tokens.at(index);
+  return value < 1 ? { quantity: value, next: index + 1 } : undefined;
+}
+
+/** "1 500 g" where the locale groups with spaces. "2 400 g tins" is two tins anywhere. */
+const isGrouped = (tokens: Tokens, from: number, locale?: string) =>
+  locale !== undefined &&
+  /^[1-9]\d{0,2} \d{3}$/.test(tokens.slice(from, from + 2)) &&
+  marksOf(locale).group === ' ' &&
+  tokens.at(from + 3).unit?.kind !== 'container';
+
+function readSingle(tokens: Tokens, from: number, locale?: string): Count | undefined {
+  const part = readPartWord(tokens, from);
+  if (part) {
+    // Alone these are other words: "cut in half", "the third layer".
+    const countsSomething =
+      tokens.is(part.next, 'article', 'of') ||
+      tokens.at(tokens.isHyphen(part.next) ? part.next + 1 : part.next).unit ||
+      (part.quantity === 1 / 2 && tokens.is(part.next, 'countable', 'size'));
+    return countsSomething && !tokens.is(from - 1, 'definite', 'each', 'into', 'more') ? part : undefined;
+  }
+  if (isGrouped(tokens, from, locale)) {
+    return { quantity: Number(tokens.slice(from, from + 2).replace(' ', '')), next: from + 2 };
+  }
+  const whole = tokens.isNumber(from) ? valueOf(tokens, from, locale) : tokens.at(from).value;
+  if (whole === undefined) return undefined;
+  const more = tokens.is(from + 1, 'and') ? readPartWord(tokens, from + 2) : undefined;
+  const quantity = whole + (more?.quantity ?? 0);
+  return {
+    quantity: quantity > 0 && quantity <= LIMITS.typedQuantity ? quantity : NaN,
+    next: more?.next ?? from + 1,
+  };
+}
+
+/** Reads a number or a range, in digits or words. Without a locale the text is taken for stored text. */
+export function readCount(tokens: Tokens, from: number, locale?: string): Count | undefined {
+  const low = readSingle(tokens, from, locale);
+  if (!low) return undefined;
+  let joint = low.next;
+  while (joint < low.next + 3 && tokens.is(joint, 'dash', 'range')) joint++;
+  const high = joint > low.next ? readSingle(tokens, joint, locale) : undefined;
+  if (!high || !(high.quantity > low.quantity && high.quantity <= WIDEST_RANGE * low.quantity)) return low;
+
+  // "2-8 oz cans" is two cans, while "14-15 oz can" is a range.
+  const afterUnit = high.next + (tokens.isHyphen(high.next) ? 2 : 1);
+  const isCountAndSize =
+    tokens.is(joint - 1, 'dash') &&
+    high.quantity > 2 * low.quantity &&
+    tokens.at(afterUnit).unit?.kind === 'container';
+  return isCountAndSize ? low : { quantity: low.quantity, quantityMax: high.quantity, next: high.next };
+}

@@ -1,0 +1,154 @@
+import { isMeasuring } from '../units';
+import type { Mention } from './mentions';
+import type { Tokens } from './tokens';
+
+/** From one position up to another. */
+export type Span = [from: number, to: number];
+
+const ADJECTIVES = ['describing', 'preparation', 'manner', 'size', 'fullness', 'about', 'optional'] as const;
+
+/** Whether "chopped" or "finely" here follows the food, and does not lead to it as in "baby sliced carrots". */
+function opensPreparation(tokens: Tokens, index: number) {
+  if (!tokens.is(index, 'preparation', 'manner') || tokens.is(index - 1, 'link', 'of', 'dash', 'slash'))
+    return false;
+  const next = tokens.skip(index, 'preparation', 'manner', 'and', 'size');
+  return (
+    tokens.is(next - 1, 'preparation', 'size') &&
+    (!tokens.isWord(next) || tokens.is(next, 'link')) &&
+    !tokens.is(next, 'or', 'dash')
+  );
+}
+
+const NOT_IN_A_LIST = ['link', 'preparation', 'manner', 'opensNote', 'optional', 'definite', 'part'] as const;
+const LIST_LENGTH = 16;
+
+/** The position of the "or" that ends a list of foods, as in "basil, mint, or dill", if this comma opens one. */
+function findListEnd(tokens: Tokens, comma: number) {
+  const end = tokens.find(
+    comma + 1,
+    comma + LIST_LENGTH,
+    (index) =>
+      tokens.is(index, ...NOT_IN_A_LIST) ||
+      (/ed$/.test(tokens.at(index).key) && !tokens.isWord(index + 1)) ||
+      !(tokens.isWord(index) || tokens.at(index).key === ',' || tokens.isHyphen(index)),
+  );
+  const isList = tokens.is(end, 'or') || (tokens.is(end, 'and') && tokens.is(end - 1, 'comma'));
+  // In "rice, brown or white" the choice is a note.
+  const namesFoods =
+    tokens.skip(comma + 1, 'describing', 'size') < end &&
+    !tokens.is(end + 1, 'opensNote') &&
+    !tokens.isNumber(end + 1);
+  return isList && namesFoods && tokens.at(comma).key === ',' ? end : undefined;
+}
+
+/** Whether a comma stands between two adjectives of the food: "crisp, sweet apples". */
+function joinsAdjectives(tokens: Tokens, comma: number) {
+  if (!tokens.is(comma - 1, 'describing', 'size') && !tokens.isHyphen(comma - 2)) return false;
+  const noun = tokens.skip(comma + 1, 'describing', 'preparation', 'comma', 'and');
+  return (
+    (noun > comma + 1 || tokens.isHyphen(noun + 1)) &&
+    tokens.isWord(noun) &&
+    !tokens.is(noun, ...NOT_IN_A_LIST, 'of', 'size')
+  );
+}
+
+function opensNote(tokens: Tokens, index: number, amountStarts: Set<number>) {
+  if (tokens.is(index, 'comma')) return !joinsAdjectives(tokens, index);
+  if (tokens.is(index, 'dash')) return !tokens.isGlued(index) || !tokens.isGlued(index + 1);
+  if (tokens.isHyphen(index - 1) || tokens.isHyphen(index + 1)) return false;
+  const amount = tokens.skip(index, 'or', 'and', 'about', 'leadsToAmount', 'into');
+  return (
+    tokens.is(index, 'colon', 'optional', 'opensNote', 'plus') ||
+    (amountStarts.has(amount) && !tokens.is(index - 1, 'of', 'part')) ||
+    opensPreparation(tokens, index)
+  );
+}
+
+/** A span without the commas at its edges, or the brackets around it. */
+function trim(tokens: Tokens, [from, to]: Span): Span {
+  const start = tokens.skip(from, 'comma', 'colon');
+  const end = Math.max(start, tokens.skipBack(to - 1, 'comma') + 1);
+  const isWrapped = end > start && tokens.is(start, 'open') && tokens.closing(start) === end - 1;
+  return isWrapped ? trim(tokens, [start + 1, end - 1]) : [start, end];
+}
+
+/** What stands before the food and is no part of it: "For dusting:", "Optional:", or a second measure. */
+function findLead(tokens: Tokens, mentions: Mention[], hasQuantity: boolean): Span {
+  const [first] = mentions;
+  if (hasQuantity && first?.from === 0 && first.verdict === 'scales' && isMeasuring(first.unit))
+    return [0, first.after];
+  const colon = tokens.find(0, tokens.length, (index) => tokens.is(index, 'colon', 'open', 'comma'));
+  const isLabel = tokens.is(0, 'opensHeading', 'optional') || tokens.is(colon - 1, 'section');
+  return [0, tokens.is(colon, 'colon') && isLabel ? colon : 0];
+}
+
+/** The notes after the food. A bracket is a note of its own, unless it goes with the words before it. */
+function splitTail(tokens: Tokens, start: number, mentions: Mention[]): Span[] {
+  const spans: Span[] = [];
+  let from = start;
+  for (let index = start; index < tokens.length; index++) {
+    if (!tokens.is(index, 'open')) continue;
+    const next = Math.min(tokens.closing(index) + 1, tokens.length);
+    const followsAmount = mentions.some(
+      (mention) => mention.verdict !== 'fixed' && mention.from >= from && mention.from < index,
+    );
+    if (tokens.skip(from, 'comma') === index || (next === tokens.length && !followsAmount)) {
+      spans.push([from, index], [index, next]);
+      from = next;
+    }
+    index = next - 1;
+  }
+  return [...spans, [from, tokens.length]];
+}
+
+/** Tells the words that name the food from the notes before, within and after them. */
+export function splitFoodAndNote(tokens: Tokens, mentions: Mention[], hasQuantity: boolean) {
+  const amountStarts = new Set(
+    mentions.filter(({ verdict }) => hasQuantity && verdict !== 'fixed').map(({ from }) => from),
+  );
+  const lead = findLead(tokens, mentions, hasQuantity);
+  const food: Span[] = [];
+  const notes: Span[] = [lead];
+  let from = lead[1] > 0 ? tokens.skip(lead[1], 'colon', 'of') : 0;
+  let index = from;
+  // Until a word names something, a comma only separates adjectives: "boneless, skinless thighs".
+  let isNamed = false;
+  let isAfterBracket = false;
+  while (index < tokens.length) {
+    if (tokens.is(index, 'open')) {
+      const next = Math.min(tokens.closing(index) + 1, tokens.length);
+      food.push([from, index]);
+      notes.push([index, next]);
+      from = index = next;
+      isAfterBracket = true;
+      continue;
+    }
+    const goesOn =
+      (tokens.isWord(index) && !tokens.is(index, 'link', 'preparation', 'manner')) ||
+      tokens.is(index, 'or', 'and');
+    const listEnd = isNamed && tokens.is(index, 'comma') ? findListEnd(tokens, index) : undefined;
+    index = listEnd ?? index;
+    if (isNamed && (opensNote(tokens, index, amountStarts) || (isAfterBracket && !goesOn))) break;
+    isNamed ||= tokens.isWord(index) && !tokens.is(index, ...ADJECTIVES, 'link');
+    isNamed ||= tokens.is(index, 'countable');
+    isAfterBracket = false;
+    index++;
+  }
+  food.push([from, index]);
+  notes.push(
+    ...splitTail(
+      tokens,
+      tokens.is(index, 'dash') && !tokens.is(index, 'about') ? index + 1 : index,
+      mentions,
+    ),
+  );
+
+  const filled = (spans: Span[]) =>
+    spans.map((span) => trim(tokens, span)).filter(([start, end]) => end > start);
+  const named = filled(food);
+  if (named.length === 0) return { food: [trim(tokens, [0, tokens.length])], notes: [] };
+  // A cook who weighs looks for the second measure first.
+  const isMeasure = ([start, end]: Span) =>
+    mentions.some(({ from, after, unit }) => unit && from === tokens.skip(start, 'about') && after === end);
+  return { food: named, notes: filled(notes).sort((a, b) => Number(isMeasure(b)) - Number(isMeasure(a))) };
+}

@@ -1,0 +1,96 @@
+import { isMeasuring, type Unit } from '../units';
+import { readCount, type Count } from './counts';
+import type { Tokens } from './tokens';
+
+/** A count with its unit, if it has one. */
+export interface Measure extends Count {
+  from: number;
+  /** The position after the number or range. */
+  afterCount: number;
+  unit?: Unit;
+  unitAt: number;
+  /** Where the second unit of "1 lb 4 oz" stands. The quantity is the sum, in the first unit. */
+  smallUnitAt?: number;
+}
+
+/** No recipe calls for this many cups, so "180 C" is a heat. */
+const LOWEST_HEAT = 30;
+const MAX_ADJECTIVES = 5;
+
+/** The position after words such as "heaped" and "small to medium-sized". */
+export function skipAdjectives(tokens: Tokens, from: number) {
+  const isAdjective = (index: number) => tokens.is(index, 'size', 'fullness', 'more');
+  let index = from;
+  while (index < from + MAX_ADJECTIVES && isAdjective(index)) {
+    index += tokens.is(index + 1, 'dash', 'range', 'comma') && isAdjective(index + 2) ? 2 : 1;
+  }
+  return index;
+}
+
+/** The unit at a position, unless the word only looks like one there. */
+export function unitAt(tokens: Tokens, index: number, quantity: number) {
+  const { unit, key } = tokens.at(index);
+  if (key === 'c' && quantity >= LOWEST_HEAT) return undefined;
+  const opensCompound = tokens.isHyphen(index + 1) && tokens.isWord(index + 2);
+  return opensCompound && !isMeasuring(unit) && unit?.kind !== 'length' ? undefined : unit;
+}
+
+function readSimpleMeasure(tokens: Tokens, from: number, locale?: string): Measure | undefined {
+  const count = readCount(tokens, from, locale);
+  if (!count) return undefined;
+  let afterCount = count.next;
+  // "half a cup", "½ of an onion".
+  const article = tokens.skip(afterCount, 'of');
+  if (count.quantity < 1 && tokens.is(article, 'article') && !tokens.isNumber(article + 1))
+    afterCount = article + 1;
+  const isHyphenated = tokens.is(afterCount, 'dash') && tokens.isGlued(afterCount);
+  const index = isHyphenated ? afterCount + 1 : skipAdjectives(tokens, afterCount);
+  const unit = unitAt(tokens, index, count.quantity);
+  return { ...count, from, afterCount, unit, unitAt: index, next: unit ? index + 1 : afterCount };
+}
+
+const SMALLER_UNITS: Record<string, string> = { lb: 'oz', kg: 'g', cup: 'tbsp' };
+
+export function readMeasure(tokens: Tokens, from: number, locale?: string): Measure | undefined {
+  const first = readSimpleMeasure(tokens, from, locale);
+  const smaller = SMALLER_UNITS[first?.unit?.key ?? ''];
+  if (!first || !smaller || first.quantityMax || !Number.isInteger(first.quantity)) return first;
+  const second = readSimpleMeasure(tokens, first.next, locale);
+  if (second?.unit?.key !== smaller || second.quantityMax) return first;
+  if (first.unitAt > first.afterCount || second.unitAt > second.afterCount) return first;
+  const part = (second.quantity * (second.unit.size ?? 1)) / (first.unit?.size ?? 1);
+  return part < 1
+    ? { ...first, quantity: first.quantity + part, smallUnitAt: second.unitAt, next: second.next }
+    : first;
+}
+
+/** Whether it is written as an adjective, as in "14-ounce". */
+export const isHyphenated = (tokens: Tokens, { afterCount, unit }: Measure) =>
+  unit !== undefined && tokens.is(afterCount, 'dash');
+
+/** The same amount said again in other units: "/7oz", "or 240 ml", "(1 stick, 113 g)". */
+export function readEquivalents(tokens: Tokens, first: Measure, locale?: string) {
+  const isLength = first.unit?.kind === 'length';
+  const readOne = (from: number) => {
+    const measure = readMeasure(tokens, tokens.skip(from, 'about', 'fullness'), locale);
+    return measure?.unit && (measure.unit.kind === 'length') === isLength ? measure : undefined;
+  };
+  const readBracket = (open: number) => {
+    const inside: Measure[] = [];
+    let index = open + 1;
+    for (let one; (one = readOne(tokens.skip(index, 'slash', 'or', 'comma'))); index = one.next)
+      inside.push(one);
+    return inside.length > 0 && tokens.is(index, 'close') ? { inside, next: index + 1 } : undefined;
+  };
+
+  const measures: Measure[] = [];
+  let { next } = first;
+  for (;;) {
+    const bracket = tokens.is(next, 'open') ? readBracket(next) : undefined;
+    const one = bracket ? undefined : readOne(tokens.is(next, 'slash', 'or') ? next + 1 : next);
+    const found = bracket ?? (one && { inside: [one], next: one.next });
+    if (!found) return { measures, next };
+    for (const measure of found.inside) measures.push(measure);
+    next = found.next;
+  }
+}

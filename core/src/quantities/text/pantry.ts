@@ -1,0 +1,81 @@
+import { isHeading } from '../headings';
+import type { Row } from '../scale';
+import { findUnit, isMeasuring, type Unit } from '../units';
+import type { Measure } from './measures';
+import { readName } from './read-name';
+import { stemOf } from './stems';
+import type { Tokens } from './tokens';
+
+/** An ingredient as a step may speak of it. */
+export interface Listed {
+  /** Its own amount, then its second measures. */
+  amounts: Pick<Measure, 'quantity' | 'unit'>[];
+  /** The stems of its name and unit. */
+  stems: Set<string>;
+  isCounted: boolean;
+}
+
+const NO_FOOD = [
+  'link',
+  'of',
+  'definite',
+  'size',
+  'more',
+  'manner',
+  'preparation',
+  'describing',
+  'about',
+  'notAnAmount',
+] as const;
+
+const namesFood = (tokens: Tokens, index: number) =>
+  tokens.isWord(index) &&
+  !isMeasuring(tokens.at(index).unit) &&
+  (tokens.is(index, 'countable') || !tokens.is(index, ...NO_FOOD));
+
+/** A recipe's ingredients, to be found by the words of their names. */
+export class Pantry {
+  private readonly byStem = new Map<string, Listed[]>();
+  private readonly all: Listed[] = [];
+
+  constructor(rows: readonly Row[]) {
+    for (const row of rows) if (!isHeading(row)) this.add(row);
+  }
+
+  private add(row: Row) {
+    const { tokens, mentions, food } = readName(row);
+    const unit = findUnit(row.unit);
+    const own = [row.quantity, row.quantityMax].flatMap((quantity) => (quantity ? [{ quantity, unit }] : []));
+    const others = mentions.flatMap(({ verdict, measures }) => (verdict === 'scales' ? measures : []));
+    const listed: Listed = {
+      amounts: [...own, ...others],
+      stems: new Set(),
+      isCounted: own.length > 0 && !isMeasuring(unit),
+    };
+    for (const [from, to] of food) {
+      for (let index = from; index < to; index++)
+        if (namesFood(tokens, index)) listed.stems.add(stemOf(tokens.at(index).key));
+    }
+    for (const { nounAt } of mentions) if (nounAt) listed.stems.add(stemOf(tokens.at(nounAt).key));
+    if (row.unit && !isMeasuring(unit)) listed.stems.add(stemOf(row.unit.toLowerCase()));
+    for (const stem of listed.stems) this.byStem.set(stem, [...(this.byStem.get(stem) ?? []), listed]);
+    this.all.push(listed);
+  }
+
+  /** The ingredients that any word in a span names. */
+  namedIn(tokens: Tokens, from: number, to: number): Listed[] {
+    const found: Listed[] = [];
+    for (let index = from; index < to; index++) {
+      if (namesFood(tokens, index)) found.push(...(this.byStem.get(stemOf(tokens.at(index).key)) ?? []));
+    }
+    return found;
+  }
+
+  /** Whether any of these ingredients, or any at all, is listed in just this amount. */
+  lists(quantity: number, unit: Unit | undefined, among = this.all) {
+    const isSame = (amount: Listed['amounts'][number]) =>
+      Math.abs(amount.quantity - quantity) < 1e-6 &&
+      (amount.unit === unit || (!isMeasuring(unit) && !isMeasuring(amount.unit)));
+    return among.some(({ amounts }) => amounts.some(isSame));
+  }
+}

@@ -1,0 +1,60 @@
+import { english } from './english';
+import { formsOf, listed, type Language, type Role } from './language';
+import { otherLanguages } from './other-languages';
+
+export const LANGUAGES: Language[] = [english, ...otherLanguages];
+
+const SIGNS: Partial<Record<Role, string>> = {
+  open: '([（',
+  close: ')]）',
+  comma: ',;、，',
+  colon: ':：',
+  stop: '.!?。',
+  dash: '-‐‑‒–—―−〜~',
+  slash: '/|',
+  about: '~≈±',
+  plus: '+',
+  and: '&',
+  times: '×',
+  label: '#№$£€¥',
+  notAnAmount: '°º˚℃℉%％"“”″\'’′€',
+};
+
+export interface Entry {
+  roles: Set<Role>;
+  /** Of a number word. */
+  value?: number;
+  pieceWeight?: number;
+  /** Singular and plural. */
+  forms?: [string, string];
+}
+
+const entries = new Map<string, Entry>();
+
+function entryFor(key: string) {
+  const entry = entries.get(key) ?? { roles: new Set<Role>() };
+  entries.set(key, entry);
+  return entry;
+}
+
+const rolesIn = (lists: Partial<Record<Role, string>>) => Object.entries(lists) as [Role, string][];
+
+for (const [role, signs] of rolesIn(SIGNS)) for (const sign of signs) entryFor(sign).roles.add(role);
+
+for (const { words, numbers = {}, pieceWeights = {} } of LANGUAGES) {
+  for (const [role, list] of rolesIn(words)) {
+    for (const forms of listed(list).map(formsOf)) {
+      for (const entry of forms.map(entryFor)) {
+        entry.roles.add(role);
+        if (role === 'countable') entry.forms = forms;
+      }
+    }
+  }
+  for (const [word, value] of Object.entries(numbers)) entryFor(word).value = value;
+  for (const [word, grams] of Object.entries(pieceWeights)) {
+    for (const form of entryFor(word).forms ?? [word, `${word}s`]) entryFor(form).pieceWeight = grams;
+  }
+}
+
+/** Every language's words and phrases, in lower case with single spaces. */
+export const DICTIONARY: ReadonlyMap<string, Entry> = entries;

@@ -1,0 +1,87 @@
+/** What a word, phrase or sign can mean near an amount. One word may have several roles. */
+export type Role =
+  // Signs
+  | 'open'
+  | 'close'
+  | 'comma'
+  | 'colon'
+  | 'stop'
+  | 'dash'
+  | 'slash'
+  // Within an amount
+  | 'about'
+  | 'fullness' // heaped, scant
+  | 'size' // large, thin
+  | 'more' // 5 more minutes, 2 additional cups
+  | 'article'
+  | 'of'
+  | 'range' // between two numbers
+  | 'or'
+  | 'and'
+  | 'plus'
+  | 'minus'
+  | 'times'
+  // What kind of number it is
+  | 'label' // before a number that names something: step 2, gas mark 4
+  | 'notAnAmount' // after a number: minutes, degrees, per cent
+  | 'notFood' // opens a line that is no ingredient: Serves 4
+  | 'total'
+  | 'each'
+  | 'atATime'
+  | 'sizeLink' // may lead to the size of one piece: 2 Filets à 150 g
+  | 'vessel'
+  | 'portion' // what food is cut or shaped into
+  // The sentence around it
+  | 'definite'
+  | 'link' // ends the words that an amount counts
+  | 'then' // opens another clause
+  | 'into'
+  | 'leadsToAmount' // from 2 lemons, with 1 egg
+  | 'dividing' // leads to the number of pieces that the recipe makes
+  | 'keeping' // leads to a share of the whole batch: reserve, remaining
+  | 'repeat'
+  | 'onePiece' // shows that a sentence is about one of many pieces
+  | 'english'
+  | 'otherLanguage' // everyday words, which show that the language is one of ours
+  // Foods
+  | 'countable'
+  | 'mixedIn' // never goes through a recipe one by one, as a tortilla does
+  | 'cut' // sold by the weight of one: fillet, steak
+  | 'part' // juice, zest
+  | 'liquid'
+  | 'mixture'
+  | 'soldByLength'
+  | 'namedBeforeUnit' // garlic cloves, celery ribs
+  // Notes
+  | 'optional'
+  | 'preparation'
+  | 'manner'
+  | 'describing'
+  | 'opensNote'
+  // Headings
+  | 'opensHeading'
+  | 'section' // a heading even when it stands alone
+  | 'dish' // often ends a heading, but can be bought too
+  | 'staple' // often listed with no amount
+  // Phrases that only look like something else
+  | 'plain' // read as one word with no role: "rib eye", "each side"
+  | 'apart'; // not read as one word, though it starts like a phrase
+
+/** Lists are separated by commas. A slash joins a singular and its plural. */
+export interface Language {
+  /** The spelled-out names of each unit in `units.ts`, by its key. */
+  unitNames?: Record<string, string>;
+  abbreviations?: Record<string, string>;
+  numbers?: Record<string, number>;
+  /** Roughly what one weighs, in grams. It tells "3 eggs (150 g)" from "3 steaks (150 g)". */
+  pieceWeights?: Record<string, number>;
+  words: Partial<Record<Role, string>>;
+}
+
+export const listed = (text = '') => text.split(/,\s+/).filter(Boolean);
+
+/** A word's singular and plural. "egg/s" is short for "egg/eggs". */
+export function formsOf(entry: string): [string, string] {
+  const [singular = '', plural = singular] = entry.split('/');
+  return [singular, /^(e?s|e?n|er)$/.test(plural) ? singular + plural : plural];
+}

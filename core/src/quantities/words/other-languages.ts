@@ -1,0 +1,110 @@
+import type { Language } from './language';
+
+// All languages share one dictionary, so a word that means something else in English is left out.
+
+// prettier-ignore
+const german: Language = {
+  unitNames: {
+    g: 'gramm', kg: 'kilogramm', el: 'esslöffel', tl: 'teelöffel', pinch: 'prise, prisen', can: 'dose/n', bunch: 'bund',
+    packet: 'päckchen, packung/en', clove: 'zehe/n', slice: 'scheibe/n', tub: 'becher',
+  },
+  abbreviations: { el: 'el', tl: 'tl', packet: 'pck' },
+  words: {
+    about: 'etwa, ungefähr', range: 'bis, oder', or: 'oder', and: 'und', size: 'große, großer, kleine, kleiner',
+    fullness: 'gehäufte, gehäufter, gestrichene, gestrichener', label: 'stufe, schritt, typ, größe, umluft',
+    notAnAmount: 'minute/n, stunde/n, std, sekunde/n, sek, tag, tage, tagen, grad, prozent, mal',
+    total: 'insgesamt', each: 'je, jeweils, pro, jede, jeden, jedes, jeder', sizeLink: 'à, á, von',
+    vessel: 'form, topf, bräter, schüssel, auflaufform, fassungsvermögen, inhalt', mixture: 'teig, füllung, masse',
+    link: 'und, mit, im, auf, zu, für, oder', definite: 'der, des, die, das, vom', leadsToAmount: 'alternativ',
+    otherLanguage: 'und, mit, der, das, den, im, auf, geben', opensNote: 'zum, nach belieben, nach geschmack',
+    opensHeading: 'für, zutaten', section: 'teig, füllung, belag, soße, guss, außerdem, zutaten, streusel',
+    staple: 'salz, pfeffer, öl, olivenöl, zucker, wasser, mehl, muskat',
+  },
+};
+
+// prettier-ignore
+const dutch: Language = {
+  unitNames: { el: 'eetlepel/s', tl: 'theelepel/s', can: 'blik/blikken, blikje/s', clove: 'teen/tenen, teentje/s' },
+  words: {
+    about: 'ongeveer', range: 'tot', label: 'stap, stand', each: 'elk, elke, ieder, iedere', sizeLink: 'van',
+    notAnAmount: 'minuut/minuten, uur, seconden, graden, dagen, keer, personen', total: 'totaal',
+    vessel: 'vorm, schaal, ovenschaal, inhoud', mixture: 'beslag, deeg, vulling', link: 'en, met, op, voor',
+    otherLanguage: 'het, een, met, voeg, toe', opensNote: 'naar smaak', opensHeading: 'voor',
+    section: 'deeg, vulling, saus, ingrediënten', staple: 'zout, peper, olie, olijfolie, boter',
+  },
+};
+
+// prettier-ignore
+const french: Language = {
+  unitNames: {
+    cas: 'cuillère à soupe/cuillères à soupe', cac: 'cuillère à café/cuillères à café', pinch: 'pincée/s',
+    clove: 'gousse/s', can: 'boîte/s', slice: 'tranche/s',
+  },
+  abbreviations: {
+    cas: 'c à soupe, cuill à soupe, cuil à soupe, c à s, càs, c s', cac: 'c à café, cuill à café, cuil à café, c à c, càc, c c',
+  },
+  words: {
+    about: 'environ', of: "de, d'", range: 'à, ou', or: 'ou', and: 'et', label: 'étape, etape, vitesse, th, therm, thermostat',
+    notAnAmount: 'heure/s, seconde/s, jour/s, mois, degré/s, fois', total: 'au total, en tout',
+    each: 'chaque, chacun, chacune, par', atATime: 'à la fois', sizeLink: "de, d'",
+    vessel: 'moule/s, plat, cocotte, saladier', mixture: 'pâte, farce, préparation', link: 'et, dans, avec, sur, pour',
+    definite: 'le, la, les, du', otherLanguage: 'et, les, dans, avec, une, ajouter, ajoutez', opensNote: 'facultatif',
+    opensHeading: 'pour la, pour le, pour les', section: 'pâte, garniture, décor, glaçage, ingrédients',
+    staple: 'sel, poivre, huile, beurre, eau, sucre',
+  },
+};
+
+// prettier-ignore
+const spanishAndPortuguese: Language = {
+  unitNames: {
+    g: 'gramo/s, grama/s', ml: 'mililitro/s', l: 'litro/s', cucharada: 'cucharada/s', cucharadita: 'cucharadita/s',
+    colher: 'colher de sopa/colheres de sopa', colherinha: 'colher de chá/colheres de chá', taza: 'taza/s, xícara/s',
+    pinch: 'pizca/s, pitada/s', clove: 'diente/s', can: 'lata/s',
+  },
+  words: {
+    about: 'aproximadamente, aprox, unos, cerca de', range: 'a, o', label: 'paso, passo, velocidad, velocidade, vel',
+    notAnAmount: 'minuto/s, hora/s, segundo/s, seg, día/s, dia/s, grados, graus, veces, vezes', each: 'cada, por',
+    vessel: 'molde/s, olla, forma', mixture: 'masa, massa, relleno, recheio', link: 'y, con, com, en, em, para',
+    otherLanguage: 'y, con, los, las, una, com, uma', opensNote: 'al gusto, a gosto', opensHeading: 'para',
+    section: 'masa, massa, relleno, recheio, cobertura, molho, ingredientes', staple: 'sal, pimienta, aceite, azeite, agua',
+  },
+};
+
+// prettier-ignore
+const italian: Language = {
+  unitNames: {
+    g: 'grammo/grammi', cucchiaio: 'cucchiaio/cucchiai', cucchiaino: 'cucchiaino/cucchiaini', pinch: 'pizzico/pizzichi',
+    clove: 'spicchio/spicchi',
+  },
+  words: {
+    of: 'di', notAnAmount: 'minuti, ora/ore, secondi, giorni, gradi, volte', total: 'totale',
+    each: 'ogni, ciascuno, ciascuna, ognuno', atATime: 'alla volta', sizeLink: 'da', vessel: 'stampo, teglia, tortiera',
+    mixture: 'impasto, ripieno, composto', link: 'e, nel, nella', otherLanguage: 'il, di, nel, nella, della',
+    opensNote: 'q b', opensHeading: "per la, per il, per l', per i, per le, per lo", section: 'impasto, ripieno, ingredienti',
+    staple: 'sale, pepe, olio',
+  },
+};
+
+// prettier-ignore
+const scandinavian: Language = {
+  unitNames: { can: 'burk/burkar, dåse/dåser' },
+  abbreviations: { msk: 'msk, spsk, ss', tsk: 'tsk', krm: 'krm' },
+  words: {
+    about: 'cirka', range: 'till, til, eller', or: 'eller', each: 'varje, vardera, hver, pr', atATime: 'i taget, ad gangen',
+    notAnAmount: 'minut/er, minutter, timme/timmar, timer, sekunder, grader, dygn', mixture: 'smet, deg, dej, fyllning',
+    link: 'och, og, på', otherLanguage: 'och, og, på, till, til', opensHeading: 'till servering, til servering',
+    section: 'ingredienser, garnering, sås, fyllning, servering, pensling, tillbehör', staple: 'peppar, olja, smör',
+  },
+};
+
+/** Only enough to tell an amount from a time or a heat. What these leave in doubt is marked. */
+// prettier-ignore
+const others: Language = {
+  abbreviations: { g: 'г, гр, γρ', kg: 'кг', ml: 'мл', l: 'л', cm: 'см' },
+  words: {
+    notAnAmount: `минут, минуты, мин, час, часа, часов, секунд, градусов, minuty, minút, hodin, hodiny, hodinu, godziny,
+      stopni, stupňů, perc, percig, λεπτά, 分, 時, 秒, 度, 倍, 日, 晩, 분`,
+  },
+};
+
+export const otherLanguages = [german, dutch, french, spanishAndPortuguese, italian, scandinavian, others];
