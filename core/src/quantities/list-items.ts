@@ -1,12 +1,12 @@
 import type { Recipe } from '../api/recipes';
 import type { NewItem } from '../api/shopping';
-import { LIMITS } from '../limits';
 import { toNameKey } from '../text';
 import { exactFigure, toFigure } from './figures';
 import { isHeading } from './headings';
 import { findHint, type UnitSystem } from './hints/find-hint';
 import { CLOSE, errorOf } from './hints/hint';
 import { buyingHint } from './hints/pieces';
+import { isMarked, marked, unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
 import { scaledName } from './scale-row';
@@ -14,18 +14,6 @@ import { kitchenFor, wordAmount, wordName, type ShownIngredient } from './show-i
 import { readName } from './text/read-name';
 import { stemOf } from './text/stems';
 import { findUnit, isCounting } from './units';
-
-/** A list item has only its name to carry the mark. */
-const NOT_SCALED = ' (not scaled)';
-
-const isMarked = (name: string) => name.endsWith(NOT_SCALED);
-const unmarked = (name: string) => (isMarked(name) ? name.slice(0, -NOT_SCALED.length) : name);
-const lengthOf = (text: string) => [...text].length;
-
-function marked(name: string) {
-  const room = LIMITS.itemNameLength - NOT_SCALED.length;
-  return (lengthOf(name) > room ? `${[...name].slice(0, room - 1).join('')}…` : name) + NOT_SCALED;
-}
 
 /** A row's name with its second measures scaled, and marked if any amount in it is not. */
 function listName(row: Row, ratio: number, locale?: string) {
@@ -72,9 +60,10 @@ export function mergeNameKey(item: Row) {
 }
 
 /** A recipe row's name once adds are summed into it or taken out: its second measures follow its quantity. */
-export function nameAfterSumming(item: Row, quantity: number | null) {
-  if (isMarked(item.name) || (quantity !== null && quantity === item.quantity)) return item.name;
-  return listName(item, (quantity ?? 1) / (item.quantity ?? 1));
+export function nameAfterSumming(item: Row, quantity: number | null, adds: number) {
+  // A row with no quantity grows only by the number of its adds.
+  const ratio = item.quantity === null && quantity === null ? adds : (quantity ?? NaN) / (item.quantity ?? NaN);
+  return isMarked(item.name) || ratio === 1 || Number.isNaN(ratio) ? item.name : listName(item, ratio);
 }
 
 /** A row of the shopping list or of a saved list. What was typed there is not rounded. */
@@ -99,19 +88,4 @@ export function showItem(
     hasUnscaled: isMarked(item.name),
     isHeading: false,
   };
-}
-
-/** What a name is to be found and learnt by: "garlic" for "garlic, finely chopped" and for "finely chopped garlic". */
-export function foodOf(name: string) {
-  const read = readName({ name: unmarked(name), quantity: 1, unit: null });
-  const { tokens } = read;
-  const [[from, to] = [0, 0], ...rest] = read.food;
-  const word = tokens.skip(from, 'article', 'size', 'fullness');
-  const isVagueAmount = tokens.at(word).unit?.kind === 'dash' || tokens.at(word).unit?.key === 'handful';
-  const named = isVagueAmount ? tokens.skip(word + 1, 'of') : from;
-  const plain = tokens.is(named, 'manner') && tokens.is(named + 1, 'preparation') ? named + 2 : named;
-  const start = plain < to && !tokens.is(plain, 'link') ? plain : from;
-  return (
-    wordName({ ...read, food: [[start, to], ...rest], notes: [] }, 1, 'en').food.replace(/\*+$/, '') || name
-  );
 }

@@ -4,6 +4,7 @@ import { findHint, type Kitchen, type UnitSystem } from './hints/find-hint';
 import type { Hint } from './hints/hint';
 import { pintOf } from './hints/pints';
 import { NO_BREAK, wordHint } from './hints/wording';
+import { unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
 import type { Span } from './text/food-and-note';
@@ -106,4 +107,19 @@ export function showIngredient(
     hasUnscaled: isScaled && name.hasDoubt,
     isHeading: false,
   };
+}
+
+/** What a name is to be found and learnt by: "garlic" for "garlic, finely chopped" and for "finely chopped garlic". */
+export function foodOf(name: string) {
+  const read = readName({ name: unmarked(name), quantity: 1, unit: null });
+  const { tokens } = read;
+  const [[from, to] = [0, 0], ...rest] = read.food;
+  const word = tokens.skip(from, 'article', 'size', 'fullness');
+  const isVagueAmount = tokens.at(word).unit?.kind === 'dash' || tokens.at(word).unit?.key === 'handful';
+  const named = isVagueAmount ? tokens.skip(word + 1, 'of') : from;
+  const plain = tokens.is(named, 'manner') && tokens.is(named + 1, 'preparation') ? named + 2 : named;
+  const start = plain < to && !tokens.is(plain, 'link') ? plain : from;
+  return (
+    wordName({ ...read, food: [[start, to], ...rest], notes: [] }, 1, 'en').food.replace(/\*+$/, '') || name
+  );
 }

@@ -1,5 +1,5 @@
 import type { Ingredient, RecipeContent } from '../api/recipes';
-import { scaleAmount } from '../quantities/scale';
+import { scaledRow } from '../quantities/scale-row';
 import { isSame, mapVersions, type Versions } from './merge-rows';
 
 /** Ingredients with the servings that their amounts are for. */
@@ -14,8 +14,7 @@ function keepsAmount(version: Amounts, row: Ingredient) {
   return other !== undefined && isSame(amountOf(other), amountOf(row));
 }
 
-export const scaledRow = (row: Ingredient, from: number, to: number): Ingredient =>
-  from === to ? row : { ...row, ...scaleAmount(row, from, to) };
+
 
 /** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
 export const forServingsOf = (leader: Amounts, own: Amounts, follows = (_row: Ingredient) => true) =>

@@ -1,6 +1,7 @@
 import { MAX_PARTS, type ItemPart, type ShoppingItem } from '../api/shopping';
 import type { WriteStamp } from '../api/sync';
 import { formatLimit, LIMITS } from '../limits';
+import { nameAfterSumming } from '../quantities/list-items';
 import { RuleViolation } from '../rule-violation';
 import { toNameKey } from '../text';
 
@@ -28,7 +29,7 @@ export function withParts(
   // The oldest parts fold into one, which keeps the row small.
   const oldest = parts.slice(0, Math.max(1, parts.length - MAX_PARTS + 1));
   const kept = [{ id: oldest[0]?.id ?? item.id, quantity: totalOf(oldest) }, ...parts.slice(oldest.length)];
-  const name = item.name;
+  const name = item.sourceRecipeId ? nameAfterSumming(item, quantity, parts.length) : item.name;
   return {
     ...item,
     name,

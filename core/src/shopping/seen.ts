@@ -1,5 +1,5 @@
 import type { SeenItem, ShoppingItem } from '../api/shopping';
-import { showItem } from '../quantities/show-ingredient';
+import { mergeNameKey, showItem } from '../quantities/list-items';
 import type { Row } from '../quantities/scale';
 import { unitKey } from '../quantities/units';
 import { toNameKey } from '../text';

@@ -1,7 +1,7 @@
 import { savedItemSchema, type SavedItem } from '../api/saved-lists';
 import { LIMITS } from '../limits';
 import { isHeading } from '../quantities/headings';
-import { LINE_BREAK, parseIngredientLines } from '../quantities/parse-line';
+import { LINE_BREAK, parseIngredientLines } from '../quantities/lines/parse-line';
 
 export type TypedItem = Omit<SavedItem, 'id'>;
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import {
   addItems,
   changeItem,
-  formatAmount,
+  showItem,
   itemsBought,
   itemsToBuy,
   MAX_PARTS,
@@ -82,7 +82,7 @@ test.each([
     [],
     Array.from({ length: times }, (_, index) => third(index)),
   );
-  expect([formatAmount(row), row.parts.length]).toEqual([shown, Math.min(times, MAX_PARTS)]);
+  expect([showItem(row, 'en').amount, row.parts.length]).toEqual([shown, Math.min(times, MAX_PARTS)]);
 });
 
 test('any run of moves gives the order that moving in an array gives', () => {

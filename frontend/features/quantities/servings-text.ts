@@ -1,8 +1,8 @@
-import { showIngredient } from '@shared-recipe-shopping/core';
+import { formatQuantity } from '@shared-recipe-shopping/core';
 import { deviceLocale } from '@/device/locale';
 
 export const servingsFigure = (servings: number) =>
-  showIngredient({ name: '', quantity: 1, unit: null }, 1, servings, deviceLocale()).amount;
+  formatQuantity(servings, deviceLocale());
 
 /** "6 servings", "1½ servings", "½ serving". */
 export const servingsText = (servings: number) =>
