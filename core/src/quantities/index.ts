@@ -4,7 +4,7 @@ export { fromHeadingName, isHeading, toHeadingName } from './headings';
 export { UNIT_SYSTEMS, type UnitSystem } from './hints/find-hint';
 export { kitchenHint } from './hints/wording';
 export { LINE_BREAK, parseIngredientLine, parseIngredientLines } from './lines/parse-line';
-export {  scaledShoppingItems, showItem } from './list-items';
+export { scaledShoppingItems, showItem } from './list-items';
 export { parseQuantity, parseWholeNumber, type ParsedQuantity } from './parse-quantity';
 export { quantityToText } from './quantity-text';
 export { scaleQuantity, type Amount, type Row } from './scale';

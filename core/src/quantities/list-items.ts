@@ -62,7 +62,8 @@ export function mergeNameKey(item: Row) {
 /** A recipe row's name once adds are summed into it or taken out: its second measures follow its quantity. */
 export function nameAfterSumming(item: Row, quantity: number | null, adds: number) {
   // A row with no quantity grows only by the number of its adds.
-  const ratio = item.quantity === null && quantity === null ? adds : (quantity ?? NaN) / (item.quantity ?? NaN);
+  const ratio =
+    item.quantity === null && quantity === null ? adds : (quantity ?? NaN) / (item.quantity ?? NaN);
   return isMarked(item.name) || ratio === 1 || Number.isNaN(ratio) ? item.name : listName(item, ratio);
 }
 

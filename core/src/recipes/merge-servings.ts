@@ -14,8 +14,6 @@ function keepsAmount(version: Amounts, row: Ingredient) {
   return other !== undefined && isSame(amountOf(other), amountOf(row));
 }
 
-
-
 /** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
 export const forServingsOf = (leader: Amounts, own: Amounts, follows = (_row: Ingredient) => true) =>
   own.ingredients.map((row) => {

@@ -1,8 +1,9 @@
 import type { Overwritten, RecipeContent } from '../api/recipes';
 import { isHeading } from '../quantities/headings';
+import { scaledRow } from '../quantities/scale-row';
 import { labelKey } from './labels';
 import { mapVersions, mergeRows, mergeValue, type Versions } from './merge-rows';
-import { forServingsOf, mergeServings, scaledRow } from './merge-servings';
+import { forServingsOf, mergeServings } from './merge-servings';
 
 const numbered = <Row>(steps: Row[]) => steps.map((step, order) => ({ ...step, order }));
 

@@ -2,7 +2,6 @@ import type { SeenItem, ShoppingItem } from '../api/shopping';
 import { mergeNameKey, showItem } from '../quantities/list-items';
 import type { Row } from '../quantities/scale';
 import { unitKey } from '../quantities/units';
-import { toNameKey } from '../text';
 import { Refusal, type Loss } from '../writes/kind';
 import { partsOf, totalOf } from './parts';
 
@@ -21,8 +20,8 @@ export function rowsHolding(list: ShoppingItem[], seen: SeenItem) {
 }
 
 /** Two rows with the same key can be summed. */
-export const goodsKey = ({ name, unit, quantity }: Row) =>
-  JSON.stringify([toNameKey(name), unitKey(unit), quantity === null]);
+export const goodsKey = (row: Row) =>
+  JSON.stringify([mergeNameKey(row), unitKey(row.unit), row.quantity === null]);
 
 /** How the adds that were seen stand in this row now. Adds that came later do not count. */
 export function compareToSeen(row: ShoppingItem, seen: SeenItem): 'same' | 'less' | 'different' {

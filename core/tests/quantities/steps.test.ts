@@ -90,8 +90,8 @@ it.each([
   ['Add 1 kg sugar.', 1, 'Add 250 g sugar.'],
   ['Add 3 eggs.', 5, 'Add ≈ 4 eggs.'],
   ['Add 2 eggs.', 2, 'Add 1 egg.'],
-  ['Add ⅛ tsp of mace.', 1, 'Add a pinch of mace.'],
-])('words "%s" for %i servings so that it can be measured', (text, servings, expected) => {
+  ['Add ⅛ tsp of mace.', 0.5, 'Add a pinch of mace.'],
+])('words "%s" for %s servings so that it can be measured', (text, servings, expected) => {
   expect(step(text, servings).text).toBe(expected);
 });
 

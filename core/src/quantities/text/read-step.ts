@@ -173,7 +173,7 @@ function judgeCount(step: Step, amount: Placed): Verdict {
       !amount.isAllOfIt &&
       !tokens.is(amount.nounAt ?? unitAt, 'mixedIn') &&
       unit?.kind !== 'dash' &&
-      unit?.kind !== 'container';
+      tokens.at(amount.nounAt ?? unitAt).unit?.kind !== 'container';
     const isMoreThanListed =
       !unit &&
       !amount.isAllOfIt &&

@@ -5,7 +5,7 @@ import { inOunces } from '../hints/scales';
 import { isSpoonable } from '../hints/spoons';
 import { leadOf } from '../hints/wording';
 import { endsOf } from '../scale';
-import { findUnit, inCaseOf, inflectUnit, isMetric, isWeight, spelledForms } from '../units';
+import { findUnit, inCaseOf, inflectUnit, isMetric, isWeight } from '../units';
 import type { Measure } from './measures';
 import type { Mention } from './mentions';
 import type { Tokens } from './tokens';
@@ -65,12 +65,7 @@ function editOf(tokens: Tokens, measure: Measure, ratio: number, locale: string)
     (isDecimal ? decimalFigure(count, locale) : measuredFigure(count, key, locale)).text;
   const withUnit = (part: Part, number = numberOf(part)) => {
     if (!part.unit) return number;
-    const isOwn = findUnit(part.unit) === unit;
-    const spelling = isOwn
-      ? written
-      : spelledForms(written)
-        ? (findUnit(part.unit)?.words[0]?.[0] ?? part.unit)
-        : part.unit;
+    const spelling = findUnit(part.unit) === unit ? written : part.unit;
     return `${number} ${adjectives && `${adjectives} `}${inflectUnit(spelling, part.count > 1)}`;
   };
   // "about scant 2 tbsp" says it twice.
