@@ -91,7 +91,7 @@ export function withUnit(figures: Figure[], typed: string | null, gap = ' '): Wo
   if (!top) return { text: unit, spoken: unit };
   const plural = top.value > 1;
   const [one, many] = spelledForms(unit) ?? findUnit(unit)?.words[0] ?? [unit, unit];
-const spoken = one === many && spelledForms(unit) ? unit : plural ? many : one;
+  const spoken = one === many && spelledForms(unit) ? unit : plural ? many : one;
   const numbers = joinWordings(figures[0]?.text === top.text ? [top] : figures, '–', ' to ');
   return joinWordings([numbers, { text: inflectUnit(unit, plural).replace(/ /g, gap), spoken }], gap, ' ');
 }

@@ -41,7 +41,9 @@ export function surroundingsOf(tokens: Tokens, { from, after }: Mention) {
       saysEach(startOf(opensAction), from) ||
       saysEach(after, clauseEnd) ||
       tokens.has(after, nextAmount, 'atATime'),
-    mayBeOfEach: saysEach(sentenceStart, sentenceEnd) || (tokens.is(nextAmount - 1, 'and') && tokens.has(after, clauseEnd, 'atATime')),
+    mayBeOfEach:
+      saysEach(sentenceStart, sentenceEnd) ||
+      (tokens.is(nextAmount - 1, 'and') && tokens.has(after, clauseEnd, 'atATime')),
     isOfOnePiece: tokens.has(sentenceStart, sentenceEnd, 'onePiece'),
     follows: (role: Role) => tokens.has(clauseStart, from, role),
   };
