@@ -13,7 +13,7 @@ import {
   storedRecipes,
 } from './support/recipes';
 
-const UPLOADS = '**/api/recipes/*/photo';
+const UPLOADS = '**/api/recipes/*/photo?*';
 const RETRY = 'Photo not saved, retry';
 
 async function newRecipeWithPhoto(page, image) {

@@ -56,6 +56,12 @@ test('acceptance check 6: a code typed in lower case gives another household a c
   await button(b, 'Back').click();
   await expect(listedTitles(b)).toHaveText(['Chocolate Cake']);
   expect(await imported()).toMatchObject([{ origin: 'imported', photoUrl: expect.any(String) }]);
+
+  await button(b, 'Import with code').click();
+  await enterCode(b, code);
+  await expect(shown(b, 'Your household has Chocolate Cake already')).toBeVisible();
+  await button(b, 'Import another copy').click();
+  await expect.poll(imported).toHaveLength(2);
 });
 
 test('acceptance check 7: an expired or unknown code shows an error and imports nothing', async ({
