@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { formatLimit, LIMITS } from '../limits';
 import { uniqueLabels } from '../recipes/labels';
 import {
-  boundedText,
   hasUniqueIds,
   idField,
   itemNameField,
@@ -90,7 +89,7 @@ const { title, servings } = recipeContentSchema.shape;
 const index = z.int().nonnegative();
 
 /** A part of a recipe that an edit replaced without its author having seen it. */
-export const overwrittenSchema = z.discriminatedUnion('part', [
+export const overwrittenSchema = z.union([
   z.object({ part: z.literal('title'), title }),
   z.object({ part: z.literal('amounts'), servings, ingredients }),
   z.object({ part: z.literal('ingredient'), servings, row: ingredientSchema, index }),
@@ -112,7 +111,7 @@ export type RecipeChanges = z.infer<typeof recipeChangesSchema>;
 
 /** Stands for no photo where a request names the one that it replaces. */
 export const NO_PHOTO = 'none';
-const seenPhoto = boundedText(200, 'That is not the address of a photo');
+const seenPhoto = z.string().regex(/^[\w/-]{1,200}$/, 'That is not the address of a photo');
 
 export const photoWriteSchema = z.object({
   replaces: seenPhoto.optional().describe(`The photoUrl that the author saw, or "${NO_PHOTO}".`),

@@ -28,7 +28,7 @@ function draftOfSave(refused: RefusedSave, drafts: Draft[]) {
 function draftOfPhoto({ id, householdId, recipeId, content, jpeg, failure }: Upload, drafts: Draft[]) {
   const own = drafts.find((draft) => draft.recipeId === recipeId && (draft.jpeg ?? jpeg) === jpeg);
   const text = { content: content ?? EMPTY_RECIPE };
-  return { id, householdId, recipeId, text, refusal: failure?.message, ...own, jpeg };
+  return { id, householdId, recipeId, seen: content, text, refusal: failure?.message, ...own, jpeg };
 }
 
 /** Makes drafts of the saves that the server refuses, and of the pictures whose recipe is gone. */

@@ -40,7 +40,6 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
 
   const checked = showErrors ? checkForm(form, knownLabels) : undefined;
   const change = (changes: Partial<RecipeForm>) => setForm((before) => ({ ...before, ...changes }));
-  const isUntouchedNew = !opened.recipeId && !opened.draft && !kept.hasChanges;
   const wasEdited = opened.seen && current && !isSameContent(opened.seen, current);
 
   function save() {
@@ -74,7 +73,9 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
           }
         />
       )}
-      {isUntouchedNew && <DraftNotice onOpen={(recipeId) => replaceScreen('EditRecipe', { recipeId })} />}
+      {!opened.recipeId && !opened.draft && (
+        <DraftNotice onOpen={(recipeId) => replaceScreen('EditRecipe', { recipeId })} />
+      )}
       {opened.seen && !current && !opened.draft?.refusal && (
         <Notice message="This recipe has been deleted. Saving makes a new one." />
       )}
