@@ -12,7 +12,7 @@ const platform = (name) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|uuid|parse-ingredient|numeric-quantity))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|uuid))',
   ],
 });
 

@@ -15,7 +15,11 @@ function keepsAmount(version: Amounts, row: Ingredient) {
 }
 
 /** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
-export const forServingsOf = (leader: Amounts, own: Amounts, follows = (_row: Ingredient) => true) =>
+export const forServingsOf = (
+  leader: Amounts,
+  own: Amounts,
+  follows: (row: Ingredient) => boolean = () => true,
+) =>
   own.ingredients.map((row) => {
     const led = rowIn(leader, row.id);
     return led && follows(row) ? { ...row, ...amountOf(led) } : scaledRow(row, own.servings, leader.servings);

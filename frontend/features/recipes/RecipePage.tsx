@@ -2,6 +2,7 @@ import { scaledShoppingItems, type RecipeContent } from '@shared-recipe-shopping
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { newId } from '@/device/ids';
+import { deviceLocale } from '@/device/locale';
 import { useStayAwake } from '@/device/stay-awake';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
@@ -35,7 +36,7 @@ export function RecipePage({ recipe, photo, actions, children }: Props) {
   const toBuy = recipe.ingredients.filter(({ id }) => !atHome.ids.has(id));
   const leftOut = recipe.ingredients.length - toBuy.length;
   const addToShopping = useAddToShopping(
-    () => scaledShoppingItems({ ...recipe, ingredients: toBuy }, servings, newId),
+    () => scaledShoppingItems({ ...recipe, ingredients: toBuy }, servings, newId, deviceLocale()),
     `for ${servingsText(servings)}${leftOut > 0 ? `, without the ${leftOut} at home` : ''}`,
   );
 
