@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { withinHermes } from './eslint.hermes.js';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'frontend/ios', 'frontend/android', 'test-results']),
@@ -19,4 +20,5 @@ export default defineConfig(
     files: ['frontend/**/*.js', 'frontend/tests/**'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
+  withinHermes,
 );
