@@ -8,11 +8,13 @@ import { forgetTimers, useTimerStore } from './timer-store';
 import { FinishedTimerCard } from './TimerCard';
 import { useTimerClock } from './use-timer-clock';
 
+const TALLEST_HEADER = 64;
+
 // What is on the stove goes on cooking when the server ends a session.
 onSignOut(({ forced }) => forced || forgetTimers());
 
 /**
- * Mount once, after the navigator. A finished timer lies over the top of any screen until it is dismissed.
+ * Mount once, after the navigator. A finished timer lies under the header of any screen until it is dismissed.
  * It is no dialog, which would take the keyboard away from someone who is typing.
  */
 export function TimerAlerts() {
@@ -28,7 +30,7 @@ export function TimerAlerts() {
 
   if (!finished || isListed) return null;
   return (
-    <View style={[layout.column, styles.banner, { top: insets.top + space.s }]}>
+    <View style={[layout.column, styles.banner, { top: insets.top + TALLEST_HEADER + space.xs }]}>
       <FinishedTimerCard key={finished.id} timer={finished} />
     </View>
   );

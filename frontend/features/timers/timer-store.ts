@@ -2,7 +2,7 @@ import unionBy from 'lodash/unionBy';
 import { create } from 'zustand';
 import { reportError } from '@/device/crash-reports';
 import { newId } from '@/device/ids';
-import { showToast } from '@/ui/Toast';
+import { hideToast, showToast } from '@/ui/Toast';
 import { endOrphans, mirror } from './system-mirror';
 import {
   cancelled,
@@ -105,6 +105,8 @@ export async function restoreTimers() {
 
 /** At sign-out. It reads the store too, since an expired session can end before the timers are restored. */
 export async function forgetTimers() {
+  // Its Undo would bring a timer back.
+  hideToast();
   const stored = await loadTimers().catch(() => []);
   const timers = unionBy(allTimers(), stored, 'id').map(cancelled);
   await Promise.all([commit(timers), ...timers.map(publish)]);
