@@ -11,6 +11,7 @@ const VARIANTS = {
   soft: { fill: colors.fill, outline: colors.outline, content: colors.title },
   danger: { fill: colors.dangerFill, outline: colors.danger, content: colors.danger },
   link: { fill: 'transparent', outline: 'transparent', content: colors.link },
+  dangerLink: { fill: 'transparent', outline: 'transparent', content: colors.danger },
 };
 
 interface Props {

@@ -1,9 +1,10 @@
 import { countOf, type Household } from '@shared-recipe-shopping/core';
 import { use } from 'react';
-import { HouseholdContext, useHouseholdDirectory } from '@/sync/hooks';
+import { HouseholdContext, useHouseholdDirectory, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { MenuButton } from '@/ui/MenuButton';
 import { navigate } from '@/ui/navigation';
+import { whatSetsApart } from './namesakes';
 
 interface Props {
   households: Household[];
@@ -13,17 +14,26 @@ interface Props {
 export function HouseholdChoices({ households, onChosen }: Props) {
   const directory = useHouseholdDirectory();
   const active = use(HouseholdContext);
+  const { user } = useSignedIn();
+  const detailOf = (household: Household) =>
+    [
+      countOf(household.members.length, 'member'),
+      whatSetsApart(household, households, user.id),
+      household.id === active?.id && 'active',
+    ]
+      .filter(Boolean)
+      .join(' · ');
   return (
     <>
-      {households.map(({ id, name, members }) => (
+      {households.map((household) => (
         <MenuButton
-          key={id}
+          key={household.id}
           icon="home-outline"
-          label={name}
-          detail={countOf(members.length, 'member') + (id === active?.id ? ' · active' : '')}
-          selected={id === active?.id}
+          label={household.name}
+          detail={detailOf(household)}
+          selected={household.id === active?.id}
           onPress={() => {
-            directory.switchTo(id);
+            directory.switchTo(household.id);
             onChosen?.();
           }}
         />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
-import { useHousehold, useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useHousehold, useHouseholds, useHouseholdDirectory, useSignedIn } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { onFirstTap } from '@/ui/double-tap';
@@ -8,12 +8,14 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space, TOUCH_TARGET } from '@/ui/theme';
 import { HouseholdChoices } from './HouseholdChoices';
+import { whatSetsApart } from './namesakes';
 
 /** The header of every tab: the active household's name, which opens the picker. */
 export function HouseholdMenu() {
   const directory = useHouseholdDirectory();
-  const { name } = useHousehold();
+  const household = useHousehold();
   const households = useHouseholds() ?? [];
+  const which = whatSetsApart(household, households, useSignedIn().user.id);
   const { width } = useWindowDimensions();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
@@ -22,7 +24,7 @@ export function HouseholdMenu() {
     <>
       <Pressable
         role="button"
-        aria-label={`Household: ${name}. Switch household`}
+        aria-label={`Household: ${[household.name, which].filter(Boolean).join(', ')}. Switch household`}
         onPress={onFirstTap(() => {
           setOpen(true);
           // Another device may have joined one. Offline, the stored list serves.
@@ -35,9 +37,16 @@ export function HouseholdMenu() {
           pressed && styles.pressed,
         ]}
       >
-        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {name}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="heading" centred numberOfLines={1} maxFontSizeMultiplier={which ? 1 : 1.4}>
+            {household.name}
+          </Text>
+          {which && (
+            <Text variant="secondary" centred numberOfLines={1} maxFontSizeMultiplier={1}>
+              {which}
+            </Text>
+          )}
+        </View>
         <Icon name="chevron-down" size={18} color={colors.link} />
       </Pressable>
       {open && (

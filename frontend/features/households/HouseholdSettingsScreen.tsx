@@ -1,7 +1,8 @@
 import { householdNameSchema } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { InviteButton } from '@/features/links/InviteButton';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
 import { useHousehold, useSignedIn, useSubmit } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { CopyableCode } from '@/ui/CopyableCode';
@@ -10,7 +11,7 @@ import { NameDialog } from '@/ui/NameDialog';
 import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
-import { layout } from '@/ui/theme';
+import { colors, layout, space } from '@/ui/theme';
 import {
   deleteHousehold,
   leave,
@@ -30,7 +31,8 @@ export function HouseholdSettingsScreen() {
   const isCreator = household.creatorId === user.id;
 
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={<InviteButton variant="main" />}>
+      <SyncNotices />
       <View style={layout.row}>
         <Text variant="title" style={layout.grow}>
           {household.name}
@@ -45,27 +47,24 @@ export function HouseholdSettingsScreen() {
       />
 
       <SectionHeading>Invite code</SectionHeading>
-      <Text variant="secondary" centred>
-        Anyone who enters this code joins the household.
-      </Text>
-      <CopyableCode code={household.inviteCode} kind="invite code" />
-      <InviteButton />
-      <Button
-        variant="soft"
-        icon="refresh"
-        label="Regenerate code"
-        onPress={() => setAction(regenerateCode(household))}
-      />
+      <View style={styles.code}>
+        <Text variant="secondary" centred>
+          Anyone who enters this code joins the household.
+        </Text>
+        <CopyableCode code={household.inviteCode} kind="invite code" />
+        <Button variant="link" label="Regenerate code" onPress={() => setAction(regenerateCode(household))} />
+      </View>
 
-      <Button variant="danger" label="Leave" onPress={() => setAction(leave(household, user.id))} />
-      {isCreator && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
-          label="Delete household"
-          onPress={() => setAction(deleteHousehold(household))}
-        />
-      )}
+      <View style={styles.exits}>
+        <Button variant="dangerLink" label="Leave" onPress={() => setAction(leave(household, user.id))} />
+        {isCreator && (
+          <Button
+            variant="dangerLink"
+            label="Delete household"
+            onPress={() => setAction(deleteHousehold(household))}
+          />
+        )}
+      </View>
 
       {action && <HouseholdActionDialog action={action} onDismiss={() => setAction(undefined)} />}
       {renaming && (
@@ -81,3 +80,16 @@ export function HouseholdSettingsScreen() {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { gap: space.s },
+  exits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.l,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    paddingTop: space.s,
+  },
+});

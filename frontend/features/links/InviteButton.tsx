@@ -6,14 +6,14 @@ import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 import { LinkOffer } from './LinkOffer';
 
-export function InviteButton() {
+export function InviteButton({ variant = 'soft' }: { variant?: 'main' | 'soft' }) {
   const { name, inviteCode } = useHousehold();
   const [inviting, setInviting] = useState(false);
   const close = () => setInviting(false);
   return (
     <>
       <Button
-        variant="soft"
+        variant={variant}
         icon="qr-code-outline"
         label="Invite someone"
         onPress={() => setInviting(true)}
