@@ -31,12 +31,7 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
   const [metLimit, setMetLimit] = useState(false);
   const error = useFailureText(refusal?.message, refusal?.until);
   const resendWait = useWait(request.resendAt);
-
-  const field = useCodeField((code, isWhole) => {
-    setRefusal(undefined);
-    if (request.failure && !request.limited) onResent({ ...request, failure: undefined });
-    if (isWhole && !irreversible) send(code);
-  });
+  const field = useCodeField();
 
   const submitting = useMutation({
     async mutationFn(code: string) {
@@ -55,6 +50,14 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
     },
   });
   const send = (code: string) => !submitting.isPending && submitting.mutate(code);
+
+  function type(text: string) {
+    const code = field.edit(text);
+    if (code === undefined) return;
+    setRefusal(undefined);
+    if (request.failure && !request.limited) onResent({ ...request, failure: undefined });
+    if (codeSchema.safeParse({ code }).success && !irreversible) send(code);
+  }
 
   function startOver(long?: boolean) {
     field.clear(long);
@@ -93,6 +96,7 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
         autoCapitalize="characters"
         autoCorrect={false}
         style={[styles.code, !field.isLong && styles.digits]}
+        onChangeText={type}
         onSubmitEditing={() => !irreversible && send(field.code)}
       />
       {offersLongCode && !field.wantsLong && (

@@ -1,11 +1,11 @@
-import { codeAfterEdit, codeSchema } from '@shared-recipe-shopping/core';
+import { codeAfterEdit } from '@shared-recipe-shopping/core';
 import { useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 type Selection = { start: number; end: number };
 
 /** The text and the selection of a field that takes six digits or a long code. */
-export function useCodeField(onEdit: (code: string, isWhole: boolean) => void) {
+export function useCodeField() {
   const input = useRef<TextInput>(null);
   const seen = useRef<Selection>({ start: 0, end: 0 });
   // `selected` holds the selection only until the user moves it.
@@ -13,7 +13,8 @@ export function useCodeField(onEdit: (code: string, isWhole: boolean) => void) {
   const [wantsLong, setWantsLong] = useState(false);
   const isLong = wantsLong || /[a-z]/i.test(code);
 
-  function onChangeText(text: string) {
+  /** Takes the field's new text, and gives the code that it then shows, if that has changed. */
+  function edit(text: string) {
     const { start, end } = seen.current;
     const edited = codeAfterEdit(
       code.slice(0, start) + code.slice(end),
@@ -21,9 +22,9 @@ export function useCodeField(onEdit: (code: string, isWhole: boolean) => void) {
       isLong ? 'long' : 'short',
       start,
     );
-    if (edited === code) return;
+    if (edited === code) return undefined;
     setShown({ code: edited, selected: false });
-    onEdit(edited, codeSchema.safeParse({ code: edited }).success);
+    return edited;
   }
 
   const onSelectionChange: TextInputProps['onSelectionChange'] = ({ nativeEvent: { selection } }) => {
@@ -35,11 +36,11 @@ export function useCodeField(onEdit: (code: string, isWhole: boolean) => void) {
     code,
     isLong,
     wantsLong,
+    edit,
     props: {
       ref: input,
       value: code,
       selection: selected ? { start: 0, end: code.length } : undefined,
-      onChangeText,
       onSelectionChange,
     },
     /** A refused code stays to be compared with the mail, and whatever is typed next replaces it. */
