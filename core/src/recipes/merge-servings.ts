@@ -14,6 +14,13 @@ function keepsAmount(version: Amounts, row: Ingredient) {
   return other !== undefined && isSame(amountOf(other), amountOf(row));
 }
 
+/** A second measure in the name, as in "2 cups flour (250 g)", follows the amount. */
+function withAmountOf(led: Ingredient, row: Ingredient) {
+  const { name } =
+    row.quantity && led.quantity && row.unit === led.unit ? scaledRow(row, row.quantity, led.quantity) : row;
+  return { ...row, ...amountOf(led), name };
+}
+
 /** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
 export const forServingsOf = (
   leader: Amounts,
@@ -22,7 +29,7 @@ export const forServingsOf = (
 ) =>
   own.ingredients.map((row) => {
     const led = rowIn(leader, row.id);
-    return led && follows(row) ? { ...row, ...amountOf(led) } : scaledRow(row, own.servings, leader.servings);
+    return led && follows(row) ? withAmountOf(led, row) : scaledRow(row, own.servings, leader.servings);
   });
 
 const measuredRows = ({ ingredients }: Amounts) => ingredients.filter((row) => row.quantity !== null);

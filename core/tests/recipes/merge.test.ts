@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { RuleViolation } from '../../src';
 import { editBetween, editRecipe } from '../../src/recipes/edit';
-import { puttingBack } from '../../src/recipes/merge';
+import { mergeRecipes, puttingBack } from '../../src/recipes/merge';
 
 const stamp = { householdId: 'home', userId: 'cook', at: '2027-01-01T00:00:00.000Z' };
 const row = (id, quantity = null, name = id) => ({ id, name, quantity, unit: quantity && 'g' });
@@ -105,6 +105,18 @@ test('an amount and new servings for the same pot are a conflict, and a name is 
   const name = { ingredients: [row('flour', 200, 'spelt'), row('sugar', 100)] };
   for (const recipe of eitherWay(name, { servings: 6 }))
     expect(recipe).toMatchObject({ servings: 6, ...name, overwritten: undefined });
+});
+
+test('a second measure in a name stays true to its amount', () => {
+  const cups = (quantity, name, servings) => ({
+    ...CAKE,
+    servings,
+    ingredients: [{ id: 'flour', name, quantity, unit: 'cup' }],
+  });
+  const [base, earlier] = [cups(2, 'flour (250 g)', 4), cups(4, 'flour (500 g)', 8)];
+  const mergedWith = (later) => mergeRecipes({ base, earlier, later }).content;
+  expect(mergedWith(cups(2, 'flour (250 g)', 6))).toEqual(cups(2, 'flour (250 g)', 6));
+  expect(mergedWith(cups(2, 'spelt (250 g)', 4))).toEqual(cups(4, 'spelt (500 g)', 8));
 });
 
 test('two edits that together pass a limit are refused', () => {
