@@ -122,3 +122,13 @@ test('a user has at most 500 live share codes', async () => {
   server.clock.advance(30 * DAY);
   expect((await share(creator)).status).toBe(200);
 });
+
+test('a household has at most 200 saved lists', async () => {
+  const { creator, home } = await kitchen();
+  const create = (id) => creator.post(`${home.path}/saved-lists`, { id, name: id });
+  const replies = await Promise.all(Array.from({ length: 200 }, (_, index) => create(`list-${index}`)));
+  expect(replies.filter(({ status }) => status === 200)).toHaveLength(200);
+  expect(await create('extra')).toMatchObject(refusal('200 saved lists'));
+  await creator.delete(`${home.path}/saved-lists/list-0`);
+  expect((await create('extra')).status).toBe(200);
+});

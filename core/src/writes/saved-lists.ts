@@ -58,8 +58,12 @@ export const savedListWrites = {
     request: ({ listId, name, items }) => ({ body: { id: listId, name, items } }),
     describe: ({ name }) => `Creating the list ${name}`,
     ...ofOneList,
-    effect(taken, { body }, stamp) {
-      if (taken) throw new Refusal(409, 'id_taken', 'A saved list with this id exists already');
+    needs: ({ savedLists }) => savedLists.map(({ id }) => id),
+    effect(takenIds, { body }, stamp) {
+      if (takenIds.includes(body.id))
+        throw new Refusal(409, 'id_taken', 'A saved list with this id exists already');
+      if (takenIds.length >= LIMITS.savedListsPerHousehold)
+        throw new RuleViolation(`A household can have at most ${LIMITS.savedListsPerHousehold} saved lists`);
       return saved(body, stamp);
     },
   }),

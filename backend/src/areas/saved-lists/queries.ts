@@ -23,6 +23,15 @@ const listsOf = (db: Db, householdId: string) =>
 export const listSavedLists = async (db: Db, householdId: string) =>
   (await listsOf(db, householdId).execute()).map(toSavedList);
 
+export async function listSavedListIds(db: Db, householdId: string) {
+  const rows = await db
+    .selectFrom('savedLists')
+    .select('id')
+    .where('householdId', '=', householdId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 export async function findSavedList(db: Db, householdId: string, id: string) {
   const row = await listsOf(db, householdId).where('id', '=', id).executeTakeFirst();
   return row && toSavedList(row);

@@ -4,7 +4,7 @@ import type { Api } from '../../platform/http/api';
 import { collectionRoute } from '../../sync/collection-route';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { findSavedList, listSavedLists, SAVED_LIST_ROWS, saveSavedLists } from './queries';
+import { findSavedList, listSavedListIds, listSavedLists, SAVED_LIST_ROWS, saveSavedLists } from './queries';
 
 const load = ({ db, household }: LockedHousehold, { params }: { params: { listId: string } }) =>
   findSavedList(db, household.id, params.listId);
@@ -22,7 +22,7 @@ export function savedListRoutes(api: Api, context: Context) {
   });
 
   writeRoute(api, context, 'createSavedList', {
-    load: ({ db, household }, { body }) => findSavedList(db, household.id, body.id),
+    load: ({ db, household }) => listSavedListIds(db, household.id),
     save,
   });
   writeRoute(api, context, 'renameSavedList', { load, save });
