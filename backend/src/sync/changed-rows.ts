@@ -3,7 +3,7 @@ import type { Db } from '../platform/database/database';
 import type { Tables } from '../platform/database/tables';
 
 // A link of 400 kbit/s takes five seconds for this, uncompressed.
-const PAGE_BYTES = 256 * 1024;
+export const PAGE_BYTES = 256 * 1024;
 /** About what a row weighs beside its large column. */
 const ROW_BYTES = 400;
 
@@ -49,4 +49,20 @@ export async function rowsAfter(db: Db, source: RowSource, householdId: string, 
 
   const { rows } = await sql<never>`select * ${inOrder} limit ${fitting.length}`.execute(db);
   return { rows: rows.map(source.toJson), next: fitting.length < sizes.length ? fitting.at(-1) : undefined };
+}
+
+export async function sizesOfRows(db: Db, { table, key, large }: RowSource, householdId: string) {
+  const { rows } = await sql<{ key: string; bytes: number }>`
+    select ${sql.ref(key)} as key, ${ROW_BYTES} + coalesce(octet_length(${sql.ref(large)}), 0) as bytes
+    from ${sql.table(table)} where "householdId" = ${householdId} order by revision, 1`.execute(db);
+  return rows;
+}
+
+/** The JSON of a household's rows, or of those with these keys, joined by commas. */
+export async function joinedRows(db: Db, source: RowSource, householdId: string, keys?: string[]) {
+  const key = sql.ref(source.key);
+  const { rows } =
+    await sql<never>`select * from ${sql.table(source.table)} where "householdId" = ${householdId}
+    ${keys ? sql`and ${key} in (${sql.join(keys)})` : sql`order by revision, ${key}`}`.execute(db);
+  return rows.map(source.toJson).join();
 }

@@ -14,12 +14,12 @@ import { householdParams } from '../platform/access/household-params';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import type { Api } from '../platform/http/api';
 import { requireMember } from '../platform/access/guard';
-import type { RowSource } from './changed-rows';
+import { joinedRows, sizesOfRows, type RowSource } from './changed-rows';
 import { changesRoute } from './changes-route';
-import { CACHED_BYTES, sendRendering, splitIntoPages, type Rendering, type RowSize } from './renderings';
+import { CACHED_BYTES, sendRendering, splitIntoPages, type Rendering } from './renderings';
 import { latestWriteKeys } from './stored-writes';
 
-const BYTES_PER_ID = 100;
+const BYTES_PER_KEY = 100;
 
 const querystring = z.object({ writers: writersField.optional() });
 
@@ -35,16 +35,14 @@ export function collectionRoute<Name extends CollectionName>(
     summary: string;
     rowSchema: z.ZodType;
     source: RowSource;
-    /** The rows, or their JSON array as text. With `ids`, only those. */
-    load(db: Db, householdId: string, ids?: string[]): Promise<CollectionRows[Name][] | string>;
-    /** For a collection that can be too large to hold in memory. */
-    sizes?(db: Db, householdId: string): Promise<RowSize[]>;
+    /** For rows whose order matters. They are read at one moment, so their limits must keep them small. */
+    loadInOrder?(db: Db, householdId: string): Promise<CollectionRows[Name][]>;
   },
 ) {
   changesRoute(api, context, collection);
 
   const { database } = context;
-  const { name, summary, rowSchema, load, sizes } = collection;
+  const { name, summary, rowSchema, source, loadInOrder } = collection;
   const renderings = new LRUCache<string, Rendering>({
     maxSize: CACHED_BYTES,
     sizeCalculation: ({ bytes }) => bytes,
@@ -57,18 +55,16 @@ export function collectionRoute<Name extends CollectionName>(
     return rendering?.tag === tagOf(household) ? rendering : undefined;
   }
 
-  async function loadJson(db: Db, householdId: string, ids?: string[]) {
-    const rows = await load(db, householdId, ids);
-    return typeof rows === 'string' ? rows : JSON.stringify(rows);
-  }
-
   async function renderAnew(db: Db, household: HouseholdRow): Promise<Rendering> {
     const tag = tagOf(household);
     const head = `{"epoch":"${database.epoch()}","revision":${revisionOf(household)},"${name}":`;
-    const rowSizes = (await sizes?.(db, household.id)) ?? [];
-    const paged = splitIntoPages(rowSizes);
-    if (paged) return { tag, head: `${head}[`, ...paged, bytes: rowSizes.length * BYTES_PER_ID };
-    const json = Buffer.from(`${head}${await loadJson(db, household.id)}}`);
+    const sizes = loadInOrder ? [] : await sizesOfRows(db, source, household.id);
+    const paged = splitIntoPages(sizes);
+    if (paged) return { tag, head: `${head}[`, ...paged, bytes: sizes.length * BYTES_PER_KEY };
+    const rows = loadInOrder
+      ? JSON.stringify(await loadInOrder(db, household.id))
+      : `[${await joinedRows(db, source, household.id)}]`;
+    const json = Buffer.from(`${head}${rows}}`);
     return { tag, json, bytes: json.length };
   }
 
@@ -106,11 +102,11 @@ export function collectionRoute<Name extends CollectionName>(
       }
       reply.header('etag', tag);
       if (!rendering || tag === heldTag) return reply.code(304).send();
-      return sendRendering(reply, rendering, async (ids) => {
+      return sendRendering(reply, rendering, async (keys) => {
         // A slow reader must get nothing that was written after their removal.
-        const json = await loadJson(database.db, request.household.id, ids);
+        const json = await joinedRows(database.db, source, request.household.id, keys);
         await requireMember(database.db, request.household.id, userId);
-        return json.slice(1, -1);
+        return json;
       });
     },
   );

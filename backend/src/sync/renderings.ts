@@ -6,17 +6,12 @@ import { promisify } from 'node:util';
 import { createGzip, gzip } from 'node:zlib';
 import { JSON_TYPE } from '../platform/http/api';
 import { takingTurns } from '../platform/turns';
+import { PAGE_BYTES } from './changed-rows';
 
 export const CACHED_BYTES = 24 * 1024 * 1024;
 const COMPRESS_FROM_BYTES = 8 * 1024;
 const FAST = { level: 1 };
 const WHOLE_UP_TO_BYTES = 2 * 1024 * 1024;
-const PAGE_BYTES = 256 * 1024;
-
-export interface RowSize {
-  id: string;
-  bytes: number;
-}
 
 /** A collection at one revision, as its JSON. */
 interface Whole {
@@ -24,7 +19,7 @@ interface Whole {
   gzipped?: Promise<Buffer>;
 }
 
-/** A collection that is too large to hold: the JSON before its rows, and their ids, page by page. */
+/** A collection that is too large to hold: the JSON before its rows, and their keys, page by page. */
 interface Paged {
   head: string;
   pages: string[][];
@@ -34,21 +29,21 @@ interface Paged {
 export type Rendering = { tag: string; bytes: number } & (Whole | Paged);
 
 /** Gives nothing for a collection that is small enough to render whole. */
-export function splitIntoPages(sizes: RowSize[]) {
+export function splitIntoPages(sizes: { key: string; bytes: number }[]) {
   const pages: string[][] = [];
   let [rowBytes, pageEnd] = [0, 0];
-  for (const { id, bytes } of sizes) {
+  for (const { key, bytes } of sizes) {
     if (rowBytes >= pageEnd) {
       pages.push([]);
       pageEnd = rowBytes + PAGE_BYTES;
     }
-    pages.at(-1)!.push(id);
+    pages.at(-1)!.push(key);
     rowBytes += bytes;
   }
   return rowBytes > WHOLE_UP_TO_BYTES ? { pages, rowBytes } : undefined;
 }
 
-// By the page's own list of ids, which belongs to one rendering.
+// By the page's own list of keys, which belongs to one rendering.
 const loadedPages = new LRUCache<string[], Buffer>({
   maxSize: CACHED_BYTES,
   sizeCalculation: (page) => page.length + 1,
@@ -56,18 +51,18 @@ const loadedPages = new LRUCache<string[], Buffer>({
 const turnToLoad = takingTurns(1);
 
 /** Gives the JSON of those rows that still exist, joined by commas. */
-type LoadPage = (ids: string[]) => Promise<string>;
+type LoadPage = (keys: string[]) => Promise<string>;
 
 /** A page is loaded only once the client has taken the one before, and other requests get a turn in between. */
 async function* piecesOf({ head, pages, rowBytes }: Paged, loadPage: LoadPage) {
   yield head;
   let separator = '';
-  for (const ids of pages) {
+  for (const keys of pages) {
     const page = await turnToLoad('', async () => {
       await setImmediate();
-      return loadedPages.get(ids) ?? Buffer.from(await loadPage(ids));
+      return loadedPages.get(keys) ?? Buffer.from(await loadPage(keys));
     });
-    if (rowBytes <= CACHED_BYTES) loadedPages.set(ids, page);
+    if (rowBytes <= CACHED_BYTES) loadedPages.set(keys, page);
     if (page.length === 0) continue;
     yield separator;
     yield page;

@@ -12,6 +12,8 @@ import {
   type SavedList,
 } from '../api/saved-lists';
 import type { WriteStamp } from '../api/sync';
+import { LIMITS } from '../limits';
+import { RuleViolation } from '../rule-violation';
 import { holdsUnseen, isSameItem, overwritesUnseen, withItemAdded } from '../saved-lists/items';
 import { changedTo, describeEdit, quoteItem, refuseAsChanged, replacedUnseen } from '../shopping/seen';
 import { defineWrite, Refusal, refuseAsGone, type HeldRows } from './kind';

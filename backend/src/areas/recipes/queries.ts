@@ -16,20 +16,6 @@ export const RECIPE_ROWS = rowSource({
 const recipesOf = (db: Db, householdId: string) =>
   db.selectFrom('recipes').where('householdId', '=', householdId);
 
-export async function listRecipesAsJson(db: Db, householdId: string, ids?: string[]) {
-  const rows = await recipesOf(db, householdId)
-    .select('json')
-    .$if(ids !== undefined, (all) => all.where('id', 'in', ids!))
-    .execute();
-  return `[${rows.map(({ json }) => json).join()}]`;
-}
-
-export const sizesOfRecipes = (db: Db, householdId: string) =>
-  recipesOf(db, householdId)
-    // SQLite would walk through each recipe to reach the column `bytes`.
-    .select(['id', db.fn<number>('octet_length', ['json']).as('bytes')])
-    .execute();
-
 export async function findRecipe(db: Db, householdId: string, column: 'id' | 'externalId', value: string) {
   const row = await recipesOf(db, householdId).select('json').where(column, '=', value).executeTakeFirst();
   return row && (JSON.parse(row.json) as Recipe);

@@ -4,7 +4,7 @@ import type { Api } from '../../platform/http/api';
 import { collectionRoute } from '../../sync/collection-route';
 import { writeRoute } from '../../sync/write-route';
 import { forMembersOfRecipe, RECIPE, recipeParams as params, requireRecipe } from './access';
-import { deleteRecipe, knownLabelsFor, listRecipesAsJson, RECIPE_ROWS, updateRecipe } from './queries';
+import { deleteRecipe, knownLabelsFor, RECIPE_ROWS, updateRecipe } from './queries';
 import { loadRecipe, needsOfNewRecipe, saveNewRecipe } from './writes';
 
 export function recipeRoutes(api: Api, context: Context) {
@@ -14,7 +14,6 @@ export function recipeRoutes(api: Api, context: Context) {
     name: 'recipes',
     summary: 'Read the recipes',
     rowSchema: recipeSchema,
-    load: listRecipesAsJson,
     source: RECIPE_ROWS,
   });
 

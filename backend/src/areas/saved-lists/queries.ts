@@ -20,9 +20,6 @@ export const SAVED_LIST_ROWS = rowSource({
 const listsOf = (db: Db, householdId: string) =>
   db.selectFrom('savedLists').selectAll().where('householdId', '=', householdId);
 
-export const listSavedLists = async (db: Db, householdId: string) =>
-  (await listsOf(db, householdId).execute()).map(toSavedList);
-
 export async function listSavedListIds(db: Db, householdId: string) {
   const rows = await db
     .selectFrom('savedLists')

@@ -4,7 +4,7 @@ import type { Api } from '../../platform/http/api';
 import { collectionRoute } from '../../sync/collection-route';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { findSavedList, listSavedListIds, listSavedLists, SAVED_LIST_ROWS, saveSavedLists } from './queries';
+import { findSavedList, listSavedListIds, SAVED_LIST_ROWS, saveSavedLists } from './queries';
 
 const load = ({ db, household }: LockedHousehold, { params }: { params: { listId: string } }) =>
   findSavedList(db, household.id, params.listId);
@@ -17,7 +17,6 @@ export function savedListRoutes(api: Api, context: Context) {
     name: 'savedLists',
     summary: 'Read the saved lists',
     rowSchema: savedListSchema,
-    load: listSavedLists,
     source: SAVED_LIST_ROWS,
   });
 

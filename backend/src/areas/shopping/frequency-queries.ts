@@ -1,5 +1,5 @@
 import type { ItemFrequency, RowChanges } from '@shared-recipe-shopping/core';
-import { compiledInBatches } from '../../platform/database/compiled-once';
+import { compiledForOneRow } from '../../platform/database/compiled-once';
 import type { Db } from '../../platform/database/database';
 import type { ShoppingTables } from '../../platform/database/tables/shopping';
 import { rowSource } from '../../sync/changed-rows';
@@ -14,9 +14,6 @@ export const FREQUENCY_ROWS = rowSource({
   large: 'displayName',
   toJson: (row) => JSON.stringify(row, [...COLUMNS]),
 });
-
-export const listFrequencies = (db: Db, householdId: string) =>
-  db.selectFrom('itemFrequencies').select(COLUMNS).where('householdId', '=', householdId).execute();
 
 export const oldestFrequencies = (db: Db, householdId: string, count: number) =>
   db
@@ -35,7 +32,7 @@ export const frequenciesNamed = (db: Db, householdId: string, nameKeys: string[]
     .where('nameKey', 'in', nameKeys)
     .execute();
 
-const increaseCounts = compiledInBatches((db, rows: ShoppingTables['itemFrequencies'][]) =>
+const increaseCounts = compiledForOneRow((db, rows: ShoppingTables['itemFrequencies'][]) =>
   db
     .insertInto('itemFrequencies')
     .values(

@@ -5,7 +5,7 @@ import {
   type RowChanges,
   type ShoppingItem,
 } from '@shared-recipe-shopping/core';
-import { compiledInBatches, compiledOnce } from '../../platform/database/compiled-once';
+import { compiledForOneRow, compiledOnce } from '../../platform/database/compiled-once';
 import type { Db } from '../../platform/database/database';
 import type { ShoppingTables } from '../../platform/database/tables/shopping';
 import { rowSource } from '../../sync/changed-rows';
@@ -100,14 +100,12 @@ export async function itemsRelatedTo(db: Db, householdId: string, items: NewItem
 async function itemsAlike(db: Db, householdId: string, items: NewItem[]) {
   const ids = items.map((item) => item.id);
   const recipeIds = [...new Set(items.flatMap((item) => item.sourceRecipeId ?? []))];
-  const repeated =
+  const [repeated, sameSource] = await Promise.all([
     ids.length === 1
-      ? await selectItem(db, { householdId, id: ids[0]! })
-      : await itemsOf(db, householdId).where('id', 'in', ids).execute();
-  const sameSource =
-    recipeIds.length > 0
-      ? await itemsOf(db, householdId).where('sourceRecipeId', 'in', recipeIds).execute()
-      : [];
+      ? selectItem(db, { householdId, id: ids[0]! })
+      : itemsOf(db, householdId).where('id', 'in', ids).execute(),
+    recipeIds.length > 0 ? itemsOf(db, householdId).where('sourceRecipeId', 'in', recipeIds).execute() : [],
+  ]);
   return [...repeated, ...sameSource].map(toItem);
 }
 
@@ -142,7 +140,7 @@ const CHANGEABLE = [
 ] as const;
 const COLUMNS = ['householdId', 'id', ...CHANGEABLE] as const;
 
-const upsertItems = compiledInBatches((db, rows: ItemRow[]) =>
+const upsertItems = compiledForOneRow((db, rows: ItemRow[]) =>
   db
     .insertInto('items')
     .values(

@@ -12,13 +12,7 @@ import { collectionRoute } from '../../sync/collection-route';
 import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import {
-  addToFrequencies,
-  frequenciesNamed,
-  FREQUENCY_ROWS,
-  listFrequencies,
-  saveFrequencies,
-} from './frequency-queries';
+import { addToFrequencies, frequenciesNamed, FREQUENCY_ROWS, saveFrequencies } from './frequency-queries';
 import {
   ITEM_ROWS,
   itemsAnswering,
@@ -39,25 +33,25 @@ export function shoppingRoutes(api: Api, context: Context) {
     name: 'items',
     summary: 'Read the shopping list',
     rowSchema: shoppingItemSchema,
-    load: listItems,
+    loadInOrder: listItems,
     source: ITEM_ROWS,
   });
   collectionRoute(api, context, {
     name: 'frequencies',
     summary: 'Read how often each name was added',
     rowSchema: itemFrequencySchema,
-    load: listFrequencies,
     source: FREQUENCY_ROWS,
   });
 
   writeRoute(api, context, 'addItems', {
-    load: async ({ db, household }, { body }) => ({
-      items: await itemsRelatedTo(db, household.id, body.items),
-      totals: await listTotals(db, household.id),
+    async load({ db, household }, { body }) {
+      const [items, totals] = await Promise.all([
+        itemsRelatedTo(db, household.id, body.items),
+        listTotals(db, household.id),
+      ]);
       // Counted from none, the effect's frequencies are increases. The database adds them, which saves a read.
-      frequencies: [],
-      revision: nextRevision(household),
-    }),
+      return { items, totals, frequencies: [], revision: nextRevision(household) };
+    },
     async save(locked, effect) {
       await save(locked, effect);
       return { frequencies: { upserted: await addToFrequencies(locked, effect.changes.frequencies) } };
