@@ -81,7 +81,7 @@ export function ItemField({ listed, listedAs, onAdd }: Props) {
           submitBehavior="submit"
           onChangeText={type}
           onSubmitEditing={submit}
-          onKeyPress={Platform.select({ web: submitOnEnter })}
+          onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
           containerStyle={layout.grow}
           style={styles.input}
         />

@@ -1,6 +1,7 @@
 import { itemsBought, itemsToBuy, type ShoppingItem } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { InviteButton } from '@/features/links/InviteButton';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { useCollection, useHousehold } from '@/sync/hooks';
 import { EmptyState } from '@/ui/EmptyState';
@@ -30,7 +31,9 @@ function ShoppingList() {
         // In a scroll view, so that a tap on it closes the keyboard.
         <ScrollView contentContainerStyle={styles.empty}>
           {loaded ? (
-            <EmptyState icon="cart-outline" title="Your list is empty — add an item or a recipe" />
+            <EmptyState icon="cart-outline" title="Your list is empty — add an item or a recipe">
+              <InviteButton />
+            </EmptyState>
           ) : (
             <NotLoaded what="list" />
           )}
