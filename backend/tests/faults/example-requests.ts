@@ -31,6 +31,10 @@ export function exampleBodies({ householdId, itemId }) {
     steps: [{ id: 'bake', text: 'Bake', minutes: 30, order: 0 }],
     labels: ['sweet'],
   });
+  const parts = [{ id: itemId, quantity: 200 }];
+  const seen = { name: 'Milk', unit: 'g', status: 'toBuy', parts };
+  const bought = { status: 'bought', boughtBy: 'cook', boughtAt: '2027-01-06T12:00:00.000Z', position: 1 };
+  const fromRecipe = { ...item, sourceRecipeId: id, sourceRecipeTitle: 'Cake' };
   const home = '/households/:householdId';
   return {
     'POST /auth/code': { email },
@@ -44,13 +48,20 @@ export function exampleBodies({ householdId, itemId }) {
     'POST /households': { name },
     'POST /households/join': { code: 'ABCDEFGH' },
     [`PATCH ${home}`]: { name },
-    [`POST ${home}/items`]: { items: [{ ...item, sourceRecipeId: id, sourceRecipeTitle: 'Cake' }] },
-    [`PATCH ${home}/items/:itemId`]: { ...fields, status: 'bought', afterId: 'gone', position: 1 },
+    [`POST ${home}/items`]: { items: [{ ...fromRecipe, afterId: itemId }] },
+    [`PATCH ${home}/items/:itemId`]: { ...fields, ...bought, afterId: 'gone' },
+    [`POST ${home}/items/deletion`]: { seen: [seen] },
+    [`POST ${home}/items/restoration`]: {
+      items: [{ ...fromRecipe, ...bought, addedBy: 'cook', parts: [{ id: item.id, quantity: 200 }] }],
+    },
+    [`POST ${home}/frequencies/deletion`]: { names: [{ nameKey: 'milk', count: 1 }] },
     [`POST ${home}/items/clear-bought`]: { ids: [itemId] },
     [`POST ${home}/saved-lists`]: { id, name, items: [item] },
-    [`PATCH ${home}/saved-lists/:listId`]: { name },
-    [`POST ${home}/saved-lists/:listId/items`]: item,
-    [`PATCH ${home}/saved-lists/:listId/items/:itemId`]: fields,
+    [`PATCH ${home}/saved-lists/:listId`]: { name, seen: name },
+    [`POST ${home}/saved-lists/:listId/deletion`]: { seen: { name, items: [item] } },
+    [`POST ${home}/saved-lists/:listId/items`]: { ...item, afterId: itemId },
+    [`PATCH ${home}/saved-lists/:listId/items/:itemId`]: { ...fields, seen: item },
+    [`POST ${home}/saved-lists/:listId/items/:itemId/deletion`]: { seen: item },
     [`POST ${home}/recipes`]: { id, ...recipe },
     [`POST ${home}/recipes/from-retailer`]: { id, externalId: 'unknown' },
     'PATCH /recipes/:recipeId': recipe,
