@@ -85,14 +85,14 @@ test('the field shows how it reads, warns of a repeat, places by food and forget
   await expect(page.getByText('Adds garlic (1 head)')).toBeVisible();
   await expect(page.getByText('Already to buy: Garlic (2 cloves)')).toBeVisible();
   await addField(page).press('Enter');
-  await addField(page).fill('12 Hour Candles');
+  await addField(page).fill('3 Wise Men card');
   await button(page, 'Add as typed').press('Enter');
   await addItem(page, '7 Up\n2 l milk');
   await expect(toBuy(page)).toHaveText([
     /^Garlic/,
     'garlic1 head',
     'Rice',
-    '12 Hour Candles',
+    '3 Wise Men card',
     '7 Up',
     'milk2 l',
   ]);
@@ -151,7 +151,7 @@ test('a saved list shows the row that it added, sends whole amounts, and undoes 
   await family.second.patch(`${lists}/weekly/items/${rye.id}`, { quantity: 750, unit: 'g' });
   await field(page, 'Quantity').fill('1');
   await button(page, 'Save').press('Enter');
-  await expect(page.getByText('Your change replaced “Rye, 750 g”')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('Your change replaced “Rye, 750 g”');
   await button(page, 'Delete Spice 0').press('Enter');
   await undo(page);
   await addItem(page, '2 l milk');

@@ -10,13 +10,6 @@ const MAX_SUGGESTIONS = 5;
 /** What an item is counted under: its food, without the note. */
 export const suggestionKey = (name: string) => toNameKey(foodOf(name));
 
-const keyOfRow = new WeakMap<object, string>();
-
-export function suggestionKeysOf(rows: { name: string }[]) {
-  for (const row of rows) if (!keyOfRow.has(row)) keyOfRow.set(row, suggestionKey(row.name));
-  return new Set(rows.flatMap((row) => keyOfRow.get(row) ?? []));
-}
-
 /** The frequencies that change when these items are added. `known` must hold those with their suggestion keys. */
 export function countAdds(known: ItemFrequency[], added: { name: string }[], at: string): ItemFrequency[] {
   const before = new Map(known.map((frequency) => [frequency.nameKey, frequency]));
@@ -81,10 +74,19 @@ export function suggestItems(
 ) {
   const wanted = toWords(typed);
   if (wanted === ' ') return [];
-  return frequencies
+  const ranked = frequencies
     .filter((frequency) => wordsOf(frequency).includes(wanted) && !nameKeysToBuy.has(frequency.nameKey))
     .map((frequency) => ({ frequency, score: suggestionScore(frequency, now) }))
-    .sort((a, b) => b.score - a.score || compareText(a.frequency.nameKey, b.frequency.nameKey))
-    .slice(0, MAX_SUGGESTIONS)
-    .map(({ frequency }) => frequency);
+    .sort((a, b) => b.score - a.score || compareText(a.frequency.nameKey, b.frequency.nameKey));
+
+  // A food may also be on the list with a note. That is slow to tell, so it is asked only of the best.
+  const listed = [...nameKeysToBuy];
+  const suggestions: ItemFrequency[] = [];
+  for (const { frequency } of ranked) {
+    const food = frequency.nameKey;
+    if (!listed.some((name) => name.includes(food) && suggestionKey(name) === food))
+      suggestions.push(frequency);
+    if (suggestions.length === MAX_SUGGESTIONS) break;
+  }
+  return suggestions;
 }

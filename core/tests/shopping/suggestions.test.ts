@@ -34,3 +34,8 @@ test.each([
 ])('%s for "%s": %s', (name, typed, matches) => {
   expect(suggest([known(name)], typed)).toEqual(matches ? [name] : []);
 });
+
+test('a food that is on the list with a note is left out', () => {
+  const frequencies = [known('Garlic'), known('Garlic powder'), known('Garam masala')];
+  expect(suggest(frequencies, 'gar', ['garlic powder, to taste', 'garam masala (mild)'])).toEqual(['Garlic']);
+});

@@ -1,24 +1,28 @@
-import type { ShownIngredient } from '@shared-recipe-shopping/core';
 import { StyleSheet, View } from 'react-native';
 import { NotScaled } from '@/features/quantities/NotScaled';
 import { Text } from '@/ui/Text';
 import { colors, layout, space } from '@/ui/theme';
+import type { ShownItem } from './use-shown-item';
 
 interface Props {
-  shown: ShownIngredient;
+  shown: ShownItem;
   source?: string | null;
   bought?: boolean;
 }
 
 /** The food and its note on the left, and the amount always at the top right, over its hint. */
-export function ItemText({ shown: { food, note, amount, hint, hasUnscaled }, source, bought }: Props) {
+export function ItemText({ shown: { food, afterFood, amount, hint, hasUnscaled }, source, bought }: Props) {
   const struck = bought && styles.struck;
   return (
     <View style={layout.grow}>
       <View style={styles.line}>
         <Text variant="name" style={[layout.grow, styles.first, struck]}>
           {food}
-          {note ? <Text variant="secondary" style={styles.note}>{` ${note}`}</Text> : null}
+          {afterFood ? (
+            <Text variant="secondary" style={styles.note}>
+              {afterFood}
+            </Text>
+          ) : null}
         </Text>
         {amount ? <Text style={[styles.first, styles.amount, struck]}>{amount}</Text> : null}
       </View>

@@ -1,9 +1,4 @@
-import {
-  suggestionKeysOf,
-  suggestItems,
-  type ItemFrequency,
-  type TypedItem,
-} from '@shared-recipe-shopping/core';
+import { toNameKey, suggestItems, type ItemFrequency, type TypedItem } from '@shared-recipe-shopping/core';
 import debounce from 'lodash/debounce';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -37,7 +32,7 @@ export function useSearch() {
 interface Props {
   search: Search;
   /** These are not suggested. */
-  listed: { name: string }[];
+  listed: { name: string; nameKey?: string }[];
   onPick(item: TypedItem): void;
 }
 
@@ -45,7 +40,7 @@ export function Suggestions({ search, listed, onPick }: Props) {
   const submit = useSubmit();
   const { rows: frequencies } = useCollection('frequencies');
   const [toForget, setToForget] = useState<ItemFrequency>();
-  const listedKeys = suggestionKeysOf(listed);
+  const listedKeys = new Set(listed.map(({ name, nameKey }) => nameKey ?? toNameKey(name)));
   const found = search.readings
     .map((reading) => ({ reading, names: suggestItems(frequencies, reading.name, listedKeys, search.at) }))
     .find(({ names }) => names.length > 0);

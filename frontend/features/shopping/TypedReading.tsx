@@ -1,4 +1,4 @@
-import { countOf, foodKey, rowsByFood, showItem, type TypedItem } from '@shared-recipe-shopping/core';
+import { countOf, rowsOfFood, showItem, type TypedItem } from '@shared-recipe-shopping/core';
 import { StyleSheet, View } from 'react-native';
 import { deviceLocale } from '@/device/locale';
 import { Button } from '@/ui/Button';
@@ -26,8 +26,7 @@ interface Props {
 
 /** Says how the text will be added, and which of it is on the list already. */
 export function TypedReading({ items, listed, listedAs, onAddAsName }: Props) {
-  const listedByFood = rowsByFood(listed);
-  const repeated = [...new Set(items.flatMap(({ name }) => listedByFood.get(foodKey(name)) ?? []))];
+  const repeated = [...new Set(items.flatMap(({ name }) => rowsOfFood(listed, name)))];
   const [first] = items;
   return (
     <>
