@@ -27,7 +27,11 @@ test('changes made offline survive closing the app and land once', async ({ fami
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 });
 
-test("two tabs of one browser keep each other's unsent changes", async ({ family, phoneOf, server }) => {
+test("a tab shows another's unsent changes, and sends them when that one has closed", async ({
+  family,
+  phoneOf,
+  server,
+}) => {
   const page = await phoneOf(family.first);
   const otherTab = await page.context().newPage();
   await otherTab.goto(server.origin);
@@ -35,18 +39,18 @@ test("two tabs of one browser keep each other's unsent changes", async ({ family
   await page.network.cut();
   await addItem(page, 'Milk');
   await addItem(otherTab, 'Eggs');
+  await expect(toBuy(page)).toHaveText(['Milk', 'Eggs']);
   await otherTab.close();
-  await page.reload();
   page.network.restore();
   await expect
     .poll(async () => (await storedItems(family)).map(({ name }) => name).sort())
     .toEqual(['Eggs', 'Milk']);
 });
 
-test('without its socket the app shows the banner and polls', async ({ family, phoneOf }) => {
+test('without its socket the app says so and polls', async ({ family, phoneOf }) => {
   const page = await phoneOf(family.first);
   await page.network.cutSockets();
-  await expect(offlineBanner(page)).toBeVisible();
+  await expect(page.getByText('No live updates')).toBeVisible();
   await family.second.post(`${family.home.path}/items`, { items: [newItem('Milk')] });
   await expect(itemRow(page, 'Milk')).toBeVisible();
 });
@@ -65,7 +69,7 @@ test('a refused change is reported until it is dismissed, and the next one lands
   await addItem(page, 'Eggs');
   page.network.restore();
 
-  const report = page.getByText('Ticking Milk was not saved. That item is no longer on the list.');
+  const report = page.getByText('Ticking Milk was not saved in Home. That item is no longer on the list.');
   await expect(report).toBeVisible();
   await expect.poll(() => storedItems(family)).toMatchObject([{ name: 'Eggs' }]);
   await expect(bought(page)).toHaveCount(0);

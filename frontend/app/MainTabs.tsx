@@ -16,7 +16,7 @@ export function MainTabs() {
     <Tabs.Navigator
       initialRouteName="Shopping"
       backBehavior="initialRoute"
-      screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
+      screenLayout={({ route, children }) => <TabScreen name={route.name}>{children}</TabScreen>}
       screenOptions={{
         headerTitle: () => <HouseholdMenu />,
         headerTitleAlign: 'center',

@@ -38,20 +38,21 @@ export async function chooseServer(origin: string) {
   else await reloadAppAsync();
 }
 
+export async function serverKeyPrefix() {
+  await reading;
+  return keyPrefix;
+}
+
 /** Gives each chosen server keys of its own, so that no other is ever sent its token or its unsent changes. */
 export function keptPerServer<Store extends Omit<KeyValueStore, 'keys'> & Partial<KeyValueStore>>(
   store: Store,
 ) {
-  async function prefix() {
-    await reading;
-    return keyPrefix;
-  }
   return {
-    get: async (key) => store.get((await prefix()) + key),
-    set: async (key, value) => store.set((await prefix()) + key, value),
-    remove: async (key) => store.remove((await prefix()) + key),
+    get: async (key) => store.get((await serverKeyPrefix()) + key),
+    set: async (key, value) => store.set((await serverKeyPrefix()) + key, value),
+    remove: async (key) => store.remove((await serverKeyPrefix()) + key),
     async keys() {
-      const own = await prefix();
+      const own = await serverKeyPrefix();
       const all = (await store.keys?.()) ?? [];
       return all.filter((key) => key.startsWith(own)).map((key) => key.slice(own.length));
     },

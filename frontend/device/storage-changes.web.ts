@@ -1,6 +1,9 @@
-/** Calls the listener when another tab writes the key. Returns a function that stops listening. */
-export function onStoredElsewhere(key: string, listener: () => void) {
-  const onStorage = (event: StorageEvent) => event.key === key && listener();
+/** Calls the listener with each key that another tab writes or removes. Returns a function that stops listening. */
+export function onAnyStoredElsewhere(listener: (key: string) => void) {
+  const onStorage = ({ key }: StorageEvent) => key !== null && listener(key);
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }
+
+export const onStoredElsewhere = (key: string, listener: () => void) =>
+  onAnyStoredElsewhere((changed) => changed === key && listener());

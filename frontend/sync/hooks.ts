@@ -4,7 +4,6 @@ import {
   type CollectionRows,
   type Household,
   type Write,
-  writeSchema,
 } from '@shared-recipe-shopping/core';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -14,7 +13,6 @@ import type { QueuedWrite } from './write-queue';
 import type { Snapshot } from './snapshot';
 import type { SyncedSession } from './start-sync';
 import type { SyncClient, SyncState } from './sync-client';
-import { fromFirstWrite } from './queue-format';
 
 // Contexts rather than stores, so that a screen on its way out never sees its user or household vanish.
 export const SignedInContext = createContext<SyncedSession | undefined>(undefined);
@@ -43,22 +41,26 @@ export const useActiveHousehold = (sync: SyncClient | undefined) =>
     households?.find(({ id }) => id === activeHouseholdId),
   );
 
-/** A collection of the active household, with queued writes laid over it. `loaded` is false until a first read. */
+/** A collection of the active household, with queued writes laid over it. `loaded` is false until it has been read whole. */
 export function useCollection<Name extends CollectionName>(name: Name) {
   const { sync } = useSignedIn();
-  const { cache, overlay } = sync.collection(useHousehold().id, name);
-  const { data: snapshot } = useQuery<Snapshot<Name>>({ queryKey: cache.queryKey, queryFn: skipToken });
+  const { queryKey, overlay } = sync.collection(useHousehold().id, name);
+  const { data: snapshot } = useQuery<Snapshot<Name>>({ queryKey, queryFn: skipToken });
   const rows = useStore(sync.queue.state, ({ writes }) => overlay.view(snapshot, writes));
-  return { rows, loaded: snapshot !== undefined };
+  return {
+    rows,
+    loaded: snapshot?.isWhole === true,
+    isPartial: snapshot?.isWhole === false && rows.length > 0,
+  };
 }
 
 /** Queues a write to the active household. Returns a message, and queues nothing, when it would pass a limit. */
 export function useSubmit() {
   const { sync } = useSignedIn();
   const { id } = useHousehold();
-  return (write: Write | { type: 'editSavedList'; listId: string; name: string; edit: object }) => {
+  return (write: Write) => {
     try {
-      sync.submit(id, write.type === 'editSavedList' ? writeSchema.parse(fromFirstWrite(write)) : write);
+      sync.submit(id, write);
     } catch (error) {
       if (error instanceof RuleViolation) return error.message;
       throw error;
@@ -106,7 +108,4 @@ export function useRetrySync() {
 }
 
 export const useIsOffline = () =>
-  useStore(
-    useSignedIn().sync.state,
-    ({ socketDown, readFailed, sendStalled }) => socketDown || readFailed || sendStalled,
-  );
+  useStore(useSignedIn().sync.state, ({ trouble }) => trouble?.cause === 'offline');

@@ -1,32 +1,44 @@
-import type { Household, HouseholdList } from '@shared-recipe-shopping/core';
+import { householdListSchema, type Household, type HouseholdList } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { householdCalls } from '@/api/households';
 import type { ApiClient } from '@/api/client';
-import { CachedValue, type CacheHome } from './cached-value';
+import { householdCalls } from '@/api/households';
+import { recordFormat, storedRecord } from '@/device/stored-record';
 import { oneAtATime } from '@/device/timing';
+import { cachePrefix, type CacheHome } from './cache-home';
 
 const newerOf = (held: Household | undefined, arrived: Household) =>
   held && held.revision > arrived.revision ? held : arrived;
 
 /** The user's households, each with its members. */
 export class HouseholdDirectory {
-  readonly cache: CachedValue<HouseholdList>;
+  /** Undefined until it has been read once. */
+  list?: HouseholdList;
+  private readonly stored;
   private joinsAndLeaves = 0;
+  private closed = false;
 
   constructor(
     private readonly api: ApiClient,
-    home: CacheHome,
-    private readonly onChanged: () => void,
+    { cacheStore, userId }: CacheHome,
+    private readonly onChanged: (leftIds: string[]) => void,
   ) {
-    this.cache = new CachedValue(home, ['households']);
+    this.stored = storedRecord(
+      cacheStore,
+      `${cachePrefix(userId)}households`,
+      recordFormat(householdListSchema),
+    );
   }
 
   get households() {
-    return this.cache.value?.households ?? [];
+    return this.list?.households ?? [];
   }
 
   find(id: string | undefined) {
     return this.households.find((household) => household.id === id);
+  }
+
+  async load() {
+    this.list = await this.stored.read().catch(() => undefined);
   }
 
   readonly refresh = oneAtATime(async () => {
@@ -38,7 +50,7 @@ export class HouseholdDirectory {
       list = (await this.api(householdCalls.list())).data;
     } while (joinsAndLeaves !== this.joinsAndLeaves);
 
-    const sameEpoch = list.epoch === this.cache.value?.epoch;
+    const sameEpoch = list.epoch === this.list?.epoch;
     const households = list.households.map((arrived) =>
       sameEpoch ? newerOf(this.find(arrived.id), arrived) : arrived,
     );
@@ -61,10 +73,17 @@ export class HouseholdDirectory {
     this.set(this.households.filter((household) => household.id !== id));
   }
 
-  private set(households: Household[], epoch = this.cache.value?.epoch ?? '') {
-    const list = replaceEqualDeep(this.cache.value, { epoch, households });
-    if (list === this.cache.value) return;
-    this.cache.set(list);
-    this.onChanged();
+  close() {
+    this.closed = true;
+  }
+
+  private set(households: Household[], epoch = this.list?.epoch ?? '') {
+    const before = this.households;
+    const list = replaceEqualDeep(this.list, { epoch, households });
+    if (list === this.list || this.closed) return;
+    this.list = list;
+    // A full device costs only the offline copy.
+    this.stored.write(list).catch(() => {});
+    this.onChanged(before.map(({ id }) => id).filter((id) => !this.find(id)));
   }
 }

@@ -16,6 +16,7 @@ interface Options {
   token: string;
   onUp(): void;
   onDown(): void;
+  onHeartbeat(): void;
   onChange(message: ChangeMessage): void;
 }
 
@@ -38,6 +39,7 @@ export class HouseholdSocket {
       const message: LiveMessage = JSON.parse(data);
       this.dropAfter(LONGEST_SILENCE);
       if (message.type === 'change') this.options.onChange(message);
+      if (message.type === 'heartbeat') this.options.onHeartbeat();
       if (message.type === 'ready') {
         this.failures = 0;
         this.options.onUp();

@@ -4,7 +4,9 @@ import {
   type ChangeMessage,
   type CollectionName,
 } from '@shared-recipe-shopping/core';
+import type { RequestFailure } from '@/api/client';
 import type { Collection } from './collection';
+import type { Connection } from './connection';
 import type { HouseholdDirectory } from './household-directory';
 import { HouseholdSocket } from './household-socket';
 
@@ -14,34 +16,39 @@ const PUSH_BATCH_MS = 500;
 interface Options {
   openSocket(): WebSocket;
   token: string;
+  connection: Connection;
   directory: HouseholdDirectory;
   collection(name: CollectionName): Collection<CollectionName>;
   /** Each push lays the whole queue over the rows again, so during a long replay pushes are taken in batches. */
   isReplaying(): boolean;
-  onSocketDown(down: boolean): void;
-  onRead(succeeded: boolean): void;
+  /** The socket has come or gone, or a read has ended. */
+  onNews(): void;
 }
 
 /** Keeps the active household current: by pushes, or by polling while the socket is down or reads fail. */
 export class HouseholdWatcher {
+  socketDown = false;
+  private readonly readFailures = new Map<object, RequestFailure>();
   private readonly socket: HouseholdSocket;
   private readonly poll = setInterval(
-    () => (this.socketDown || this.readFailed) && this.refresh(),
+    () => (this.socketDown || this.readFailure) && this.refresh(),
     POLL_INTERVAL,
   );
   private readonly pushes: ChangeMessage[] = [];
   private batchTimer?: ReturnType<typeof setTimeout>;
-  private socketDown = false;
-  private readFailed = false;
   private stopped = false;
 
   constructor(private readonly options: Options) {
     this.socket = new HouseholdSocket({
       open: options.openSocket,
       token: options.token,
-      onUp: () => this.setSocketDown(false),
+      onUp: () => {
+        this.setSocketDown(false);
+        options.connection.heard();
+      },
       // The read that follows also finds out whether the session or the membership has ended.
       onDown: () => !this.socketDown && this.setSocketDown(true),
+      onHeartbeat: () => options.connection.contacts++,
       onChange: (message) => {
         this.pushes.push(message);
         if (options.isReplaying()) this.batchTimer ??= setTimeout(() => this.applyPushes(), PUSH_BATCH_MS);
@@ -50,10 +57,20 @@ export class HouseholdWatcher {
     });
   }
 
+  get readFailure() {
+    return [...this.readFailures.values()].at(-1);
+  }
+
   /** At the start, on a return to the foreground, and when the network changes. */
   reconnect() {
     this.socket.connect();
-    this.refresh();
+    void this.refresh();
+  }
+
+  /** After an outage, without waiting for the next try. */
+  resume() {
+    if (this.socketDown) this.socket.connect();
+    if (this.socketDown || this.readFailure) void this.refresh();
   }
 
   stop() {
@@ -63,25 +80,30 @@ export class HouseholdWatcher {
     clearTimeout(this.batchTimer);
   }
 
-  /** The named collections, or else everything. */
-  refresh(names?: CollectionName[]) {
-    const { directory, collection, onRead } = this.options;
-    const reads = (names ?? COLLECTION_NAMES).map((name) => collection(name).refresh());
-    const report = (succeeded: boolean) => {
-      if (this.stopped || (succeeded && names)) return;
-      this.readFailed = !succeeded;
-      onRead(succeeded);
-    };
-    Promise.all(names ? reads : [directory.refresh(), ...reads]).then(
-      () => report(true),
-      () => report(false),
+  private async refresh() {
+    const { directory, collection } = this.options;
+    const list = collection('items');
+    void this.read(directory);
+    const reading = this.read(list);
+    await list.loaded;
+    // On a slow link the shopping list must not wait behind thousands of recipes.
+    if (!list.snapshot?.isWhole || !list.snapshot.position) await reading;
+    for (const name of COLLECTION_NAMES)
+      if (name !== 'items' && !this.stopped) void this.read(collection(name));
+  }
+
+  private async read(source: { refresh(): Promise<void> }) {
+    await source.refresh().then(
+      () => this.readFailures.delete(source),
+      (failure: RequestFailure) => this.readFailures.set(source, failure),
     );
+    if (!this.stopped) this.options.onNews();
   }
 
   private setSocketDown(down: boolean) {
     this.socketDown = down;
-    this.options.onSocketDown(down);
-    this.refresh();
+    this.options.onNews();
+    void this.refresh();
   }
 
   private applyPushes() {
@@ -89,8 +111,8 @@ export class HouseholdWatcher {
     this.batchTimer = undefined;
     for (const message of this.pushes.splice(0)) {
       if (message.household) this.options.directory.update(message.household);
-      const gaps = COLLECTION_NAMES.filter((name) => !this.options.collection(name).receive(message));
-      if (gaps.length > 0) this.refresh(gaps);
+      for (const collection of COLLECTION_NAMES.map(this.options.collection))
+        if (!collection.receive(message)) void this.read(collection);
     }
   }
 }

@@ -6,18 +6,28 @@ import {
   type CollectionChanges,
   type CollectionName,
   type CollectionRows,
+  type Household,
 } from '@shared-recipe-shopping/core';
 import { applyRowChanges, includes, type Snapshot } from './snapshot';
 import type { QueuedWrite } from './write-queue';
 
 /** The write's effect, or nothing where the server would refuse it: the server has the last word, and says why. */
-export function predictQueued(userId: string, queued: QueuedWrite, rows: Parameters<typeof predictWrite>[1]) {
+function predictQueued(userId: string, queued: QueuedWrite, rows: Parameters<typeof predictWrite>[1]) {
   try {
     return predictWrite(queued.write, rows, { householdId: queued.householdId, userId, at: queued.madeAt });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
   }
 }
+
+/** The household with the writes to its own details, such as a rename, laid over it. */
+export const withQueuedDetails = (userId: string, held: Household, unsent: QueuedWrite[]) =>
+  unsent
+    .filter(({ householdId, write }) => householdId === held.id && kindOf(write).collections.length === 0)
+    .reduce(
+      (household, queued) => predictQueued(userId, queued, { household })?.household ?? household,
+      held,
+    );
 
 const NO_ROWS: never[] = [];
 

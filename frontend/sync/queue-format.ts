@@ -7,10 +7,16 @@ const recordSchema = z.object({
   writer: z.string(),
   sequence: z.int(),
   householdId: z.string(),
+  /** For a report, which may be read after the user has left the household. */
+  householdName: z.string().optional(),
   madeAt: z.string(),
   write: writeSchema,
+  /** The server has it, and it waits only for the stored cache. */
+  isAccepted: z.boolean().optional(),
   /** Why the write, or with `lost` a part of it, was not saved. */
   refusal: z.string().optional(),
+  /** The API never saw it, so it may pass another time. */
+  canRetry: z.boolean().optional(),
   lost: z.array(lossSchema).optional(),
 });
 
@@ -27,7 +33,7 @@ const TYPE_OF_EDIT = {
 };
 
 /** Format 1 has one type of write for the four edits of a saved list. */
-export function fromFirstWrite(write: z.infer<typeof firstRecordSchema>['write']) {
+function fromFirstWrite(write: z.infer<typeof firstRecordSchema>['write']) {
   if (write.type !== 'editSavedList') return write;
   const edit = firstEditSchema.parse(write.edit);
   return { ...edit, ...write, type: TYPE_OF_EDIT[edit.type], newName: edit.name };

@@ -1,23 +1,35 @@
 import {
   COLLECTIONS,
   parseWriteKey,
+  type ChangesPage,
   type CollectionName,
   type CollectionRows,
   type RowChanges,
+  type SyncPosition,
 } from '@shared-recipe-shopping/core';
 import type { QueuedWrite } from './write-queue';
 
-/** One collection as the server had it at one revision. */
+/** One collection as far as the device has read it. */
 export interface Snapshot<Name extends CollectionName = CollectionName> {
-  epoch: string;
-  revision: number;
   rows: CollectionRows[Name][];
+  /** Where the next read goes on. Without one it starts from nothing. */
+  position?: SyncPosition;
+  /** Whether a read has ever reached the last page. */
+  isWhole: boolean;
   /** For each writer, the sequence number of its latest write that the rows include. */
   included: Record<string, number>;
+  /** While everything is read anew: the keys of the held rows that no page has brought yet. They stay on show. */
+  unconfirmed?: ReadonlySet<string>;
+  /** Whether it is read anew because the server has gone back in time. */
+  wasRestored?: boolean;
 }
 
-export const includes = (snapshot: Snapshot | undefined, { writer, sequence }: QueuedWrite) =>
-  sequence <= (snapshot?.included[writer] ?? 0);
+export const EMPTY_SNAPSHOT = { rows: [], isWhole: false, included: {} };
+
+export const includes = (
+  snapshot: Pick<Snapshot, 'included'> | undefined,
+  { writer, sequence }: QueuedWrite,
+) => sequence <= (snapshot?.included[writer] ?? 0);
 
 export function withIncluded(included: Snapshot['included'], keys: string[]) {
   const raised = { ...included };
@@ -27,20 +39,59 @@ export function withIncluded(included: Snapshot['included'], keys: string[]) {
   return raised;
 }
 
-/** Rows that do not change keep their identity, so their components do not draw again. */
+/** Removes first, then upserts. Rows that do not change keep their identity, so they are not drawn again. */
 export function applyRowChanges<Name extends CollectionName>(
   name: Name,
   rows: CollectionRows[Name][],
   { upserted = [], removed = [] }: RowChanges<CollectionRows[Name]>,
 ) {
+  if (upserted.length + removed.length === 0) return rows;
   const { keyOf } = COLLECTIONS[name];
   const gone = new Set(removed);
   const fresh = new Map(upserted.map((row) => [keyOf(row), row]));
   const result: CollectionRows[Name][] = [];
   for (const row of rows) {
     const key = keyOf(row);
-    if (!gone.has(key)) result.push(fresh.get(key) ?? row);
+    if (fresh.has(key) || !gone.has(key)) result.push(fresh.get(key) ?? row);
     fresh.delete(key);
   }
   return [...result, ...fresh.values()];
+}
+
+export const keysIn = <Name extends CollectionName>(
+  name: Name,
+  { upserted = [], removed = [] }: RowChanges<CollectionRows[Name]>,
+) => [...removed, ...upserted.map(COLLECTIONS[name].keyOf)];
+
+/** Before the first page of a read from nothing. */
+export const startingOver = <Name extends CollectionName>(
+  name: Name,
+  held: Snapshot<Name>,
+  wasRestored: boolean,
+): Snapshot<Name> => ({
+  ...held,
+  unconfirmed: new Set(held.rows.map(COLLECTIONS[name].keyOf)),
+  wasRestored: held.wasRestored || wasRestored,
+});
+
+/** Takes one page. `superseded` are the rows from before a start over that the page replaces or shows to be gone. */
+export function withPage<Name extends CollectionName>(
+  name: Name,
+  held: Snapshot<Name>,
+  page: ChangesPage<Name>,
+) {
+  const { keyOf } = COLLECTIONS[name];
+  const { epoch, revision, after, upserted } = page;
+  const unconfirmed = new Set(held.unconfirmed);
+  const settled = new Set(after ? keysIn(name, page).filter((key) => unconfirmed.delete(key)) : unconfirmed);
+  const changes = { upserted, removed: [...page.removed, ...settled] };
+  const rows = applyRowChanges(name, held.rows, changes);
+  const snapshot: Snapshot<Name> = after
+    ? { ...held, rows, position: { epoch, revision, after }, unconfirmed: held.unconfirmed && unconfirmed }
+    : { rows, position: { epoch, revision }, isWhole: true, included: held.wasRestored ? {} : held.included };
+  return {
+    snapshot,
+    changedKeys: keysIn(name, changes),
+    superseded: held.rows.filter((row) => settled.has(keyOf(row))),
+  };
 }

@@ -2,13 +2,17 @@ import { useMemo } from 'react';
 import { newId } from '@/device/ids';
 import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
+import { rowStore } from '@/device/row-store';
+import { removeRowsUnder } from '@/device/row-store-port';
 import { serverOrigin } from '@/device/server-address';
 import { smallStore } from '@/device/small-store';
+import { onAnyStoredElsewhere } from '@/device/storage-changes';
 import { onSignIn, onSignOut } from '@/session/lifecycle';
 import { refreshUser, useSession, type SignedIn } from '@/session/session';
 import type { ApiClient } from '@/api/client';
-import { cachePrefix } from './cached-value';
 import { queryClient } from '@/api/query-client';
+import { cachePrefix } from './cache-home';
+import { restoresPrefix } from './restore-records';
 import { SyncClient } from './sync-client';
 import { queuePrefix } from './write-queue';
 
@@ -40,7 +44,9 @@ onSignIn(async ({ user, token, api }) => {
       new WebSocket(`${serverOrigin().replace(/^http/, 'ws')}/api/households/${householdId}/live`),
     queryClient,
     queueStore: smallStore,
+    watchQueueStore: onAnyStoredElsewhere,
     cacheStore: largeStore,
+    rowStore,
   });
   await sync.start();
   followOwnName(sync);
@@ -51,6 +57,8 @@ onSignIn(async ({ user, token, api }) => {
 onSignOut(({ userId, keepUnsent }) =>
   Promise.allSettled([
     removeUnder(largeStore, cachePrefix(userId)),
+    removeRowsUnder(rowStore, cachePrefix(userId)),
+    keepUnsent || removeUnder(largeStore, restoresPrefix(userId)),
     keepUnsent || removeUnder(smallStore, queuePrefix(userId)),
   ]),
 );

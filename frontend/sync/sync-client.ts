@@ -7,35 +7,39 @@ import {
   type Household,
   type Write,
 } from '@shared-recipe-shopping/core';
-import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Call } from '@/api/call';
-import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
 import { offlineFailure, type ApiClient } from '@/api/client';
-import { cachePrefix, type CacheHome } from './cached-value';
-import { Collection } from './collection';
+import type { KeyValueStore } from '@/device/key-value-store';
+import { recordFormat, storedRecord } from '@/device/stored-record';
+import { cachePrefix, type CacheHome } from './cache-home';
+import type { Collection } from './collection';
+import { Collections } from './collections';
+import { Connection } from './connection';
 import { HouseholdDirectory } from './household-directory';
 import { HouseholdWatcher } from './household-watcher';
-import { predictQueued } from './overlay';
-import { includes } from './snapshot';
-import { fromStored, toStored } from './stored-format';
-import { WriteQueue, type QueuedWrite } from './write-queue';
+import { withQueuedDetails } from './overlay';
+import { RestoreRecords } from './restore-records';
+import { Settler } from './settler';
+import { troubleOf, type Trouble } from './trouble';
+import { queuePrefix, WriteQueue, type QueuedWrite, type RefusedWrite } from './write-queue';
 import { WriteSender } from './write-sender';
 
 const LONG_QUEUE = 20;
-// How long a push may take to confirm a write before the app reads instead.
-const CONFIRM_TIME = 2 * SECOND;
+// A tab that is still open sends its own writes within this time.
+const OTHER_TABS_TURN = 2 * SECOND;
 
-export interface SyncEnvironment {
-  userId: string;
+export interface SyncEnvironment extends CacheHome {
   token: string;
   /** Unique to this run of the app. */
   writer: string;
   api: ApiClient;
   openSocket(householdId: string): WebSocket;
-  queryClient: QueryClient;
   queueStore: KeyValueStore;
-  cacheStore: KeyValueStore;
+  /** Reports the keys of the queue's store that another tab changes. Returns a function that stops it. */
+  watchQueueStore(listener: (key: string) => void): () => void;
 }
 
 export interface SyncState {
@@ -44,7 +48,9 @@ export interface SyncState {
   activeHouseholdId?: string;
   socketDown: boolean;
   readFailed: boolean;
-  sendStalled: boolean;
+  trouble?: Trouble;
+  /** The device had no room for its offline copy. */
+  cacheFailed: boolean;
 }
 
 /** One signed-in user's copy of their households, and the writes that are on their way. */
@@ -52,95 +58,121 @@ export class SyncClient {
   readonly state = createStore<SyncState>(() => ({
     socketDown: false,
     readFailed: false,
-    sendStalled: false,
+    cacheFailed: false,
   }));
   readonly queue: WriteQueue;
+  readonly sender: WriteSender;
   readonly directory: HouseholdDirectory;
-  private readonly home: CacheHome;
-  private readonly sender: WriteSender;
-  private readonly collections = new Map<string, Collection<CollectionName>>();
+  readonly restores: RestoreRecords;
+  private readonly connection: Connection;
+  private readonly collections: Collections;
+  private readonly settler: Settler;
+  private readonly choice;
   private watcher?: HouseholdWatcher;
-  private confirmTimer?: ReturnType<typeof setTimeout>;
+  private stopWatchingTabs?: () => void;
+  private tabsTimer?: ReturnType<typeof setTimeout>;
   private stopped = false;
 
   constructor(readonly environment: SyncEnvironment) {
-    const { userId, api, queryClient, queueStore, cacheStore, writer } = environment;
-    this.home = { userId, queryClient, store: cacheStore, onSaved: () => this.dropSettledWrites() };
+    const { userId, queueStore, cacheStore, writer } = environment;
+    this.choice = storedRecord(
+      cacheStore,
+      `${cachePrefix(userId)}active-household`,
+      recordFormat(z.string()),
+    );
+    this.restores = new RestoreRecords(cacheStore, userId);
     this.queue = new WriteQueue(queueStore, userId, writer);
-    this.directory = new HouseholdDirectory(api, this.home, () => {
-      this.showHouseholds();
-      this.forgetLeftHouseholds().catch(() => {});
+    this.queue.state.subscribe(() => this.showState());
+    this.settler = new Settler(this.queue, (queued) => this.changedBy(queued));
+    this.connection = new Connection(environment.api, {
+      onReach: () => this.showState(),
+      onBack: () => {
+        this.watcher?.resume();
+        this.sender.wake();
+      },
     });
-    this.queue.state.subscribe(() => this.showHouseholds());
-    this.sender = new WriteSender(api, this.queue, {
-      onAccepted: (_queued, reply) => {
+    const { api } = this.connection;
+    this.directory = new HouseholdDirectory(api, environment, (leftIds) => this.forgetHouseholds(leftIds));
+    this.collections = new Collections({
+      ...environment,
+      api,
+      queue: this.queue,
+      restores: this.restores,
+      onSaveEnded: () => {
+        this.settler.dropSettled();
+        this.showState();
+      },
+    });
+    this.sender = new WriteSender(this.connection, this.queue, {
+      onAccepted: (reply) => {
         const household = householdSchema.safeParse(reply).data;
         if (household) this.directory.update(household);
       },
-      onStalled: (sendStalled) => this.state.setState({ sendStalled }),
-      onDrained: () => this.confirmSoon(),
+      onStall: () => this.showState(),
+      onDrained: () => this.settler.confirmSoon(),
     });
   }
 
   /** Resolves without the network, once what the device holds can be shown. */
   async start() {
+    this.stopWatchingTabs = this.environment.watchQueueStore((key) => {
+      if (key.startsWith(queuePrefix(this.environment.userId))) this.followOtherTabs([key]);
+    });
     const [chosen] = await Promise.all([
-      this.environment.cacheStore.get(this.choiceKey).catch(() => undefined),
+      this.choice.read().catch(() => undefined),
       this.queue.load(),
-      this.directory.cache.load(),
+      this.directory.load(),
+      this.restores.load(),
     ]);
-    this.showHouseholds();
-    this.watch(this.directory.find(fromStored<string>(chosen))?.id);
+    this.watch(this.directory.find(chosen)?.id);
     this.sender.wake();
   }
 
   stop() {
     this.stopped = true;
-    this.sender.stop();
-    this.watcher?.stop();
-    clearTimeout(this.confirmTimer);
-    for (const { cache } of [this.directory, ...this.collections.values()]) cache.close();
+    this.stopWatchingTabs?.();
+    clearTimeout(this.tabsTimer);
+    for (const part of [this.sender, this.watcher, this.settler, this.connection]) part?.stop();
+    this.directory.close();
+    this.collections.close();
   }
 
   /** Call on a return to the foreground and when the network changes. */
   reconnect() {
+    this.connection.resendStuck();
+    // A tab that the browser had frozen has missed what the others did.
+    this.followOtherTabs();
     this.watcher?.reconnect();
     this.sender.wake();
   }
 
   switchTo(householdId: string) {
-    this.environment.cacheStore.set(this.choiceKey, toStored(householdId)).catch(() => {});
+    this.choice.write(householdId).catch(() => {});
     if (householdId !== this.state.getState().activeHouseholdId) this.watch(householdId);
   }
 
   collection<Name extends CollectionName>(householdId: string, name: Name) {
-    const key = `${householdId}/${name}`;
-    if (!this.collections.has(key)) {
-      const collection = new Collection<CollectionName>(
-        this.environment.api,
-        this.queue,
-        this.home,
-        householdId,
-        name,
-      );
-      if (this.stopped) collection.cache.close();
-      this.collections.set(key, collection);
-    }
-    return this.collections.get(key) as unknown as Collection<Name>;
+    return this.collections.get(householdId, name) as unknown as Collection<Name>;
   }
 
   /** Shows the write at once and sends it when it can. Throws a RuleViolation, and queues nothing, past a limit. */
   submit(householdId: string, write: Write) {
-    const queued = this.queue.draft(householdId, write);
+    const queued = this.queue.draft(householdId, write, this.directory.find(householdId)?.name);
     for (const collection of this.changedBy(queued)) collection.overlay.withWrite(collection.rows, queued);
     this.queue.add(queued);
     this.sender.wake();
   }
 
+  /** Queues a write that was set aside, behind the others. The server judges it as any new one. */
+  retry(report: RefusedWrite) {
+    this.queue.add(this.queue.draft(report.householdId, report.write, report.householdName));
+    this.queue.remove([report]);
+    this.sender.wake();
+  }
+
   /** For what only the server can decide. Fails at once while the server is known to be out of reach. */
   async callOnline<Reply>(call: Call<Reply>) {
-    const { socketDown, readFailed } = this.state.getState();
-    if (socketDown && readFailed) throw offlineFailure();
+    if (this.watcher?.socketDown && this.connection.reach === 'none') throw offlineFailure();
     return (await this.environment.api(call)).data;
   }
 
@@ -155,87 +187,66 @@ export class SyncClient {
     if (!collection.rows.some(isResult)) await collection.refresh().catch(() => {});
   }
 
-  private get choiceKey() {
-    return `${cachePrefix(this.environment.userId)}active-household`;
-  }
-
   private changedBy({ householdId, write }: QueuedWrite) {
-    return kindOf(write).collections.map((name) => this.collection(householdId, name));
+    if (!this.directory.find(householdId)) return [];
+    return kindOf(write).collections.map((name) => this.collections.get(householdId, name));
   }
 
-  private showHouseholds() {
-    const pending = this.queue.unsent.filter(({ write }) => kindOf(write).collections.length === 0);
-    const named = this.directory.cache.value?.households.map((held) =>
-      pending
-        .filter(({ householdId }) => householdId === held.id)
-        .reduce(
-          (household, queued) =>
-            predictQueued(this.home.userId, queued, { household })?.household ?? household,
-          held,
-        ),
+  private followOtherTabs(keys?: string[]) {
+    this.queue.load(keys).catch(() => {});
+    this.tabsTimer ??= setTimeout(() => {
+      this.tabsTimer = undefined;
+      this.sender.wake();
+    }, OTHER_TABS_TURN);
+  }
+
+  private showState() {
+    const { socketDown = false, readFailure } = this.watcher ?? {};
+    const { reach } = this.connection;
+    const households = this.directory.list?.households.map((household) =>
+      withQueuedDetails(this.environment.userId, household, this.queue.unsent),
     );
-    this.state.setState(({ households }) => ({ households: replaceEqualDeep(households, named) }));
+    this.state.setState((shown) =>
+      replaceEqualDeep(shown, {
+        activeHouseholdId: shown.activeHouseholdId,
+        households,
+        socketDown,
+        readFailed: Boolean(readFailure),
+        trouble: troubleOf({ reach, socketDown, readFailure, stall: this.sender.stall }),
+        cacheFailed: this.collections.hasFailedSave,
+      }),
+    );
   }
 
   private watch(householdId: string | undefined) {
     this.watcher?.stop();
-    this.watcher = undefined;
     if (this.stopped) return;
-    this.state.setState({ activeHouseholdId: householdId, socketDown: false, readFailed: false });
-    if (!householdId) return;
-    this.watcher = new HouseholdWatcher({
-      openSocket: () => this.environment.openSocket(householdId),
-      token: this.environment.token,
-      directory: this.directory,
-      collection: (name) => this.collection(householdId, name),
-      isReplaying: () => this.queue.unsent.length > LONG_QUEUE,
-      onSocketDown: (socketDown) => this.state.setState({ socketDown }),
-      onRead: (succeeded) => {
-        this.state.setState({ readFailed: !succeeded });
-        if (succeeded) this.sender.wake();
-      },
-    });
-    this.watcher.reconnect();
+    this.watcher = householdId
+      ? new HouseholdWatcher({
+          openSocket: () => this.environment.openSocket(householdId),
+          token: this.environment.token,
+          connection: this.connection,
+          directory: this.directory,
+          collection: (name) => this.collections.get(householdId, name),
+          isReplaying: () => this.queue.unsent.length > LONG_QUEUE,
+          onNews: () => {
+            // A proxy that let no read through may be letting writes through again too.
+            if (this.state.getState().readFailed && !this.watcher?.readFailure) this.sender.wake();
+            this.showState();
+          },
+        })
+      : undefined;
+    this.showState();
+    this.state.setState({ activeHouseholdId: householdId });
+    this.watcher?.reconnect();
   }
 
-  private get acceptedWrites() {
-    return this.queue.writes.filter((queued) => this.queue.isAccepted(queued));
-  }
-
-  /** A write leaves the queue only when the stored cache has it, so a restart in between loses nothing from view. */
-  private dropSettledWrites() {
-    const isSettled = (queued: QueuedWrite) =>
-      !this.directory.find(queued.householdId) ||
-      this.changedBy(queued).every(({ cache }) => includes(cache.saved, queued));
-    this.queue.remove(this.acceptedWrites.filter(isSettled));
-  }
-
-  /** Reads the collections whose accepted writes no push has confirmed, as in a household that is not the active one. */
-  private confirmSoon() {
-    this.dropSettledWrites();
-    if (this.acceptedWrites.length === 0) return;
-    this.confirmTimer ??= setTimeout(async () => {
-      const behind = this.acceptedWrites.flatMap((queued) =>
-        this.changedBy(queued).filter(({ cache }) => !includes(cache.value, queued)),
-      );
-      await Promise.allSettled([...new Set(behind)].map((collection) => collection.refresh()));
-      this.confirmTimer = undefined;
-      if (!this.stopped) this.confirmSoon();
-    }, CONFIRM_TIME);
-  }
-
-  private async forgetLeftHouseholds() {
-    if (!this.directory.find(this.state.getState().activeHouseholdId)) this.watch(undefined);
-    for (const [key, { householdId, cache }] of this.collections) {
-      if (this.directory.find(householdId)) continue;
-      cache.close();
-      this.collections.delete(key);
-    }
-    const { cacheStore, userId } = this.environment;
-    const prefix = `${cachePrefix(userId)}household/`;
-    for (const key of await keysUnder(cacheStore, prefix).catch(() => [])) {
-      if (!this.stopped && !this.directory.find(key.slice(prefix.length).split('/')[0]))
-        await cacheStore.remove(key);
+  private forgetHouseholds(leftIds: string[]) {
+    this.showState();
+    if (leftIds.includes(this.state.getState().activeHouseholdId ?? '')) this.watch(undefined);
+    for (const id of leftIds) {
+      void this.collections.forget(id);
+      this.restores.forget(id);
     }
   }
 }

@@ -1,9 +1,9 @@
-import { toWriteKey, type Loss, type Write } from '@shared-recipe-shopping/core';
+import { compareText, toWriteKey, type Loss, type Write } from '@shared-recipe-shopping/core';
 import { createStore } from 'zustand/vanilla';
-import type { KeyValueStore } from '@/device/key-value-store';
+import { keysUnder, type KeyValueStore } from '@/device/key-value-store';
 import { queueFormat, type QueueRecord } from './queue-format';
 
-export type QueuedWrite = Omit<QueueRecord, 'refusal' | 'lost'>;
+export type QueuedWrite = Omit<QueueRecord, 'isAccepted' | 'refusal' | 'canRetry' | 'lost'>;
 
 /** With `lost`, the server made the write, but those parts of it lost to another member's. */
 export type RefusedWrite = QueueRecord & { refusal: string };
@@ -11,6 +11,10 @@ export type RefusedWrite = QueueRecord & { refusal: string };
 export const keyOf = ({ writer, sequence }: QueuedWrite) => toWriteKey(writer, sequence);
 
 export const queuePrefix = (userId: string) => `queue/${userId}/`;
+
+/** A tab numbers its writes past all that it has seen, so every tab comes to the same order. */
+const inOrder = (a: QueuedWrite, b: QueuedWrite) =>
+  a.sequence - b.sequence || compareText(a.madeAt, b.madeAt) || compareText(a.writer, b.writer);
 
 interface QueueState {
   /** In order. A write stays here after it is sent, until the stored cache includes it. */
@@ -20,10 +24,13 @@ interface QueueState {
   storageFailed: boolean;
 }
 
-/** One user's writes. Each is a record of its own, so saving costs the same however long the queue is. */
+/** One user's writes, from all tabs. Each is a record of its own, so saving costs the same however many wait. */
 export class WriteQueue {
   readonly state = createStore<QueueState>(() => ({ writes: [], refused: [], storageFailed: false }));
-  private readonly accepted = new WeakSet<QueuedWrite>();
+  private readonly acceptedWrites = new WeakSet<QueuedWrite>();
+  /** The records that this tab knows to be in the store. One that goes missing was removed by another tab. */
+  private readonly storedKeys = new Set<string>();
+  private changesMade = 0;
   private lastSequence = 0;
 
   constructor(
@@ -37,27 +44,54 @@ export class WriteQueue {
   }
 
   get unsent() {
-    return this.writes.filter((queued) => !this.accepted.has(queued));
+    return this.writes.filter((queued) => !this.acceptedWrites.has(queued));
   }
 
-  async load() {
-    const stored = await queueFormat.readAll(this.store, queuePrefix(this.userId));
-    stored.sort((a, b) => a.sequence - b.sequence);
-    this.lastSequence = stored.at(-1)?.sequence ?? 0;
+  get accepted() {
+    return this.writes.filter((queued) => this.acceptedWrites.has(queued));
+  }
+
+  isUnsent(queued: QueuedWrite) {
+    return !this.acceptedWrites.has(queued) && this.writes.includes(queued);
+  }
+
+  /** Takes in what the store holds under these keys, or under all. Records that cannot be read are left alone. */
+  async load(someKeys?: string[]): Promise<void> {
+    const { changesMade } = this;
+    const keys = someKeys ?? [
+      ...new Set([...(await keysUnder(this.store, queuePrefix(this.userId))), ...this.storedKeys]),
+    ];
+    const texts = await Promise.all(keys.map((key) => this.store.get(key)));
+    // What was read before a change of this tab's own would undo it.
+    if (changesMade !== this.changesMade) return this.load(someKeys);
+
+    const { writes, refused } = this.state.getState();
+    const [waiting, reports] = [this.byRecordKey(writes), this.byRecordKey(refused)];
+    keys.forEach((key, index) => {
+      const record = queueFormat.decode(texts[index]);
+      const wasRemoved = !texts[index] && this.storedKeys.delete(key);
+      if (record) {
+        this.storedKeys.add(key);
+        this.lastSequence = Math.max(this.lastSequence, record.sequence);
+        const { refusal, isAccepted: _isAccepted, ...queued } = record;
+        if (refusal !== undefined) waiting.delete(key);
+        if (!reports.has(key) && refusal !== undefined) reports.set(key, { ...queued, refusal });
+        if (!reports.has(key) && !waiting.has(key)) waiting.set(key, queued);
+      }
+      if (wasRemoved) reports.delete(key);
+      // A write that another tab has settled stays on show here until this tab's rows include it.
+      const queued = waiting.get(key);
+      if (queued && (wasRemoved || record?.isAccepted)) this.acceptedWrites.add(queued);
+    });
     this.state.setState({
-      writes: stored.filter((queued) => !('refusal' in queued)),
-      refused: stored.filter((queued): queued is RefusedWrite => 'refusal' in queued),
+      writes: [...waiting.values()].sort(inOrder),
+      refused: [...reports.values()].sort(inOrder),
     });
   }
 
-  draft(householdId: string, write: Write): QueuedWrite {
-    return {
-      writer: this.writer,
-      sequence: ++this.lastSequence,
-      householdId,
-      madeAt: new Date().toISOString(),
-      write,
-    };
+  draft(householdId: string, write: Write, householdName?: string): QueuedWrite {
+    const madeAt = new Date().toISOString();
+    return { writer: this.writer, sequence: ++this.lastSequence, householdId, householdName, madeAt, write };
   }
 
   add(queued: QueuedWrite) {
@@ -65,37 +99,31 @@ export class WriteQueue {
     this.state.setState({ writes: [...this.writes, queued] });
   }
 
-  markAccepted(queued: QueuedWrite) {
-    this.accepted.add(queued);
+  /** The parts that lost are reported in a record of their own, since the write itself still has to settle. */
+  accept(queued: QueuedWrite, lost: Loss[] = []) {
+    if (lost.length > 0)
+      this.report({ ...queued, lost, refusal: lost.map(({ message }) => message).join('. ') });
+    this.acceptedWrites.add(queued);
+    this.save({ ...queued, isAccepted: true });
+    this.state.setState({ writes: [...this.writes] });
   }
 
-  isAccepted(queued: QueuedWrite) {
-    return this.accepted.has(queued);
-  }
-
-  refuse(queued: QueuedWrite, refusal: string) {
-    const refusedWrite = { ...queued, refusal };
-    this.save(refusedWrite);
-    this.state.setState(({ writes, refused }) => ({
-      writes: writes.filter((other) => other !== queued),
-      refused: [...refused, refusedWrite],
-    }));
-  }
-
-  /** Keeps word of the parts that lost, beside the write itself, which still has to settle. */
-  reportLosses(queued: QueuedWrite, lost: Loss[]) {
-    const report = { ...queued, lost, refusal: lost.map(({ message }) => message).join('. ') };
-    this.save(report);
-    this.state.setState(({ refused }) => ({
-      refused: [...refused.filter((other) => keyOf(other) !== keyOf(queued)), report],
-    }));
+  refuse(queued: QueuedWrite, refusal: string, { canRetry = false } = {}) {
+    this.report(
+      { ...queued, refusal, canRetry },
+      this.writes.filter((other) => other !== queued),
+    );
   }
 
   /** For writes that are settled, and for reports that the user has dealt with. */
-  remove(done: QueuedWrite[]) {
+  remove(done: QueueRecord[]) {
     if (done.length === 0) return;
-    // A record left behind is sent once more at the next start, which changes nothing.
-    for (const queued of done) this.store.remove(this.recordKey(queued)).catch(() => {});
+    this.changesMade++;
+    for (const key of this.byRecordKey(done).keys()) {
+      this.storedKeys.delete(key);
+      // A record left behind is sent once more at the next start, which changes nothing.
+      this.store.remove(key).catch(() => {});
+    }
     const gone = new Set(done);
     this.state.setState((state) => {
       const writes = state.writes.filter((queued) => !gone.has(queued));
@@ -104,13 +132,28 @@ export class WriteQueue {
     });
   }
 
-  private save(queued: QueuedWrite) {
-    this.store
-      .set(this.recordKey(queued), queueFormat.encode(queued))
-      .catch(() => this.state.setState({ storageFailed: true }));
+  private report(report: RefusedWrite, writes = this.writes) {
+    this.save(report);
+    this.state.setState(({ refused }) => ({
+      writes,
+      refused: [...this.byRecordKey([...refused, report]).values()],
+    }));
+  }
+
+  private save(record: QueueRecord) {
+    const key = this.recordKey(record);
+    this.changesMade++;
+    this.store.set(key, queueFormat.encode(record)).then(
+      () => this.storedKeys.add(key),
+      () => record.isAccepted || this.state.setState({ storageFailed: true }),
+    );
   }
 
   private recordKey(record: QueueRecord) {
     return queuePrefix(this.userId) + keyOf(record) + (record.lost ? '.lost' : '');
+  }
+
+  private byRecordKey<Entry extends QueueRecord>(records: Entry[]) {
+    return new Map(records.map((record) => [this.recordKey(record), record]));
   }
 }

@@ -1,72 +1,109 @@
 import { kindOf, lostSchema, requestOf, SECOND } from '@shared-recipe-shopping/core';
-import type { ApiClient, RequestFailure } from '@/api/client';
+import { withKey } from '@/api/call';
+import { ProxyFailure, type RequestFailure } from '@/api/client';
 import { backoffDelay } from '@/device/timing';
+import type { Connection } from './connection';
 import { keyOf, type QueuedWrite, type WriteQueue } from './write-queue';
 
 const LONGEST_BACKOFF = 30 * SECOND;
 
+/** The first write of the queue has failed, and will be tried again. */
+export interface Stall {
+  queued: QueuedWrite;
+  failure: RequestFailure;
+  /** How many tries in a row have failed although the server was heard meanwhile. */
+  triesInReach: number;
+}
+
 interface Listeners {
-  onAccepted(queued: QueuedWrite, reply: unknown): void;
-  onStalled(stalled: boolean): void;
+  onAccepted(reply: unknown): void;
+  onStall(): void;
   onDrained(): void;
 }
 
-/** Sends the queue strictly in order, one write at a time. */
+/** Sends the queue strictly in order, one write at a time. Tabs may all do so, since a repeat changes nothing. */
 export class WriteSender {
+  stall?: Stall;
   private sending = false;
   private stopped = false;
   private failures = 0;
-  private retry?: { timer: ReturnType<typeof setTimeout>; cause: RequestFailure };
+  private contactsAtFailure = 0;
+  private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly api: ApiClient,
+    private readonly connection: Connection,
     private readonly queue: WriteQueue,
     private readonly listeners: Listeners,
   ) {}
 
   /** Cuts a wait for the network short, but not one that the server asked for or caused. */
   wake() {
-    if (!this.retry || this.retry.cause.status === undefined) void this.drain();
+    if (this.stall?.failure.status === undefined || !this.queue.isUnsent(this.stall.queued))
+      void this.drain();
+  }
+
+  /** Takes the write that holds up the others out of the queue. It is reported, and can be sent again. */
+  setAside(reason: string) {
+    const queued = this.stall?.queued;
+    if (queued && this.queue.isUnsent(queued)) this.queue.refuse(queued, reason, { canRetry: true });
+    this.setStall(undefined);
+    this.wake();
   }
 
   stop() {
     this.stopped = true;
-    clearTimeout(this.retry?.timer);
+    clearTimeout(this.retryTimer);
   }
 
   private async drain() {
     if (this.sending || this.stopped) return;
-    clearTimeout(this.retry?.timer);
-    this.retry = undefined;
+    clearTimeout(this.retryTimer);
     this.sending = true;
-    for (let next; !this.stopped && !this.retry && (next = this.queue.unsent[0]);) await this.send(next);
+    let isFlowing = true;
+    for (let next; isFlowing && !this.stopped && (next = this.queue.unsent[0]);)
+      isFlowing = await this.send(next);
     this.sending = false;
-    if (this.stopped) return;
-    this.listeners.onStalled(Boolean(this.retry));
-    if (!this.retry) this.listeners.onDrained();
+    if (this.stopped || !isFlowing) return;
+    this.setStall(undefined);
+    this.listeners.onDrained();
   }
 
+  /** Returns whether the next write may follow. */
   private async send(queued: QueuedWrite) {
-    const { write, householdId } = queued;
-    const { method, url, body, query } = requestOf(write, householdId);
-    const request = { method, url, data: body, params: query, headers: { 'idempotency-key': keyOf(queued) } };
-    const outcome = await this.api(request).catch((failure: RequestFailure) => failure);
-    if (this.stopped) return;
+    const { method, url, body, query } = requestOf(queued.write, queued.householdId);
+    const call = { method, url, data: body, params: query, headers: withKey(keyOf(queued)) };
+    const outcome = await this.connection.api(call).catch((failure: RequestFailure) => failure);
+    // The user or another tab may have dealt with it meanwhile.
+    if (this.stopped || !this.queue.isUnsent(queued)) return true;
 
-    if (outcome instanceof Error && outcome.isTemporary) {
-      const delay = Math.max(outcome.retryAfterMs ?? 0, backoffDelay(this.failures++, LONGEST_BACKOFF));
-      this.retry = { timer: setTimeout(() => this.drain(), delay), cause: outcome };
-      return;
+    const isTooLarge = outcome instanceof ProxyFailure && outcome.proxyStatus === 413;
+    if (outcome instanceof Error && outcome.isTemporary && !isTooLarge) {
+      this.retryLater(queued, outcome);
+      return false;
     }
-    this.failures = 0;
-    this.listeners.onStalled(false);
+    this.setStall(undefined);
     if (!(outcome instanceof Error)) {
-      const lost = lostSchema.safeParse(outcome.data).data?.lost;
-      if (lost) this.queue.reportLosses(queued, lost);
-      this.queue.markAccepted(queued);
-      this.listeners.onAccepted(queued, outcome.data);
-    } else if (outcome.status === 404 && kindOf(write).isDelete) this.queue.markAccepted(queued);
+      this.queue.accept(queued, lostSchema.safeParse(outcome.data).data?.lost);
+      this.listeners.onAccepted(outcome.data);
+    } else if (outcome.status === 404 && kindOf(queued.write).isDelete) this.queue.accept(queued);
     else if (outcome.status === 401) this.stop();
-    else this.queue.refuse(queued, outcome.message);
+    else this.queue.refuse(queued, outcome.message, { canRetry: isTooLarge });
+    return true;
+  }
+
+  private retryLater(queued: QueuedWrite, failure: RequestFailure) {
+    const { contacts } = this.connection;
+    const wasInReach = this.stall?.queued === queued && contacts > this.contactsAtFailure;
+    this.contactsAtFailure = contacts;
+    this.setStall({ queued, failure, triesInReach: wasInReach ? (this.stall?.triesInReach ?? 0) + 1 : 0 });
+    const delay = Math.max(failure.retryAfterMs ?? 0, backoffDelay(this.failures++, LONGEST_BACKOFF));
+    this.retryTimer = setTimeout(() => this.drain(), delay);
+  }
+
+  private setStall(stall: Stall | undefined) {
+    if (!stall) this.failures = 0;
+    if (stall === this.stall) return;
+    this.stall = stall;
+    this.listeners.onStall();
   }
 }

@@ -4,7 +4,7 @@ import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { createApiClient } from '../../../frontend/api/client';
 import { SyncClient } from '@/sync/sync-client';
-import { memoryStore } from '../../../frontend/tests/sync/support/device';
+import { memoryRowStore, memoryStore } from '../../../frontend/tests/sync/support/stores';
 import { newItem } from './client';
 import { eventually } from './deployment';
 
@@ -24,7 +24,9 @@ export async function startPhone(url, { user, token }, home) {
         .on('close', () => (isLive = false)),
     queryClient: new QueryClient(),
     queueStore: memoryStore(),
+    watchQueueStore: () => () => {},
     cacheStore: memoryStore(),
+    rowStore: memoryRowStore(),
   });
   onTestFinished(() => sync.stop());
   await sync.start();

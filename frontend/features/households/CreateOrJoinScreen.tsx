@@ -8,6 +8,7 @@ import { householdCalls } from '@/api/households';
 import { newId } from '@/device/ids';
 import { useNameQuestion } from '@/features/account/use-display-name';
 import { forgetLink, useLinkedCode } from '@/session/opened-link';
+import { RefusedWrites } from '@/features/sync-status/RefusedWrites';
 import { HouseholdContext, useCall, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab } from '@/ui/navigation';
@@ -72,6 +73,7 @@ function CreateOrJoin({
 
   return (
     <ScrollScreen>
+      {!hasHousehold && <RefusedWrites />}
       {name.field && (
         <TextField label="Your name" containerStyle={{ marginBottom: space.s }} {...name.field} />
       )}

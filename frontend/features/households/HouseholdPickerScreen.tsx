@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { RefusedWrites } from '@/features/sync-status/RefusedWrites';
 import { useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
@@ -28,6 +29,7 @@ export function HouseholdPickerScreen() {
   if (hasNone) return null;
   return (
     <ScrollScreen>
+      <RefusedWrites />
       {households && <Text centred>Choose the household to open.</Text>}
       {households && <HouseholdChoices households={households} />}
       {!households && !reading.error && <Loading />}

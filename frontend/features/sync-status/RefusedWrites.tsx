@@ -1,7 +1,7 @@
 import { countOf, kindOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSignedIn } from '@/sync/hooks';
+import { useRefusedWrites } from '@/sync/status-hooks';
 import { keyOf, type RefusedWrite } from '@/sync/write-queue';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -9,41 +9,49 @@ import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 
-const describe = ({ write }: RefusedWrite) => kindOf(write).describe(write);
+/** A loss says by itself what became of the write. */
+function describe({ write, householdName, refusal, lost }: RefusedWrite) {
+  if (lost) return `${householdName ? `${householdName}: ` : ''}${refusal}.`;
+  return `${kindOf(write).describe(write)} was not saved${householdName ? ` in ${householdName}` : ''}. ${refusal}.`;
+}
 
-export function RefusedWrites({ refused }: { refused: RefusedWrite[] }) {
-  const { queue } = useSignedIn().sync;
+/** Needs no active household, so that it also reaches a member who was removed. */
+export function RefusedWrites() {
+  const { refused, dismiss, retry } = useRefusedWrites();
   const [listing, setListing] = useState(false);
   const [first] = refused;
-  const dismiss = () => queue.remove(refused);
+  if (!first) return null;
 
-  if (first && refused.length === 1) {
+  function dismissAll() {
+    setListing(false);
+    dismiss(refused);
+  }
+  const retryButton = (report: RefusedWrite) =>
+    report.canRetry && <Button variant="link" label="Retry" onPress={() => retry(report)} />;
+
+  if (refused.length === 1 && !listing) {
     return (
-      <Notice
-        danger
-        icon="alert-circle-outline"
-        message={`${describe(first)} was not saved. ${first.refusal}.`}
-      >
-        <IconButton icon="close" label="Dismiss" onPress={dismiss} />
+      <Notice danger icon="alert-circle-outline" message={describe(first)}>
+        {retryButton(first)}
+        <IconButton icon="close" label="Dismiss" onPress={dismissAll} />
       </Notice>
     );
   }
+  const outcome = refused.some(({ lost }) => lost)
+    ? 'did not go as planned'
+    : `${refused.length === 1 ? 'was' : 'were'} not saved`;
   return (
-    <Notice
-      danger
-      icon="alert-circle-outline"
-      message={`${countOf(refused.length, 'change')} were not saved`}
-    >
+    <Notice danger icon="alert-circle-outline" message={`${countOf(refused.length, 'change')} ${outcome}`}>
       <Button variant="link" label="Show" onPress={() => setListing(true)} />
       {listing && (
         <Dialog title="Not saved" onDismiss={() => setListing(false)}>
-          {refused.map((refusedWrite) => (
-            <View key={keyOf(refusedWrite)}>
-              <Text variant="name">{describe(refusedWrite)}</Text>
-              <Text variant="secondary">{refusedWrite.refusal}</Text>
+          {refused.map((report) => (
+            <View key={keyOf(report)}>
+              <Text>{describe(report)}</Text>
+              {retryButton(report)}
             </View>
           ))}
-          <Button variant="soft" label="Dismiss all" onPress={dismiss} />
+          <Button variant="soft" label="Dismiss all" onPress={dismissAll} />
           <Button variant="link" label="Close" onPress={() => setListing(false)} />
         </Dialog>
       )}

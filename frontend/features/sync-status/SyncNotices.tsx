@@ -1,26 +1,49 @@
+import type { CollectionName } from '@shared-recipe-shopping/core';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useIsOffline, useSignedIn } from '@/sync/hooks';
+import { useCollection } from '@/sync/hooks';
+import { useFullStore, useLostRows, useRefusedWrites, useTrouble } from '@/sync/status-hooks';
 import { Notice } from '@/ui/Notice';
 import { layout, space } from '@/ui/theme';
 import { RefusedWrites } from './RefusedWrites';
+import { RestoreNotice } from './RestoreNotice';
+import { TroubleNotice } from './TroubleNotice';
+
+const FULL = {
+  queue: 'This device is full. Keep the app open until your changes have synced.',
+  cache: 'This device is full, so what it shows offline may be out of date.',
+};
 
 /** What the user should know about their changes' way to the server. */
 export function SyncNotices() {
-  const offline = useIsOffline();
-  const { state } = useSignedIn().sync.queue;
-  const storageFailed = useStore(state, (queue) => queue.storageFailed);
-  const refused = useStore(state, (queue) => queue.refused);
-  if (!offline && !storageFailed && refused.length === 0) return null;
+  const { trouble } = useTrouble();
+  const fullStore = useFullStore();
+  const lost = useLostRows();
+  const { refused } = useRefusedWrites();
+  if (!trouble && !fullStore && !lost && refused.length === 0) return null;
   return (
     <View style={[layout.column, styles.notices]}>
-      {offline && <Notice icon="cloud-offline-outline" message="Offline — changes will sync" />}
-      {storageFailed && (
-        <Notice danger message="This device is full. Keep the app open until your changes have synced." />
-      )}
-      {refused.length > 0 && <RefusedWrites refused={refused} />}
+      <TroubleNotice />
+      {fullStore && <Notice danger message={FULL[fullStore]} />}
+      {lost && <RestoreNotice lost={lost} />}
+      <RefusedWrites />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notices: { gap: space.s, paddingVertical: space.s } });
+/** Some rows of a collection that was never read whole must not pass for all of them. */
+export function PartlyLoaded({ name, what }: { name: CollectionName; what: string }) {
+  if (!useCollection(name).isPartial) return null;
+  return (
+    <View style={[layout.column, styles.partly]}>
+      <Notice
+        icon="hourglass-outline"
+        message={`There may be more. This device has not loaded all your ${what} yet.`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: space.s, paddingVertical: space.s },
+  partly: { paddingVertical: space.xs },
+});

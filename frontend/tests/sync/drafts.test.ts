@@ -6,7 +6,8 @@ import { DraftStore } from '@/features/recipe-drafts/draft-store';
 import { rescueIntoDrafts } from '@/features/recipe-drafts/rescue';
 import { newRecipe } from '../../../backend/tests/support/recipes';
 import stored from './stored-drafts-1.json';
-import { Device, memoryStore } from './support/device';
+import { Device } from './support/device';
+import { memoryStore } from './support/stores';
 import { startWorld } from './support/world';
 
 vi.mock('@/device/ids', () => ({ newId: () => crypto.randomUUID() }));

@@ -1,18 +1,26 @@
+import { COLLECTION_NAMES } from '@shared-recipe-shopping/core';
 import { expect, onTestFinished, test } from 'vitest';
+import { headFormat } from '@/sync/cache-format';
 import stored from './stored-format-1.json';
-import { Device, memoryStore } from './support/device';
+import { Device } from './support/device';
+import { memoryRowStore, memoryStore } from './support/stores';
+import { startWorld } from './support/world';
 
 const NO_NETWORK = {
   adapter: () => () => Promise.reject(new Error('offline')),
   openSocket: () => () => ({ close() {} }),
 };
 
-async function deviceWith({ queue, cache }) {
+async function deviceWith({ queue, cache, rows }) {
   const device = new Device(NO_NETWORK, { id: 'cook' }, 'token');
-  Object.assign(device, { queueStore: memoryStore(queue), cacheStore: memoryStore(cache) });
+  Object.assign(device, {
+    queueStore: memoryStore(queue),
+    cacheStore: memoryStore(cache),
+    rowStore: memoryRowStore(rows),
+  });
   await device.restart();
   onTestFinished(() => device.sync.stop());
-  await expect.poll(() => device.sync.collection('home', 'recipes').cache.value).toBeDefined();
+  await Promise.all(COLLECTION_NAMES.map((name) => device.sync.collection('home', name).loaded));
   return device;
 }
 
@@ -47,4 +55,44 @@ test('a torn record, an unknown write, or a record from a later release is left 
   const device = await deviceWith({ ...stored, queue: { ...stored.queue, ...strangers } });
   expect(device.sync.queue.unsent).toHaveLength(14);
   expect(Object.fromEntries(device.queueStore.records)).toMatchObject(strangers);
+});
+
+test("a later release's rows are left alone, and a damaged row makes the next read start over", async () => {
+  const later = {
+    'cache/cook/household/home/items/': '{"format":99,"value":{}}',
+    'cache/cook/household/home/items/x': '?',
+  };
+  const head = { position: { epoch: 'e', revision: 1 }, isWhole: true, included: {} };
+  const rows = {
+    ...later,
+    'cache/cook/household/home/recipes/': headFormat.encode(head),
+    'cache/cook/household/home/recipes/torn': '{"format":1,"val',
+  };
+  const device = await deviceWith({ queue: {}, cache: stored.cache, rows });
+  expect(device.sync.collection('home', 'items').snapshot).toMatchObject({ isWhole: false, rows: [] });
+  expect(device.sync.collection('home', 'recipes').snapshot).toMatchObject({
+    isWhole: true,
+    position: undefined,
+  });
+  expect(Object.fromEntries(device.rowStore.records)).toMatchObject(later);
+});
+
+test('a cache of format 1 is brought up to date and stored row by row, with nothing offered back', async () => {
+  const { devices, home, pass, callServer } = await startWorld(1);
+  const [phone] = devices;
+  phone.sync.stop();
+  await callServer('POST', `${home.path}/items`, { items: [{ id: 'milk', name: 'Oat milk' }] });
+  const key = `cache/${phone.user.id}/household/${home.id}/items`;
+  phone.rowStore.records.clear();
+  phone.cacheStore.records.set(key, stored.cache['cache/cook/household/home/items']);
+  await phone.restart();
+  await pass(1, () => false);
+  expect(phone.rows('items')).toHaveLength(4);
+  await pass(2);
+  expect(phone.rows('items')).toMatchObject([{ name: 'Oat milk' }]);
+  expect([phone.cacheStore.records.has(key), phone.rowStore.records.has(`${key}/milk`)]).toEqual([
+    false,
+    true,
+  ]);
+  expect(phone.sync.restores.state.getState()).toEqual({});
 });

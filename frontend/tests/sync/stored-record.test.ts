@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { recordFormat, storedRecord } from '@/device/stored-record';
-import { memoryStore } from './support/device';
+import { memoryStore } from './support/stores';
 
 const names = recordFormat(z.object({ names: z.array(z.string()) }), {
   upgrades: [

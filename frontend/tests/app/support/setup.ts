@@ -14,3 +14,4 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `app://${path}`,
 }));
+jest.mock('expo-sqlite', () => jest.requireActual('./fake-sqlite'));

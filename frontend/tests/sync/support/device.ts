@@ -1,31 +1,20 @@
 import { partsOf } from '@shared-recipe-shopping/core';
 import { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
 import { createApiClient } from '@/api/client';
 import { SyncClient } from '@/sync/sync-client';
-
-export function memoryStore(records = {}) {
-  const store = {
-    records: new Map(Object.entries(records)),
-    full: false,
-    get: async (key) => store.records.get(key),
-    async set(key, value) {
-      if (store.full) throw new Error('No room');
-      store.records.set(key, value);
-    },
-    remove: async (key) => void store.records.delete(key),
-    keys: async () => [...store.records.keys()],
-  };
-  return store;
-}
+import { memoryRowStore, memoryStore } from './stores';
 
 /** A real sync client with storage that outlives it. */
 export class Device {
   queueStore = memoryStore();
   cacheStore = memoryStore();
+  rowStore = memoryRowStore();
   offline = false;
   sessionEnded = false;
   intercept;
+  replies = [];
   sync;
 
   constructor(
@@ -37,7 +26,8 @@ export class Device {
   /** Closes the app, without notice, and opens it again. */
   async restart() {
     this.sync?.stop();
-    const { token, queueStore, cacheStore, network } = this;
+    const { token, cacheStore, rowStore, network } = this;
+    const queueStore = this.queueStore.asSeenFromTab();
     const onSessionEnded = () => (this.sessionEnded = true);
     this.sync = new SyncClient({
       userId: this.user.id,
@@ -47,9 +37,25 @@ export class Device {
       openSocket: network.openSocket(this),
       queryClient: new QueryClient(),
       queueStore,
+      watchQueueStore: queueStore.watch,
       cacheStore,
+      rowStore,
     });
     await this.sync.start();
+  }
+
+  /** Another tab of the same browser: a client of its own on the same storage. */
+  async openTab() {
+    const { queueStore, cacheStore, rowStore, offline } = this;
+    const tab = Object.assign(new Device(this.network, this.user, this.token), {
+      queueStore,
+      cacheStore,
+      rowStore,
+      offline,
+    });
+    onTestFinished(() => tab.sync.stop());
+    await tab.restart();
+    return tab;
   }
 
   goOffline() {
@@ -57,13 +63,24 @@ export class Device {
     this.network.dropSockets(this);
   }
 
+  get trouble() {
+    return this.sync.state.getState().trouble;
+  }
+
   get showsBanner() {
-    const { socketDown, readFailed, sendStalled } = this.sync.state.getState();
-    return socketDown || readFailed || sendStalled;
+    return this.trouble !== undefined;
   }
 
   get refusals() {
     return this.sync.queue.state.getState().refused.map(({ refusal }) => refusal);
+  }
+
+  /** The rows that have come in pages of changes since this was last called. */
+  takeRowsRead() {
+    const pages = this.replies
+      .splice(0)
+      .filter(({ label, status }) => label.includes('/changes/') && status === 200);
+    return pages.flatMap(({ data }) => JSON.parse(data).upserted);
   }
 
   rows(name) {

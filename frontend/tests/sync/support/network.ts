@@ -16,7 +16,7 @@ export class Network {
     });
   }
 
-  /** An axios adapter. `device.intercept` may answer in the server's place. */
+  /** An axios adapter. `device.intercept` gets each request's label and body, and may answer in the server's place. */
   adapter = (device) => (config) =>
     new Promise((resolve, reject) => {
       const label = `${config.method.toUpperCase()} ${config.url}`;
@@ -32,8 +32,9 @@ export class Network {
         return { status: statusCode, headers, data: body, config };
       };
       const deliver = async () => {
-        const reply = device.intercept?.(label) ?? (await reachServer());
-        this.packets.push({ device, kind: 'reply', label, deliver: () => resolve(reply), lose });
+        const reply = device.intercept?.(label, config.data) ?? (await reachServer());
+        device.replies.push({ label, ...reply });
+        this.packets.push({ device, kind: 'reply', label, deliver: () => resolve({ ...reply }), lose });
       };
       // A repeat, or a request that the client has given up on, can still arrive.
       const stray = () =>
@@ -60,6 +61,10 @@ export class Network {
 
   dropSockets(device) {
     for (const socket of this.sockets) if (socket.device === device) this.dropSocket(socket);
+  }
+
+  dropAllSockets() {
+    for (const socket of this.sockets) this.dropSocket(socket);
   }
 
   sendHeartbeats() {

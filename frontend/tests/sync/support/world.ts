@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { onTestFinished, vi } from 'vitest';
 import { householdOf } from '../../../../backend/tests/support/client';
+import { backUpInMemory, beginNewEpoch } from '../../../../backend/tests/support/restoring';
 import { startStandIn } from '../../../../backend/tests/support/stand-in';
 import { Device } from './device';
 import { Network } from './network';
@@ -52,6 +53,17 @@ export async function startWorld(deviceCount = 2) {
     return reply.body && reply.json();
   }
 
+  function restartServer() {
+    beginNewEpoch(server.context.database);
+    network.dropAllSockets();
+  }
+
+  /** Returns a function that restores the backup. */
+  async function backUp() {
+    const restore = await backUpInMemory(server.context.database);
+    return () => restore().then(() => network.dropAllSockets());
+  }
+
   for (const device of devices) {
     await device.restart();
     await Promise.all([device.sync.directory.refresh(), deliver()]);
@@ -60,5 +72,17 @@ export async function startWorld(deviceCount = 2) {
   await pass(1);
 
   const serverItems = async ({ path } = home) => (await callServer('GET', `${path}/items`)).items;
-  return { server, network, devices, home, cabin, deliver, pass, callServer, serverItems };
+  return {
+    server,
+    network,
+    devices,
+    home,
+    cabin,
+    deliver,
+    pass,
+    callServer,
+    serverItems,
+    restartServer,
+    backUp,
+  };
 }

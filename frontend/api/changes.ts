@@ -1,0 +1,21 @@
+import {
+  COLLECTIONS,
+  MINUTE,
+  type ChangesPage,
+  type CollectionName,
+  type SyncPosition,
+} from '@shared-recipe-shopping/core';
+import type { Call } from './call';
+
+/** Without a position, the read starts from nothing. */
+export const readChanges = <Name extends CollectionName>(
+  householdId: string,
+  name: Name,
+  position: SyncPosition | undefined,
+  writers: string[],
+): Call<ChangesPage<Name>> => ({
+  url: `/households/${householdId}/changes/${COLLECTIONS[name].path}`,
+  params: { ...position, writers: writers.join() },
+  // One recipe can be larger than a page, and a slow link must still get it through.
+  ...(name === 'recipes' && { timeout: MINUTE }),
+});

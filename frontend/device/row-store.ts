@@ -1,0 +1,56 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { serverKeyPrefix } from './chosen-server';
+import { endOf, type RowStore } from './row-store-port';
+
+const UNDER_PREFIX = 'from records where key >= ? and key < ?';
+
+let opened: SQLiteDatabase | undefined;
+let lastCall: Promise<unknown> = Promise.resolve();
+
+async function open() {
+  const database = await openDatabaseAsync(`${await serverKeyPrefix()}rows.sqlite`);
+  // What a user has signed out of must not linger in free pages.
+  await database.execAsync(`pragma secure_delete = on;
+    create table if not exists records (key text primary key, text text not null)`);
+  return database;
+}
+
+/** The connection is shared, so a call made during another's transaction would become part of it. */
+function inTurn<Result>(call: (database: SQLiteDatabase) => Promise<Result>) {
+  const result = lastCall.then(async () => call((opened ??= await open())));
+  lastCall = result.catch(() => {});
+  return result;
+}
+
+export const rowStore: RowStore = {
+  readUnder: (prefix) =>
+    inTurn(async (database) => {
+      const records = await database.getAllAsync<{ key: string; text: string }>(
+        `select key, text ${UNDER_PREFIX}`,
+        [prefix, endOf(prefix)],
+      );
+      return records.map(({ key, text }) => [key, text]);
+    }),
+
+  change: (prefix, batchFor) =>
+    inTurn((database) =>
+      database.withTransactionAsync(async () => {
+        const head = await database.getFirstAsync<{ text: string }>(
+          'select text from records where key = ?',
+          [prefix],
+        );
+        const { replaces, changes } = batchFor(head?.text);
+        if (replaces) await database.runAsync(`delete ${UNDER_PREFIX}`, [prefix, endOf(prefix)]);
+        // As one JSON text each, so that a batch costs the same few native calls however large it is.
+        const removed = changes.flatMap(([key, text]) => (text === null ? [key] : []));
+        const written = changes.filter(([, text]) => text !== null);
+        await database.runAsync('delete from records where key in (select value from json_each(?))', [
+          JSON.stringify(removed),
+        ]);
+        await database.runAsync(
+          'insert or replace into records select value ->> 0, value ->> 1 from json_each(?)',
+          [JSON.stringify(written)],
+        );
+      }),
+    ),
+};

@@ -1,0 +1,55 @@
+import { SECOND, type CollectionName } from '@shared-recipe-shopping/core';
+import type { Collection } from './collection';
+import { includes } from './snapshot';
+import type { QueuedWrite, WriteQueue } from './write-queue';
+
+// How long a push may take to confirm a write before the app reads instead.
+const CONFIRM_TIME = 2 * SECOND;
+// While the cache cannot be saved, accepted writes must not take the room that unsent ones need.
+const MOST_KEPT_FOR_CACHE = 500;
+
+/** Takes a write out of the queue once the stored cache has it, so that a restart loses nothing from view. */
+export class Settler {
+  private timer?: ReturnType<typeof setTimeout>;
+  private stopped = false;
+
+  constructor(
+    private readonly queue: WriteQueue,
+    private readonly changedBy: (queued: QueuedWrite) => Collection<CollectionName>[],
+  ) {}
+
+  dropSettled() {
+    const { accepted } = this.queue;
+    const isSettled = (queued: QueuedWrite, index: number) =>
+      this.changedBy(queued).every(({ stored, snapshot }) =>
+        includes(
+          stored.hasFailed && index < accepted.length - MOST_KEPT_FOR_CACHE ? snapshot : stored.saved,
+          queued,
+        ),
+      );
+    this.queue.remove(accepted.filter(isSettled));
+  }
+
+  /** Reads the collections whose accepted writes no push has confirmed, as in a household that is not the active one. */
+  confirmSoon() {
+    this.dropSettled();
+    if (this.stopped || this.queue.accepted.length === 0) return;
+    this.timer ??= setTimeout(async () => {
+      const behind = new Set(
+        this.queue.accepted.flatMap((queued) =>
+          this.changedBy(queued).filter(({ snapshot }) => !includes(snapshot, queued)),
+        ),
+      );
+      await Promise.allSettled([...behind].map((collection) => collection.refresh()));
+      this.timer = undefined;
+      if (this.stopped) return;
+      if (behind.size > 0) this.confirmSoon();
+      else this.dropSettled();
+    }, CONFIRM_TIME);
+  }
+
+  stop() {
+    this.stopped = true;
+    clearTimeout(this.timer);
+  }
+}

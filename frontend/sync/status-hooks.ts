@@ -1,0 +1,63 @@
+import { use } from 'react';
+import { useStore } from 'zustand';
+import { newId } from '@/device/ids';
+import { HouseholdContext, useCollection, useHousehold, useSignedIn, useSubmit } from './hooks';
+import { planPutBack } from './put-back';
+import type { LostRows } from './restore-records';
+import type { RefusedWrite } from './write-queue';
+
+/** Why changes are not flowing, if they are not. */
+export function useTrouble() {
+  const { sync } = useSignedIn();
+  return {
+    trouble: useStore(sync.state, ({ trouble }) => trouble),
+    setAside: (reason: string) => sync.sender.setAside(reason),
+  };
+}
+
+/** Which of its stores the device has no room in. */
+export function useFullStore() {
+  const { sync } = useSignedIn();
+  const queueFailed = useStore(sync.queue.state, ({ storageFailed }) => storageFailed);
+  const cacheFailed = useStore(sync.state, (state) => state.cacheFailed);
+  return queueFailed ? 'queue' : cacheFailed ? 'cache' : undefined;
+}
+
+/** The writes that were not saved, or not whole, in any household. */
+export function useRefusedWrites() {
+  const { sync } = useSignedIn();
+  return {
+    refused: useStore(sync.queue.state, ({ refused }) => refused),
+    dismiss: (reports: RefusedWrite[]) => sync.queue.remove(reports),
+    retry: (report: RefusedWrite) => sync.retry(report),
+  };
+}
+
+/** Defined from the time that a restore of the active household is noticed until the user has dealt with it. */
+export function useLostRows() {
+  const householdId = use(HouseholdContext)?.id ?? '';
+  return useStore(useSignedIn().sync.restores.state, (records) => records[householdId]);
+}
+
+export function usePutBack(lost: LostRows) {
+  const { restores } = useSignedIn().sync;
+  const { id } = useHousehold();
+  const submit = useSubmit();
+  const current = {
+    items: useCollection('items').rows,
+    savedLists: useCollection('savedLists').rows,
+    recipes: useCollection('recipes').rows,
+  };
+  const { names, writes } = planPutBack(lost, current, newId);
+  const dismiss = () => restores.forget(id);
+  return {
+    names,
+    dismiss,
+    /** Returns a message when a limit keeps something out. That stays on offer. */
+    putBack() {
+      const problem = writes.map(submit).find(Boolean);
+      if (!problem) dismiss();
+      return problem;
+    },
+  };
+}
