@@ -1,4 +1,4 @@
-import type { ItemFrequency, NameCount } from '../api/shopping';
+import type { ItemFrequency, NameCount, NewItem } from '../api/shopping';
 import { DAY } from '../durations';
 import { LIMITS } from '../limits';
 import { foodOf } from '../quantities/show-ingredient';
@@ -7,15 +7,21 @@ import { compareText, foldForSearch, toNameKey } from '../text';
 const HALF_LIFE_DAYS = 30;
 const MAX_SUGGESTIONS = 5;
 
-/** What an item is counted under: its food, without the note. */
-export const suggestionKey = (name: string) => toNameKey(foodOf(name));
+type Added = Pick<NewItem, 'name' | 'sourceRecipeId'>;
+
+/** The food without its note. A typed name such as "Card for Gran" has a note only after a comma or in brackets. */
+const learntName = ({ name, sourceRecipeId }: Added) =>
+  sourceRecipeId || /[,(]/.test(name) ? foodOf(name) : name;
+
+/** What an item is counted under. */
+export const suggestionKey = (item: Added) => toNameKey(learntName(item));
 
 /** The frequencies that change when these items are added. `known` must hold those with their suggestion keys. */
-export function countAdds(known: ItemFrequency[], added: { name: string }[], at: string): ItemFrequency[] {
+export function countAdds(known: ItemFrequency[], added: Added[], at: string): ItemFrequency[] {
   const before = new Map(known.map((frequency) => [frequency.nameKey, frequency]));
   const counted = new Map<string, ItemFrequency>();
-  for (const { name } of added) {
-    const food = foodOf(name);
+  for (const item of added) {
+    const food = learntName(item);
     const nameKey = toNameKey(food);
     const { count = 0, displayName = food } = counted.get(nameKey) ?? before.get(nameKey) ?? {};
     counted.set(nameKey, { nameKey, displayName, count: count + 1, lastAddedAt: at });
@@ -84,7 +90,7 @@ export function suggestItems(
   const suggestions: ItemFrequency[] = [];
   for (const { frequency } of ranked) {
     const food = frequency.nameKey;
-    if (!listed.some((name) => name.includes(food) && suggestionKey(name) === food))
+    if (!listed.some((name) => name.includes(food) && toNameKey(foodOf(name)) === food))
       suggestions.push(frequency);
     if (suggestions.length === MAX_SUGGESTIONS) break;
   }

@@ -73,8 +73,14 @@ test('however items are added, each food stands together, in the order in which 
 });
 
 test('suggestions learn only the food', () => {
-  const added = [{ name: 'Garlic, finely chopped' }, { name: 'garlic (crushed)' }];
+  const added = [
+    { name: 'Garlic, finely chopped' },
+    { name: 'garlic (crushed)' },
+    { name: 'garlic finely sliced', sourceRecipeId: 'stew' },
+    { name: 'Card for Gran' },
+  ];
   expect(countAdds([], added, 'now')).toEqual([
-    { nameKey: 'garlic', displayName: 'Garlic', count: 2, lastAddedAt: 'now' },
+    { nameKey: 'garlic', displayName: 'Garlic', count: 3, lastAddedAt: 'now' },
+    { nameKey: 'card for gran', displayName: 'Card for Gran', count: 1, lastAddedAt: 'now' },
   ]);
 });

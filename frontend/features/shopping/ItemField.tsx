@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   input: {
     maxHeight: 112,
+    lineHeight: 22,
     // Round on one line, with corners that leave room for several.
     borderRadius: 24,
     // Phones grow the field with its text by themselves.

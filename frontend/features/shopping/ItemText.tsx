@@ -13,6 +13,7 @@ interface Props {
 /** The food and its note on the left, and the amount always at the top right, over its hint. */
 export function ItemText({ shown: { food, afterFood, amount, hint, hasUnscaled }, source, bought }: Props) {
   const struck = bought && styles.struck;
+  const toBuyHint = !bought && hint;
   return (
     <View style={layout.grow}>
       <View style={styles.line}>
@@ -26,13 +27,13 @@ export function ItemText({ shown: { food, afterFood, amount, hint, hasUnscaled }
         </Text>
         {amount ? <Text style={[styles.first, styles.amount, struck]}>{amount}</Text> : null}
       </View>
-      {source || hint || hasUnscaled ? (
-        <View style={styles.line}>
-          <Text variant="secondary" numberOfLines={1} style={[layout.grow, styles.second]}>
+      {source || toBuyHint || hasUnscaled ? (
+        <View style={[styles.line, styles.wrapping]}>
+          <Text variant="secondary" numberOfLines={1} style={[styles.second, styles.source]}>
             {source}
           </Text>
           {hasUnscaled && <NotScaled partly={Boolean(amount)} />}
-          {hint ? <Text style={[styles.second, styles.hint, struck]}>{hint}</Text> : null}
+          {toBuyHint ? <Text style={[styles.second, styles.hint]}>{toBuyHint}</Text> : null}
         </View>
       ) : null}
     </View>
@@ -40,11 +41,13 @@ export function ItemText({ shown: { food, afterFood, amount, hint, hasUnscaled }
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
+  line: { flexDirection: 'row', alignItems: 'flex-start', columnGap: space.s },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  source: { flexGrow: 1, flexBasis: 72, minWidth: 0 },
   first: { lineHeight: 20 },
   second: { lineHeight: 18 },
   note: { fontWeight: '400' },
-  amount: { maxWidth: '45%', textAlign: 'right' },
-  hint: { maxWidth: '60%', textAlign: 'right' },
+  amount: { maxWidth: '55%', textAlign: 'right' },
+  hint: { maxWidth: '100%', textAlign: 'right' },
   struck: { color: colors.secondary, textDecorationLine: 'line-through' },
 });

@@ -26,7 +26,9 @@ interface Props {
 
 /** Says how the text will be added, and which of it is on the list already. */
 export function TypedReading({ items, listed, listedAs, onAddAsName }: Props) {
-  const repeated = [...new Set(items.flatMap(({ name }) => rowsOfFood(listed, name)))];
+  // One item is shown every row of its food. Of several, one row each is enough.
+  const rowsEach = items.length > 1 ? 1 : Infinity;
+  const repeated = [...new Set(items.flatMap(({ name }) => rowsOfFood(listed, name).slice(0, rowsEach)))];
   const [first] = items;
   return (
     <>

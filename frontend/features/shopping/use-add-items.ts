@@ -21,7 +21,7 @@ export function useAddItems() {
     for (const seen of chunk(added, ROWS_PER_WRITE)) submit({ type: 'removeItems', seen });
     submit({
       type: 'uncountNames',
-      names: items.map(({ name }) => ({ nameKey: suggestionKey(name), count: 1 })),
+      names: items.map((item) => ({ nameKey: suggestionKey(item), count: 1 })),
     });
   }
 
