@@ -5,8 +5,8 @@ const MOST_DURATIONS = 3;
 const LONGEST_SEC = 72 * 3600;
 
 const UNITS: [seconds: number, words: string][] = [
-  [3600, 'h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae]|uur|uren|tim(?:me|mar|en?)|godzin[yę]?|tuntia?'],
-  [60, 'mins?|mn|minut(?:es?|en|er|os?|[iyę])?|minuut|minuuttia'],
+  [3600, 'h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae]|uur|uren|tim(?:me|mar|er)|godzin[yę]?|tuntia?|час(?:а|ов)?|ώρ(?:α|ες)'],
+  [60, 'mins?|mn|min[uú]t(?:es?|en|t?er|os?|[iyę])?|minuut(?:tia)?|perc(?:ig|et)?|минут[уы]?|λεπτ[άό]'],
   [1, 'secs?|seconds?|sek|sekund(?:en?|er|y)?|second(?:es?|en|i)|segundos?'],
 ];
 const COUNTS: Record<string, number> = {
@@ -36,6 +36,9 @@ const COUNTS: Record<string, number> = {
   thirty: 30,
   forty: 40,
 };
+
+// Only these follow a count in words: "a second batch" and "a timer" are no times.
+const AFTER_WORDS = /^(hours?|min(ute)?s?|seconds)$/;
 
 const COUNT = [
   String.raw`(?:\d{1,3}(?: |-| and ))?\d/\d`,
@@ -71,8 +74,7 @@ export function durationsIn(stepText: string): number[] {
     const [whole, count = '', ...units] = match;
     const half = units.pop() ? 0.5 : 0;
     const unit = UNITS[units.findIndex(Boolean)]?.[0] ?? 0;
-    // "A second batch" is no time.
-    if (unit === 1 && /^a/.test(count)) continue;
+    if (/^\D/.test(count) && !AFTER_WORDS.test(units.find(Boolean) ?? '')) continue;
     const seconds = Math.round((countOf(count) + half) * unit);
     const end = match.index + whole.length;
     const previous = durations.at(-1);

@@ -28,6 +28,7 @@ test.each([
   ['Sjud i 10 minuter', [10]],
   ['Add 2 minced cloves and 3 handfuls of rice', []],
   ['Fry a second batch for a few minutes', []],
+  ['Add the eggs one at a time, fold 1 more time, and set a timer', []],
   ['Use 2 or 3 eggs', []],
   ['It keeps for 3 days', []],
   ['Wait 0 minutes', []],
