@@ -1,4 +1,4 @@
-import { foldForSearch, toNameKey } from '../text';
+import { foldForSearch } from '../text';
 
 // How these letters are written on a keyboard that lacks them.
 const TWO_LETTERS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
@@ -19,8 +19,9 @@ const withPlainSigns = (text: string) => text.replace(/['‘’ʼ`´]/g, '').rep
 
 /** "Käse" gives "kase" and "kaese". */
 function spellingsOf(text: string) {
-  const spelledOut = toNameKey(text).replace(/[äöüåø]/g, (letter) => TWO_LETTERS[letter] ?? letter);
-  return [...new Set([text, spelledOut].map(foldForSearch))];
+  const lower = text.normalize('NFC').toLowerCase();
+  const spelledOut = lower.replace(/[äöüåø]/g, (letter) => TWO_LETTERS[letter] ?? letter);
+  return [...new Set([lower, spelledOut])].map(foldForSearch);
 }
 
 /** Text as `wordPatterns` looks through it. */
