@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onSignOut } from '@/session/lifecycle';
 import { useOpenScreen } from '@/ui/navigation';
 import { layout, space } from '@/ui/theme';
+import { lastToFinish } from './timer';
 import { forgetTimers, useTimerStore } from './timer-store';
 import { FinishedTimerCard } from './TimerCard';
 import { useTimerClock } from './use-timer-clock';
@@ -19,7 +20,7 @@ onSignOut(({ forced }) => forced || forgetTimers());
  */
 export function TimerAlerts() {
   useTimerClock();
-  const finished = useTimerStore(({ timers }) => timers.findLast(({ state }) => state === 'done'));
+  const finished = useTimerStore(({ timers }) => lastToFinish(timers));
   const isListed = useOpenScreen() === 'Timers';
   const insets = useSafeAreaInsets();
 

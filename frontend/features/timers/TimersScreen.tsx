@@ -4,7 +4,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/Screen';
 import { AlertNotice } from './AlertNotice';
 import { NewTimerDialog } from './NewTimerDialog';
-import { isUnfinished } from './timer';
+import { isUnfinished, lastToFinish } from './timer';
 import { useTimerStore } from './timer-store';
 import { FinishedTimerCard, TimerCard } from './TimerCard';
 
@@ -12,7 +12,7 @@ export function TimersScreen() {
   const timers = useTimerStore((store) => store.timers);
   const finished = timers.filter(({ state }) => state === 'done');
   const unfinished = timers.filter(isUnfinished);
-  const lastFinished = finished.at(-1);
+  const lastFinished = lastToFinish(timers);
   const [creating, setCreating] = useState(false);
 
   return (
@@ -32,7 +32,7 @@ export function TimersScreen() {
           hint="Start one here, or from a step of a recipe."
         />
       )}
-      {finished.slice(0, -1).map((timer) => (
+      {finished.filter((timer) => timer !== lastFinished).map((timer) => (
         <FinishedTimerCard key={timer.id} timer={timer} />
       ))}
       {unfinished.length > 0 && <AlertNotice />}

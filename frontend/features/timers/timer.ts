@@ -1,4 +1,5 @@
 import { DAY, MINUTE, SECOND } from '@shared-recipe-shopping/core';
+import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
 // iOS keeps 64 pending alerts for an app, and some Android phones show 24 notifications.
@@ -26,6 +27,8 @@ export const isTicking = (timer: Timer): timer is Timer & { endsAt: number } =>
   timer.state === 'running' && timer.endsAt !== null;
 
 export const isUnfinished = ({ state }: Timer) => state === 'running' || state === 'paused';
+
+export const lastToFinish = (timers: Timer[]) => maxBy(timers.filter(({ state }) => state === 'done'), 'endsAt');
 
 export const secondsLeft = (timer: Timer, now: number) =>
   isTicking(timer) ? Math.max(0, Math.ceil((timer.endsAt - now) / SECOND)) : timer.remainingSec;

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@shared-recipe-shopping/core';
 import { useEffect } from 'react';
 import { reportError } from '@/device/crash-reports';
 import { ring, silence } from '@/device/timer-sound';
+import { lastToFinish } from './timer';
 import { useTimerStore } from './timer-store';
 
 const RINGS_FOR = MINUTE;
@@ -9,9 +10,7 @@ const RINGS_EVERY = 4 * SECOND;
 
 /** Sounds until every finished timer is dismissed, or ended a minute ago. */
 export function useRinging() {
-  const lastEnd = useTimerStore(({ timers }) =>
-    Math.max(0, ...timers.map(({ state, endsAt }) => (state === 'done' ? (endsAt ?? 0) : 0))),
-  );
+  const lastEnd = useTimerStore(({ timers }) => lastToFinish(timers)?.endsAt ?? 0);
 
   useEffect(() => {
     const isRinging = () => Date.now() < lastEnd + RINGS_FOR;

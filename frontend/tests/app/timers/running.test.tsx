@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { startTimer } from '@/features/timers/alert-access';
 import { LiveTimerModule, notifications, phone } from '../support/fake-phone';
 import { launch, newTimer, NOON, press, returnToApp, wait } from './kitchen';
 
@@ -92,6 +94,20 @@ test('a finished timer sounds until it is dismissed', async () => {
   expect(phone.isSounding).toBe(false);
   await wait(60);
   expect(phone.rings).toBe(3);
+});
+
+test('the banner names the timer that is ringing, also when it was started first', async () => {
+  await launch(<View />);
+  act(() => {
+    startTimer({ label: 'Stew', durationSec: 600, recipeId: null });
+    startTimer({ label: 'Eggs', durationSec: 60, recipeId: null });
+  });
+  await wait(60);
+  expect(screen.getByText('Eggs')).toBeVisible();
+  await wait(540);
+  await press('Dismiss Stew');
+  expect(screen.getByText('Eggs')).toBeVisible();
+  expect(phone.isSounding).toBe(false);
 });
 
 test('undo brings a cancelled timer back in its place, as if it had run on', async () => {
