@@ -1,7 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
-import { withinHermes } from './eslint.hermes.js';
+import { phoneRules } from './eslint.phones.js';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'frontend/ios', 'frontend/android', 'test-results']),
@@ -20,5 +20,5 @@ export default defineConfig(
     files: ['frontend/**/*.js', 'frontend/tests/**'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
-  withinHermes,
+  phoneRules,
 );

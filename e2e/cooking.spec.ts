@@ -40,7 +40,10 @@ test('a recipe keeps the screen on, and a timer stays with its step when another
   await expect.poll(wakeLocks).toBe(0);
 });
 
-test('a finished timer covers no header, and is in sight on a scrolled Timers tab', async ({ family, phoneOf }) => {
+test('a finished timer covers no header, and is in sight on a scrolled Timers tab', async ({
+  family,
+  phoneOf,
+}) => {
   const steps = stepsOf('Blend for 30 seconds.', ...Array.from({ length: 8 }, () => ['Wait', 60]));
   const { page } = await onRecipe({ family, phoneOf }, { steps });
   for (const step of await rowsOf(page, 'Steps').all()) await startTimer(step);
@@ -58,7 +61,10 @@ test('a finished timer covers no header, and is in sight on a scrolled Timers ta
   await expect(dismiss).toBeInViewport();
 });
 
-test('an upright photo that failed to load is tried again, and can be seen whole', async ({ family, phoneOf }) => {
+test('an upright photo that failed to load is tried again, and can be seen whole', async ({
+  family,
+  phoneOf,
+}) => {
   const recipe = await recipeIn(family.home, family.second);
   await uploadPhoto(family.second, recipe, picture(300, 600).jpeg());
   const page = await recipesTab(phoneOf, family.first);

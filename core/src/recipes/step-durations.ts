@@ -5,7 +5,10 @@ const MOST_DURATIONS = 3;
 const LONGEST_SEC = 72 * 3600;
 
 const UNITS: [seconds: number, words: string][] = [
-  [3600, 'h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae]|uur|uren|tim(?:me|mar|er)|godzin[yę]?|tuntia?|час(?:а|ов)?|ώρ(?:α|ες)'],
+  [
+    3600,
+    'h|hrs?|hours?|std|stunden?|heures?|horas?|or[ae]|uur|uren|tim(?:me|mar|er)|godzin[yę]?|tuntia?|час(?:а|ов)?|ώρ(?:α|ες)',
+  ],
   [60, 'mins?|mn|min[uú]t(?:es?|en|t?er|os?|[iyę])?|minuut(?:tia)?|perc(?:ig|et)?|минут[уы]?|λεπτ[άό]'],
   [1, 'secs?|seconds?|sek|sekund(?:en?|er|y)?|second(?:es?|en|i)|segundos?'],
 ];

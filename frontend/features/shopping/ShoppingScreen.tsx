@@ -29,7 +29,7 @@ function ShoppingList() {
       <AddItemField toBuy={toBuy} />
       {rows.length === 0 ? (
         // In a scroll view, so that a tap on it closes the keyboard.
-        <ScrollView contentContainerStyle={styles.empty}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
           {loaded ? (
             <EmptyState icon="cart-outline" title="Your list is empty — add an item or a recipe">
               <InviteButton />

@@ -32,9 +32,11 @@ export function TimersScreen() {
           hint="Start one here, or from a step of a recipe."
         />
       )}
-      {finished.filter((timer) => timer !== lastFinished).map((timer) => (
-        <FinishedTimerCard key={timer.id} timer={timer} />
-      ))}
+      {finished
+        .filter((timer) => timer !== lastFinished)
+        .map((timer) => (
+          <FinishedTimerCard key={timer.id} timer={timer} />
+        ))}
       {unfinished.length > 0 && <AlertNotice />}
       {unfinished.map((timer) => (
         <TimerCard key={timer.id} timer={timer} />

@@ -28,7 +28,11 @@ export const isTicking = (timer: Timer): timer is Timer & { endsAt: number } =>
 
 export const isUnfinished = ({ state }: Timer) => state === 'running' || state === 'paused';
 
-export const lastToFinish = (timers: Timer[]) => maxBy(timers.filter(({ state }) => state === 'done'), 'endsAt');
+export const lastToFinish = (timers: Timer[]) =>
+  maxBy(
+    timers.filter(({ state }) => state === 'done'),
+    'endsAt',
+  );
 
 export const secondsLeft = (timer: Timer, now: number) =>
   isTicking(timer) ? Math.max(0, Math.ceil((timer.endsAt - now) / SECOND)) : timer.remainingSec;

@@ -1,4 +1,4 @@
-// The type check, Node and browsers all accept these, so a use would fail only on a phone.
+// The type check, Node and browsers accept all of this, so it would fail only on a phone.
 const message = 'Hermes, the JavaScript engine of the phone app, does not have this.';
 
 const METHODS = [
@@ -36,7 +36,7 @@ const STATICS = {
 const ITERATOR_SOURCE = '/^(keys|values|entries|matchAll)$/';
 const ITERATOR_HELPER = '/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/';
 
-export const withinHermes = {
+export const phoneRules = {
   files: ['core/src/**', 'frontend/**/*.{ts,tsx}'],
   ignores: ['frontend/tests/**', '**/*.web.{ts,tsx}'],
   rules: {
@@ -52,6 +52,16 @@ export const withinHermes = {
       {
         selector: `MemberExpression[property.name=${ITERATOR_HELPER}][object.callee.property.name=${ITERATOR_SOURCE}][object.callee.object.name!='Object']`,
         message: `${message} Spread the iterator into an array first.`,
+      },
+      {
+        selector:
+          "JSXOpeningElement[name.name=/^(ScrollView|FlatList)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+        message: 'Add keyboardShouldPersistTaps="handled", or a tap on a button only closes the keyboard.',
+      },
+      {
+        selector: "ImportSpecifier[imported.name='Surface']",
+        message:
+          "Use a View. On iOS, Paper's Surface is two views, and zIndex and maxWidth reach only the inner one.",
       },
     ],
   },
