@@ -82,17 +82,20 @@ export function updateUser(user: User, databaseId = current()?.databaseId) {
   if (changed) void inTurn(() => storeUser(changed));
 }
 
-async function resumeIfAccepted() {
+/** Opens a suspended session once the server accepts it, or has a real reason to end it. */
+async function retrySuspended() {
   const { token } = await readStoredSession();
-  if (!token) return;
-  await createApiClient({ origin: serverOrigin(), token })(accountCalls.checkSession());
-  await inTurn(() => storedNotice.remove().then(adoptStored));
+  const resume = () => void inTurn(() => storedNotice.remove().then(adoptStored));
+  const onSessionEnded = (refusal?: TokenRefusal) =>
+    isSuspension(noticeOf(refusal, 0)) ? undefined : resume();
+  await createApiClient({ origin: serverOrigin(), token, onSessionEnded })(accountCalls.checkSession());
+  resume();
 }
 
 /** Asks the server how the session stands: whether it lasts, and the user's name and address. */
 export const refreshUser = oneAtATime(async () => {
   const { signedIn: asking, endedByServer } = useSession.getState();
-  if (!asking) return isSuspension(endedByServer) ? resumeIfAccepted().catch(() => {}) : undefined;
+  if (!asking) return isSuspension(endedByServer) ? retrySuspended().catch(() => {}) : undefined;
   const reply = await asking.api(accountCalls.checkSession()).catch(() => undefined);
   // A reply that was on its way during a change would undo it.
   if (current() !== asking) return;
@@ -110,7 +113,7 @@ async function adoptStored() {
     await removeDataOf({ userId: signedIn.user.id, keepUnsent: true, forced: true });
   }
   if (current()) return void (user && show({ user, databaseId }));
-  const endedByServer = await storedNotice.read();
+  const endedByServer = await storedNotice.read().catch(() => undefined);
   if (token && user && !isSuspension(endedByServer)) await open({ token, user, databaseId });
   else useSession.setState({ endedByServer });
 }

@@ -22,11 +22,19 @@ interface Props {
   submit(code: string): Promise<unknown>;
   /** What cannot be undone waits for a tap, rather than following the code's last character. */
   irreversible?: boolean;
-  /** Further fields, between the code and the button. */
-  children?: ReactNode;
+  /** A further field, between the code and the button. */
+  extraField?(submit: () => void): ReactNode;
 }
 
-export function CodeForm({ request, resend, onResent, submitLabel, submit, irreversible, children }: Props) {
+export function CodeForm({
+  request,
+  resend,
+  onResent,
+  submitLabel,
+  submit,
+  irreversible,
+  extraField,
+}: Props) {
   const [refusal, setRefusal] = useState<{ message: string; until?: number }>();
   const [metLimit, setMetLimit] = useState(false);
   const error = useFailureText(refusal?.message, refusal?.until);
@@ -107,7 +115,7 @@ export function CodeForm({ request, resend, onResent, submitLabel, submit, irrev
           <Button variant="soft" pill label="Enter the long code" onPress={() => startOver(true)} />
         </>
       )}
-      {children}
+      {extraField?.(() => send(field.code))}
       <Button
         variant={irreversible ? 'danger' : 'green'}
         pill

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
 import type { CodeRequest } from './code-request';
 import { useFailureText } from './wait';
 
@@ -33,7 +34,14 @@ export function SendCodeButtons({ firstCode: { busy, enterEarlierCode }, onSend 
   return (
     <>
       <Button variant="green" pill label="Send code" busy={busy} onPress={onSend} />
-      {enterEarlierCode && <Button variant="link" label="I already have a code" onPress={enterEarlierCode} />}
+      {enterEarlierCode && (
+        <>
+          <Text variant="secondary" centred>
+            Look in your mailbox: the newest mail may have a code that works.
+          </Text>
+          <Button variant="link" label="I already have a code" onPress={enterEarlierCode} />
+        </>
+      )}
     </>
   );
 }

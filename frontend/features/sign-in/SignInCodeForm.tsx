@@ -40,20 +40,23 @@ export function SignInCodeForm({ request, onResent }: Props) {
       onResent={onResent}
       submitLabel="Sign in"
       submit={submit}
-    >
-      {invitation && (
-        <TextField
-          label="Invite code"
-          hint="New accounts on this server need an invitation. Any member finds the code in Household settings."
-          value={invitation.typed}
-          error={invitation.error}
-          autoFocus
-          autoCapitalize="characters"
-          autoCorrect={false}
-          autoComplete="off"
-          onChangeText={(typed) => setInvitation({ typed })}
-        />
-      )}
-    </CodeForm>
+      extraField={(send) =>
+        invitation && (
+          <TextField
+            label="Invite code"
+            hint="New accounts on this server need an invitation. Any member finds the code in Household settings."
+            value={invitation.typed}
+            error={invitation.error}
+            autoFocus
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="go"
+            onChangeText={(typed) => setInvitation({ typed })}
+            onSubmitEditing={send}
+          />
+        )
+      }
+    />
   );
 }

@@ -217,3 +217,15 @@ test("a session that ended only by a server's clock that is ahead comes back whe
     endedByServer: undefined,
   });
 });
+
+test('such a session goes for good if it is ended meanwhile', async () => {
+  const app = await signedInWithData();
+  const endedAt = new Date(Date.now() + 90 * DAY).toISOString();
+  for (const reason of ['idle', 'endedElsewhere']) {
+    refuseToken({ ended: { reason, endedAt } });
+    await app.returnToApp();
+  }
+  await app.returnToApp();
+  expect(app.useSession.getState().endedByServer.reason).toBe('endedElsewhere');
+  expect([device.secure.size, device.large.size]).toEqual([0, 0]);
+});
