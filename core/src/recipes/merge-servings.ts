@@ -1,4 +1,5 @@
 import type { Ingredient, RecipeContent } from '../api/recipes';
+import { mergeNameKey } from '../quantities/list-items';
 import { scaledRow } from '../quantities/scale-row';
 import { isSame, mapVersions, type Versions } from './merge-rows';
 
@@ -22,14 +23,25 @@ function withAmountOf(led: Ingredient, row: Ingredient) {
 }
 
 /** The rows of `own` for the servings of `leader`: with its amounts where `follows`, and otherwise scaled. */
-export const forServingsOf = (
-  leader: Amounts,
-  own: Amounts,
-  follows: (row: Ingredient) => boolean = () => true,
-) =>
+const forServingsOf = (leader: Amounts, own: Amounts, follows: (row: Ingredient) => boolean) =>
   own.ingredients.map((row) => {
     const led = rowIn(leader, row.id);
     return led && follows(row) ? withAmountOf(led, row) : scaledRow(row, own.servings, leader.servings);
+  });
+
+const withoutFigures = (name: string) => name.replace(/\p{N}[\p{N}.,/ ]*/gu, '');
+
+/** Whether two names differ in nothing but the amounts that they hold, as "juice of 2 lemons" does. */
+const isSameFood = (a: Ingredient, b: Ingredient) =>
+  withoutFigures(a.name) === withoutFigures(b.name) ||
+  (!isSame(amountOf(a), amountOf(b)) && mergeNameKey(a) === mergeNameKey(b));
+
+/** The rows of `own` with all the amounts of `leader`, those in names included. A row that it lacks is scaled. */
+export const withAmountsOf = (leader: Amounts, own: Amounts) =>
+  own.ingredients.map((row) => {
+    const led = rowIn(leader, row.id);
+    if (!led) return scaledRow(row, own.servings, leader.servings);
+    return isSameFood(row, led) ? led : withAmountOf(led, row);
   });
 
 const measuredRows = ({ ingredients }: Amounts) => ingredients.filter((row) => row.quantity !== null);
@@ -59,7 +71,7 @@ export function mergeServings(versions: Versions<Amounts>): {
   const laterLeads = later.servings !== base.servings;
   const [leader, follower] = laterLeads ? [later, earlier] : [earlier, later];
   if (follower.servings !== base.servings || (writesAmounts(follower, base) && !isRescaled(leader, base))) {
-    const following = { base: forServingsOf(later, base), earlier: forServingsOf(later, earlier) };
+    const following = { base: withAmountsOf(later, base), earlier: withAmountsOf(later, earlier) };
     const lost = { servings: earlier.servings, ingredients: earlier.ingredients };
     return { servings: later.servings, ingredients: { ...ingredients, ...following }, lost };
   }

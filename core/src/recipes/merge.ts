@@ -3,7 +3,7 @@ import { isHeading } from '../quantities/headings';
 import { scaledRow } from '../quantities/scale-row';
 import { labelKey } from './labels';
 import { mapVersions, mergeRows, mergeValue, type Versions } from './merge-rows';
-import { forServingsOf, mergeServings } from './merge-servings';
+import { withAmountsOf, mergeServings } from './merge-servings';
 
 const numbered = <Row>(steps: Row[]) => steps.map((step, order) => ({ ...step, order }));
 
@@ -45,7 +45,7 @@ export function puttingBack(content: RecipeContent, lost: Overwritten): Partial<
     case 'title':
       return { title: lost.title };
     case 'amounts':
-      return { servings: lost.servings, ingredients: forServingsOf(lost, content) };
+      return { servings: lost.servings, ingredients: withAmountsOf(lost, content) };
     case 'ingredient': {
       const row = scaledRow(lost.row, lost.servings, content.servings);
       return { ingredients: withRow(content.ingredients, row, lost.index) };

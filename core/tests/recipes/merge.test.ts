@@ -116,6 +116,14 @@ test('a second measure in a name stays true to its amount', () => {
   const [base, earlier] = [cups(2, 'flour (250 g)', 4), cups(4, 'flour (500 g)', 8)];
   const mergedWith = (later) => mergeRecipes({ base, earlier, later }).content;
   expect(mergedWith(cups(2, 'flour (250 g)', 6))).toEqual(cups(2, 'flour (250 g)', 6));
+  const lemons = (count, servings) => ({
+    ...CAKE,
+    servings,
+    ingredients: [row('lemon', null, `juice of ${count} lemons`)],
+  });
+  expect(mergeRecipes({ base: lemons(2, 4), earlier: lemons(4, 8), later: lemons(2, 6) }).content).toEqual(
+    lemons(2, 6),
+  );
   expect(mergedWith(cups(2, 'spelt (250 g)', 4))).toEqual(cups(4, 'spelt (500 g)', 8));
 });
 
