@@ -9,6 +9,7 @@ import {
   openRecipe,
   recipesTab,
   rowsOf,
+  searchField,
   storedRecipes,
 } from './support/recipes';
 
@@ -166,7 +167,7 @@ test('a retailer recipe that is saved and edited offline joins the copy that ano
   const page = await phoneOf(family.first);
   await openTab(page, 'Recipes');
   await page.getByRole('tab', { name: 'Retailer' }).click();
-  await page.getByLabel('Search by title or ingredient').fill(title);
+  await searchField(page).fill(title);
   await openRecipe(page, title);
   await page.network.cut();
   await button(page, 'Save to household').click();

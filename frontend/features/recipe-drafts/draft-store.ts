@@ -23,7 +23,7 @@ export class DraftStore {
   private readonly prefix: string;
   private readonly storedPhotos = new Map<string, { jpeg?: string; written: Promise<void> }>();
   private changeCount = 0;
-  private stopped = false;
+  isStopped = false;
 
   constructor(
     userId: string,
@@ -59,7 +59,7 @@ export class DraftStore {
 
   /** Adds or replaces a draft. Resolves with whether the device had room. */
   async keep(written: Omit<Draft, 'keptAt'>) {
-    if (this.stopped) return true;
+    if (this.isStopped) return true;
     const draft = { ...written, keptAt: Date.now() };
     const { jpeg, ...text } = draft;
     this.setDraft(draft.id, [draft]);
@@ -80,7 +80,7 @@ export class DraftStore {
   }
 
   stop() {
-    this.stopped = true;
+    this.isStopped = true;
   }
 
   private setDraft(id: string, replacement: Draft[]) {

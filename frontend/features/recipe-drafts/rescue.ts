@@ -42,6 +42,7 @@ export function rescueIntoDrafts(store: DraftStore, queue: WriteQueue, uploads: 
 
   // One at a time: removing the original calls this again.
   function rescueNext() {
+    if (store.isStopped) return;
     const refused = queue.state.getState().refused.find(isSave);
     const upload = uploads.waiting.find(({ failure }) => failure?.status === 404);
     if (refused) void move(draftOfSave(refused, store.drafts), () => queue.remove([refused]));

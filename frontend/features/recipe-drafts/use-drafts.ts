@@ -6,7 +6,7 @@ import { largeStore } from '@/device/large-store';
 import { smallStore } from '@/device/small-store';
 import { uploadsOf } from '@/features/photos/use-photo-uploads';
 import { onSignOut } from '@/session/lifecycle';
-import { useHousehold, useHouseholds, useSignedIn } from '@/sync/hooks';
+import { useSignedIn } from '@/sync/hooks';
 import type { SyncClient } from '@/sync/sync-client';
 import { draftsPrefix, DraftStore } from './draft-store';
 import { rescueIntoDrafts } from './rescue';
@@ -43,11 +43,4 @@ export function useKeepUnsavedRecipes(sync?: SyncClient) {
 
 export const useDraftStore = () => draftsOf(useSignedIn().sync);
 
-/** The drafts that can be saved to the active household: its own, and those of a household that the user has lost. */
-export function useDrafts() {
-  const state = useStore(useDraftStore().state);
-  const active = useHousehold().id;
-  const others = useHouseholds()?.filter(({ id }) => id !== active) ?? [];
-  const drafts = state.drafts.filter(({ householdId }) => !others.some(({ id }) => id === householdId));
-  return { ...state, drafts };
-}
+export const useDrafts = () => useStore(useDraftStore().state);

@@ -3,7 +3,7 @@ import { useLayoutEffect, useState } from 'react';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
 import { useDrafts } from '@/features/recipe-drafts/use-drafts';
 import { MissingRecipe } from '@/features/recipes/MissingRecipe';
-import { useCollection } from '@/sync/hooks';
+import { useCollection, useHousehold, useHouseholdDirectory, useHouseholds } from '@/sync/hooks';
 import { useParams } from '@/ui/navigation';
 import { openDraft, openRecipe, type Opened } from './opened';
 import { RecipeEditor } from './RecipeEditor';
@@ -20,15 +20,20 @@ function Opening({ id, onOpened }: { id: string; onOpened(opened: Opened): void 
   const recipeId = draft ? draft.recipeId : id;
   const recipe = rows.find((row) => isRecipeId(row, recipeId));
   const jpeg = useWaitingPhoto(recipe?.id ?? recipeId ?? id)?.jpeg;
-  const canOpen = isLoaded && (recipe || (draft && (loaded || !recipeId)));
+  const { switchTo } = useHouseholdDirectory();
+  const active = useHousehold();
+  // The draft of a household that the user has lost is saved to the active one.
+  const home = useHouseholds()?.find((household) => household.id === draft?.householdId) ?? active;
+  const canOpen = isLoaded && home.id === active.id && (recipe || (draft && (loaded || !recipeId)));
 
   useLayoutEffect(() => {
-    if (canOpen) onOpened(draft ? openDraft(draft, recipe, jpeg) : openRecipe(recipe, jpeg));
+    if (home.id !== active.id) switchTo(home.id);
+    else if (canOpen) onOpened(draft ? openDraft(draft, recipe, jpeg) : openRecipe(recipe, jpeg));
   });
   return canOpen ? null : <MissingRecipe recipeId={id} loaded={loaded && isLoaded} />;
 }
 
-/** Takes the id of a draft or of a recipe. A recipe that has a draft opens where its author left off. */
+/** Takes the id of a draft or of a recipe. A draft opens where its author left off, in its own household. */
 export function EditRecipeScreen() {
   const { recipeId } = useParams<'EditRecipe'>();
   const [opened, setOpened] = useState<Opened>();
