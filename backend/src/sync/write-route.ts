@@ -21,12 +21,8 @@ interface Storage<Type extends WriteType> {
   config?: FastifyContextConfig;
   /** What the effect needs, and no more. */
   load(locked: LockedHousehold, request: RequestOf<Type>): Promise<Parameters<Effect<Type>>[0]>;
-  /** Stores what the effect changed. Returns the collections whose stored rows differ from the effect's. */
-  save(
-    locked: LockedHousehold,
-    effect: ReturnType<Effect<Type>>,
-    request: RequestOf<Type>,
-  ): Promise<Partial<ReturnType<Effect<Type>>['changes']> | void>;
+  /** Stores what the effect changed. */
+  save(locked: LockedHousehold, effect: ReturnType<Effect<Type>>, request: RequestOf<Type>): Promise<void>;
 }
 
 /** Adds the route of one entry in the table of writes. */
@@ -53,9 +49,9 @@ export function writeRoute<Type extends WriteType>(
       writeToHousehold(context, request, reply, async (locked) => {
         const parsed = request as WriteRequest as RequestOf<Type>;
         const outcome = effect(await load(locked, parsed), parsed, locked.stamp);
-        const stored = await save(locked, outcome as ReturnType<Effect<Type>>, parsed);
+        await save(locked, outcome as ReturnType<Effect<Type>>, parsed);
         return {
-          changes: { ...outcome.changes, ...stored },
+          changes: outcome.changes,
           household: outcome.household,
           reply: outcome.lost?.length ? { ...outcome.reply, lost: outcome.lost } : outcome.reply,
         };

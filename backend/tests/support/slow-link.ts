@@ -29,8 +29,8 @@ export async function startSlowLink(postgresUrl, delayMs) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: Object.assign(new URL(postgresUrl), { host: `127.0.0.1:${server.address().port}` }).href,
-    /** The round trips since the last call, without those that only tell the other processes afterwards. */
-    takeTrips: () => trips.splice(0).filter(({ sent }) => !/pg_notify| = any\(/.test(sent)),
+    /** The round trips since the last call, without the periodic check for missed changes. */
+    takeTrips: () => trips.splice(0).filter(({ sent }) => !sent.includes(' = any(')),
     close: () => void server.close(),
   };
 }

@@ -24,15 +24,25 @@ export const oldestFrequencies = (db: Db, householdId: string, count: number) =>
     .limit(count)
     .execute();
 
-export const frequenciesNamed = (db: Db, householdId: string, nameKeys: string[]) =>
+const selectNamed = compiledForOneRow((db, keys: { householdId: string; nameKey: string }[]) =>
   db
     .selectFrom('itemFrequencies')
     .select(COLUMNS)
-    .where('householdId', '=', householdId)
-    .where('nameKey', 'in', nameKeys)
-    .execute();
+    .where('householdId', '=', keys[0]!.householdId)
+    .where(
+      'nameKey',
+      'in',
+      keys.map(({ nameKey }) => nameKey),
+    ),
+);
 
-const increaseCounts = compiledForOneRow((db, rows: ShoppingTables['itemFrequencies'][]) =>
+export const frequenciesNamed = (db: Db, householdId: string, nameKeys: string[]) =>
+  selectNamed(
+    db,
+    [...new Set(nameKeys)].map((nameKey) => ({ householdId, nameKey })),
+  );
+
+const upsertFrequencies = compiledForOneRow((db, rows: ShoppingTables['itemFrequencies'][]) =>
   db
     .insertInto('itemFrequencies')
     .values(
@@ -46,28 +56,13 @@ const increaseCounts = compiledForOneRow((db, rows: ShoppingTables['itemFrequenc
       })),
     )
     .onConflict((conflict) =>
-      conflict.columns(['householdId', 'nameKey']).doUpdateSet((row) => ({
-        count: row('itemFrequencies.count', '+', row.ref('excluded.count')),
-        lastAddedAt: row.ref('excluded.lastAddedAt'),
-        revision: row.ref('excluded.revision'),
+      conflict.columns(['householdId', 'nameKey']).doUpdateSet(({ ref }) => ({
+        count: ref('excluded.count'),
+        lastAddedAt: ref('excluded.lastAddedAt'),
+        revision: ref('excluded.revision'),
       })),
-    )
-    .returning(COLUMNS),
+    ),
 );
-
-/** Returns the frequencies as they stand afterwards. */
-export const addToFrequencies = (
-  { db, household }: LockedHousehold,
-  { upserted = [] }: RowChanges<ItemFrequency>,
-) =>
-  increaseCounts(
-    db,
-    upserted.map((increase) => ({
-      ...increase,
-      householdId: household.id,
-      revision: nextRevision(household),
-    })),
-  );
 
 export async function deleteFrequencies(db: Db, householdId: string, nameKeys: string[]) {
   await db
@@ -77,11 +72,17 @@ export async function deleteFrequencies(db: Db, householdId: string, nameKeys: s
     .execute();
 }
 
-/** Stores counts that were lowered. */
-export async function saveFrequencies(locked: LockedHousehold, changes: RowChanges<ItemFrequency>) {
-  const { upserted = [], removed = [] } = changes;
-  const nameKeys = [...removed, ...upserted.map(({ nameKey }) => nameKey)];
-  if (nameKeys.length === 0) return;
-  await deleteFrequencies(locked.db, locked.household.id, nameKeys);
-  await addToFrequencies(locked, changes);
+export async function saveFrequencies(
+  { db, household }: LockedHousehold,
+  { upserted = [], removed = [] }: RowChanges<ItemFrequency>,
+) {
+  await upsertFrequencies(
+    db,
+    upserted.map((frequency) => ({
+      ...frequency,
+      householdId: household.id,
+      revision: nextRevision(household),
+    })),
+  );
+  if (removed.length > 0) await deleteFrequencies(db, household.id, removed);
 }

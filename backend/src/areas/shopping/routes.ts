@@ -4,6 +4,7 @@ import {
   itemFrequencySchema,
   partsOf,
   shoppingItemSchema,
+  suggestionKey,
   type WriteEffect,
 } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
@@ -12,7 +13,7 @@ import { collectionRoute } from '../../sync/collection-route';
 import { nextRevision } from '../../sync/revisions';
 import type { LockedHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
-import { addToFrequencies, frequenciesNamed, FREQUENCY_ROWS, saveFrequencies } from './frequency-queries';
+import { frequenciesNamed, FREQUENCY_ROWS, saveFrequencies } from './frequency-queries';
 import {
   ITEM_ROWS,
   itemsAnswering,
@@ -45,16 +46,20 @@ export function shoppingRoutes(api: Api, context: Context) {
 
   writeRoute(api, context, 'addItems', {
     async load({ db, household }, { body }) {
-      const [items, totals] = await Promise.all([
+      const [items, totals, frequencies] = await Promise.all([
         itemsRelatedTo(db, household.id, body.items),
         listTotals(db, household.id),
+        frequenciesNamed(
+          db,
+          household.id,
+          body.items.map(({ name }) => suggestionKey(name)),
+        ),
       ]);
-      // Counted from none, the effect's frequencies are increases. The database adds them, which saves a read.
-      return { items, totals, frequencies: [], revision: nextRevision(household) };
+      return { items, totals, frequencies, revision: nextRevision(household) };
     },
     async save(locked, effect) {
       await save(locked, effect);
-      return { frequencies: { upserted: await addToFrequencies(locked, effect.changes.frequencies) } };
+      await saveFrequencies(locked, effect.changes.frequencies);
     },
   });
 

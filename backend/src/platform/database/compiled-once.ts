@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from 'kysely';
-import type { Db } from './database';
+import type { Db, Statement } from './database';
 
 // Well within both engines' limits on a statement's values.
 const ROWS_PER_STATEMENT = 500;
@@ -8,7 +8,8 @@ const PLACEHOLDERS = new Proxy({}, { get: (_target, name) => Symbol(String(name)
 
 /**
  * Builds a query's SQL on first use and only fills in the values afterwards, since on the busiest
- * paths building costs more than running. `build` may pass the values on but must not inspect them.
+ * paths building costs more than running. PostgreSQL keeps it prepared.
+ * `build` may pass the values on but must not inspect them.
  */
 export function compiledOnce<Values extends object, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
   const byEngine = new WeakMap<object, CompiledQuery<Row>>();
@@ -19,7 +20,9 @@ export function compiledOnce<Values extends object, Row>(build: (db: Db, values:
     const parameters = query.parameters.map((value) =>
       typeof value === 'symbol' ? values[value.description as keyof Values] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (
+      await db.executeQuery<Row>({ ...query, parameters, name: query.queryId.queryId } as Statement<Row>)
+    ).rows;
   };
 }
 

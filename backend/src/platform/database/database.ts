@@ -1,8 +1,11 @@
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 import type { LiveEvent, LiveFeed } from './feed';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
+
+/** With a `name`, PostgreSQL keeps the statement prepared on each connection. */
+export type Statement<Row = unknown> = CompiledQuery<Row> & { name?: string };
 
 export interface Transaction {
   db: Db;

@@ -1,6 +1,6 @@
 import { SECOND } from '@shared-recipe-shopping/core';
 import pg from 'pg';
-import { DatabaseUnavailable } from './database';
+import { DatabaseUnavailable, type Statement } from './database';
 
 const CONNECTIONS = 10;
 // A process that freezes or is cut off must not keep its locks. Shorter than the wait of those behind it.
@@ -18,11 +18,11 @@ export const connectionTo = (url: string): pg.ClientConfig => ({
 // The codes of a broken connection, a shutdown, and a transaction that paused for too long.
 const CONNECTION_ENDED = /^(08|57P|25P03)/;
 
-export type Query = (sql: string, values?: readonly unknown[]) => Promise<pg.QueryResult>;
+export type Query = (statement: Pick<Statement, 'sql'> & Partial<Statement>) => Promise<pg.QueryResult>;
 
 function queriesOn(client: pg.PoolClient, queryTime?: number): Query {
   const { stream } = client.connection;
-  return async (sql, values) => {
+  return async ({ sql, parameters, name }) => {
     // Statements that are made in one go leave in one packet.
     if (!stream.writableCorked) {
       stream.cork();
@@ -31,7 +31,7 @@ function queriesOn(client: pg.PoolClient, queryTime?: number): Query {
     // pg's own query_timeout would hand the stuck connection on to the next request.
     const deadline = queryTime && setTimeout(() => stream.destroy(), queryTime);
     try {
-      return await client.query(sql, values as unknown[]);
+      return await client.query({ text: sql, values: parameters as unknown[], name });
     } catch (error) {
       if (error instanceof pg.DatabaseError && !CONNECTION_ENDED.test(error.code ?? '')) throw error;
       void client.end();

@@ -8,7 +8,7 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import type { Db } from './database';
-import type { Pool } from './postgres-pool';
+import type { Pool, Query } from './postgres-pool';
 import type { Tables } from './tables';
 
 const adapter = new PostgresAdapter();
@@ -28,7 +28,7 @@ function dbThat(executeQuery: (statement: CompiledQuery) => Promise<{ rows: unkn
 }
 
 export const dbOnPool = (pool: Pool) =>
-  dbThat(({ sql, parameters }) => pool.withConnection((query) => query(sql, parameters)));
+  dbThat((statement) => pool.withConnection((query) => query(statement)));
 
 const returnsNothing = ({ query }: CompiledQuery) =>
   CHANGING_STATEMENTS.has(query.kind) && !('returning' in query && query.returning);
@@ -43,29 +43,27 @@ export function inTransaction<Result>(pool: Pool, begin: string, work: (db: Db) 
     let isOver = false;
 
     // Answers come in order, and after one failure PostgreSQL refuses the rest with an error of its own.
-    async function send(sql: string, values?: readonly unknown[]) {
+    async function send(statement: Parameters<Query>[0]) {
       if (isOver) throw new Error('The transaction is over');
-      const answer = await query(sql, values).catch((error) => void (firstFailure ??= error));
+      const answer = await query(statement).catch((error) => void (firstFailure ??= error));
       if (!answer || firstFailure) throw firstFailure;
       return answer;
     }
 
-    async function sendWithoutWaiting(sql: string, values?: readonly unknown[]) {
-      send(sql, values).catch(() => {});
+    async function sendWithoutWaiting(statement: Parameters<Query>[0]) {
+      send(statement).catch(() => {});
       return { rows: [] };
     }
 
     function end(sql: string) {
-      const answer = send(sql);
+      const answer = send({ sql });
       isOver = true;
       return answer;
     }
 
-    void sendWithoutWaiting(begin);
+    void sendWithoutWaiting({ sql: begin });
     const result = await work(
-      dbThat((statement) =>
-        (returnsNothing(statement) ? sendWithoutWaiting : send)(statement.sql, statement.parameters),
-      ),
+      dbThat((statement) => (returnsNothing(statement) ? sendWithoutWaiting : send)(statement)),
     ).catch(async (error) => {
       await end('rollback').catch(() => {});
       throw error;

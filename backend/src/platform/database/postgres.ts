@@ -22,12 +22,16 @@ const OTHER_WRITES = 4;
 
 function takingFairTurns(transact: Database['transact']): Database['transact'] {
   const [householdTurn, otherTurn] = [takingTurns(WRITES_PER_HOUSEHOLD), takingTurns(OTHER_WRITES)];
+  let lastOutage: { at: number; error: DatabaseUnavailable } | undefined;
   return (work, householdId = '') => {
-    const deadline = performance.now() + LONGEST_QUERY;
-    return (householdId ? householdTurn : otherTurn)(householdId, () => {
-      if (performance.now() > deadline)
-        throw new DatabaseUnavailable(new Error('Too many writes are waiting'));
-      return transact(work);
+    const arrivedAt = performance.now();
+    return (householdId ? householdTurn : otherTurn)(householdId, async () => {
+      // Those that waited through an outage share its error, rather than each wait for a timeout of its own.
+      if (lastOutage && lastOutage.at > arrivedAt) throw lastOutage.error;
+      return transact(work).catch((error) => {
+        if (error instanceof DatabaseUnavailable) lastOutage = { at: performance.now(), error };
+        throw error;
+      });
     });
   };
 }
