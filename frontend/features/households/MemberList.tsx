@@ -1,10 +1,10 @@
 import { initialsOf, type Member } from '@shared-recipe-shopping/core';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useSignedIn } from '@/sync/hooks';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
+import { SvgImage } from '@/ui/SvgImage';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space } from '@/ui/theme';
 
@@ -25,7 +25,7 @@ export function MemberList({ members, onRemove }: Props) {
             <Text variant="name">{member.displayName + (member.userId === user.id ? ' (you)' : '')}</Text>
             {member.role === 'creator' && (
               <View style={styles.role}>
-                <Image
+                <SvgImage
                   source={require('@/assets/crown.svg')}
                   accessibilityLabel="Crown"
                   style={styles.crown}

@@ -1,0 +1,1 @@
+export { Image as SvgImage } from 'expo-image';

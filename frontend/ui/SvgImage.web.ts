@@ -1,0 +1,2 @@
+// A browser draws SVG by itself, which keeps expo-image out of the download.
+export { Image as SvgImage } from 'react-native';
