@@ -49,11 +49,7 @@ export function shoppingRoutes(api: Api, context: Context) {
       const [items, totals, frequencies] = await Promise.all([
         itemsRelatedTo(db, household.id, body.items),
         listTotals(db, household.id),
-        frequenciesNamed(
-          db,
-          household.id,
-          body.items.map(({ name }) => suggestionKey(name)),
-        ),
+        frequenciesNamed(db, household.id, body.items.map(suggestionKey)),
       ]);
       return { items, totals, frequencies, revision: nextRevision(household) };
     },
