@@ -34,3 +34,4 @@ export * from './writes';
 export * from './writes/kind';
 export { requireCreator } from './writes/households';
 export { PHOTO_CHANGED, RECIPE_GONE, requireSeenPhoto, savedRecipe } from './writes/recipes';
+export * from './importing';

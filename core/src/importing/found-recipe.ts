@@ -1,0 +1,126 @@
+import { unitField } from '../api/fields';
+import {
+  labelField,
+  stepSchema,
+  TOO_MANY_INGREDIENTS,
+  TOO_MANY_STEPS,
+  type RecipeContent,
+} from '../api/recipes';
+import { formatLimit, LIMITS } from '../limits';
+import type { Row } from '../quantities';
+import { uniqueLabels } from '../recipes/labels';
+import { countOf } from '../text';
+import { readYield } from './yield';
+
+/** A recipe as it was read from a text, a page or a file. It may break any limit. */
+export interface FoundRecipe {
+  title: string;
+  /** As written, such as "Makes 12". */
+  yield?: string;
+  rows: Row[];
+  steps: { text: string; minutes?: number | null }[];
+  labels: string[];
+  sourceUrl?: string;
+  /** Sentences that tell the cook what was left out or changed. */
+  notes: string[];
+}
+
+export type FittedRecipe = RecipeContent & Pick<FoundRecipe, 'sourceUrl' | 'notes'>;
+
+const USUAL_SERVINGS = 4;
+const QUOTED_LENGTH = 40;
+
+/** At most `length` characters from the start, ending at a space where there is one. */
+function startOf(text: string, length: number) {
+  const characters = [...text.slice(0, 2 * length + 2)];
+  if (characters.length <= length) return text;
+  const start = characters.slice(0, length).join('');
+  return start.slice(0, Math.max(0, start.lastIndexOf(' ')) || undefined);
+}
+
+function quoted(text: string) {
+  const start = startOf(text, QUOTED_LENGTH);
+  return `“${start}${start === text ? '' : '…'}”`;
+}
+
+export const leftOut = (texts: string[], noun: string) =>
+  `Left out: ${countOf(texts.length, noun)}, from ${quoted(texts[0] ?? '')} on.`;
+
+/** Without what a database cannot store. */
+const storable = (text: string) => text.replace(/[\0\ud800-\udfff]/gu, '').trim();
+
+function fitText(written: string, length: number, what: string, notes: string[]) {
+  const text = storable(written);
+  const start = startOf(text, length);
+  if (start !== text)
+    notes.push(
+      `${what} can have at most ${length} characters. Left out: ${quoted(text.slice(start.length).trim())}.`,
+    );
+  return start;
+}
+
+function fitServings(written: string | undefined, notes: string[]) {
+  if (!written) {
+    notes.push(`The recipe does not say how many it serves, so this says ${USUAL_SERVINGS}.`);
+    return USUAL_SERVINGS;
+  }
+  const count = readYield(written) ?? 0;
+  if (count >= 1 && count <= LIMITS.servings) return count;
+  notes.push(`${quoted(written)} is not 1 to ${LIMITS.servings} servings, so the whole recipe counts as 1.`);
+  return 1;
+}
+
+function fitRows(rows: Row[], notes: string[]) {
+  const over = rows.slice(LIMITS.ingredientsPerRecipe).map(({ name }) => name);
+  if (over.length > 0) notes.push(`${TOO_MANY_INGREDIENTS}. ${leftOut(over, 'line')}`);
+  return rows.slice(0, LIMITS.ingredientsPerRecipe).map((row, index) => ({
+    ...row,
+    name: fitText(row.name, LIMITS.itemNameLength, `Ingredient ${index + 1}`, notes),
+    unit: unitField.safeParse(row.unit).data ?? null,
+  }));
+}
+
+/** A step that is too long becomes several, and steps past the last join it while they fit. */
+function fitSteps(found: FoundRecipe['steps'], notes: string[]) {
+  const steps: { text: string; minutes: number | null }[] = [];
+  const over: string[] = [];
+  let joined = 0;
+  for (const step of found) {
+    const minutes = stepSchema.shape.minutes.safeParse(step.minutes).data ?? null;
+    for (let rest = storable(step.text); rest !== '';) {
+      const text = startOf(rest, LIMITS.stepTextLength);
+      const last = steps[LIMITS.stepsPerRecipe - 1];
+      rest = rest.slice(text.length).trimStart();
+      if (!last) steps.push({ text, minutes: rest ? null : minutes });
+      else if (over.length > 0 || last.text.length + text.length >= LIMITS.stepTextLength) over.push(text);
+      else [last.text, joined] = [`${last.text}\n${text}`, joined + 1];
+    }
+  }
+  if (joined > 0) notes.push(`${TOO_MANY_STEPS}, so the last one holds ${formatLimit(joined)} more.`);
+  if (over.length > 0) notes.push(`${TOO_MANY_STEPS}. ${leftOut(over, 'step')}`);
+  return steps;
+}
+
+function fitLabels(found: string[], notes: string[]) {
+  const written = found.map(storable).filter(Boolean);
+  const isLabel = (label: string) => labelField.safeParse(label).success;
+  const labels = uniqueLabels(written.filter(isLabel));
+  const over = [...written.filter((label) => !isLabel(label)), ...labels.slice(LIMITS.labelsPerRecipe)];
+  const rule = `A recipe can have ${LIMITS.labelsPerRecipe} labels of up to ${LIMITS.labelLength} characters`;
+  if (over.length > 0) notes.push(`${rule}. ${leftOut(over, 'label')}`);
+  return labels.slice(0, LIMITS.labelsPerRecipe);
+}
+
+/** The recipe within every limit, with a note for whatever that cost. Its title may be empty. */
+export function fitRecipe(found: FoundRecipe, newId: () => string): FittedRecipe {
+  const notes = [...found.notes];
+  return {
+    title: fitText(found.title, LIMITS.recipeTitleLength, 'The title', notes),
+    servings: fitServings(found.yield, notes),
+    ingredients: fitRows(found.rows, notes).map((row) => ({ id: newId(), ...row })),
+    steps: fitSteps(found.steps, notes).map((step, order) => ({ id: newId(), ...step, order })),
+    labels: fitLabels(found.labels, notes),
+    ...(found.sourceUrl && { sourceUrl: found.sourceUrl }),
+    notes,
+  };
+}

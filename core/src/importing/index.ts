@@ -1,0 +1,4 @@
+export { fitRecipe, type FittedRecipe, type FoundRecipe } from './found-recipe';
+export { readRecipeText } from './read-text';
+export { splitSteps } from './split-steps';
+export { recipeAsText } from './write-text';

@@ -1,0 +1,15 @@
+import { LINE_BREAK } from '../quantities';
+
+/** The lines of a text, each with single spaces. Blank ones stay, since they part paragraphs. */
+export const toLines = (text: string) =>
+  text.split(LINE_BREAK).map((line) =>
+    line
+      .replace(/[\u200b\ufeff]/g, '')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+  );
+
+/** Without Markdown's marks for a heading or bold text. */
+export const withoutMarkup = (line: string) => line.replace(/^#{1,6} |\*\*|__/g, '').trim();
+
+export const endsSentence = (line: string) => /[.!?。]["”’)]?$/.test(line);

@@ -1,0 +1,31 @@
+import type { RecipeContent } from '../api/recipes';
+import { formatQuantity, showIngredient, showStep } from '../quantities';
+
+const marked = (text: string, hasUnscaled: boolean) =>
+  hasUnscaled ? `${text} [check: not all scaled]` : text;
+
+/** The recipe as plain text at the shown scale, for someone without the app. `readRecipeText` reads it back. */
+export function recipeAsText(recipe: RecipeContent, servings: number, locale: string) {
+  const { title, ingredients, steps, servings: base } = recipe;
+  const rows = ingredients.map((row) => {
+    const shown = showIngredient(row, base, servings, locale, 'asWritten', ingredients);
+    if (shown.isHeading) return `${shown.food}:`;
+    const aside = [shown.hint, shown.note].filter(Boolean).join('; ');
+    return marked(
+      ['-', shown.amount, shown.food, aside && `(${aside})`].filter(Boolean).join(' '),
+      shown.hasUnscaled,
+    );
+  });
+  const method = steps.map(({ text, minutes }, index) => {
+    const shown = showStep(text, ingredients, base, servings, locale);
+    return `${index + 1}. ${marked(shown.text, shown.hasUnscaled)}${minutes ? ` (${minutes} min)` : ''}`;
+  });
+  return [
+    [title, `Serves ${formatQuantity(servings, locale)}`],
+    rows.length > 0 ? ['Ingredients', ...rows] : [],
+    method.length > 0 ? ['Steps', ...method] : [],
+  ]
+    .map((lines) => lines.join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
