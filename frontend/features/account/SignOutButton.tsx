@@ -3,7 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { use, useState } from 'react';
 import { useTimerStore } from '@/features/timers/timer-store';
 import { signOut, useSession } from '@/session/session';
-import { HouseholdContext, useIsOffline, useSignedIn } from '@/sync/hooks';
+import { HouseholdContext, useSignedIn } from '@/sync/hooks';
+import { useTrouble } from '@/sync/status-hooks';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { space } from '@/ui/theme';
@@ -17,15 +18,15 @@ function warningsFor(unsent: number, isOffline: boolean) {
     unsent > 0 &&
       `${countOf(unsent, 'unsent change')} will be lost. To keep everything, stay signed in until all is saved.`,
     timers.length > 0 && `${countOf(timers.length, 'timer')} will be cancelled.`,
-    isOffline && 'You are offline, and cannot see your lists or sign in again until the server is in reach.',
+    isOffline && 'You are offline. Until the server is back, you cannot sign in again or see your lists.',
   ].filter(Boolean);
 }
 
 export function SignOutButton() {
   const signedIn = useSignedIn();
-  const syncIsOffline = useIsOffline();
+  const cause = useTrouble().trouble?.cause;
   const checkFailed = useSession((session) => Boolean(session.checkFailed));
-  const isOffline = use(HouseholdContext) ? syncIsOffline : checkFailed;
+  const isOffline = use(HouseholdContext) ? cause === 'offline' || cause === 'answer' : checkFailed;
   const [question, setQuestion] = useState<{ title: string; message: string }>();
 
   async function signOutOrAsk() {

@@ -89,7 +89,7 @@ function CreateOrJoin({
         <TextField
           label="Invite code"
           hint={
-            linkedCode ? 'From your invite link.' : '8 characters. Any member finds it in Household settings.'
+            linkedCode ? 'From your invitation.' : '8 characters. Any member finds it in Household settings.'
           }
           autoCapitalize="characters"
           autoCorrect={false}

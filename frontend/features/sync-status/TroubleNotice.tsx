@@ -1,9 +1,13 @@
+import { useSession } from '@/session/session';
 import { useTrouble } from '@/sync/status-hooks';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 
 export function TroubleNotice() {
   const { trouble, setAside } = useTrouble();
+  // That has a notice of its own, on every screen.
+  const otherDatabase = useSession((session) => session.otherDatabase);
+  if (otherDatabase) return null;
   switch (trouble?.cause) {
     case 'offline':
       return <Notice icon="cloud-offline-outline" message="Offline — changes will sync" />;
