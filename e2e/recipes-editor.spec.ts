@@ -101,7 +101,7 @@ test("a save sends only what changed, and keeps another member's edit", async ({
   await family.second.patch(recipe.path, { ingredients: [ingredient('Eggs', 3)] });
   const sent = page.waitForRequest((request) => request.method() === 'PATCH');
   await button(page, 'Save').click();
-  expect((await sent).postDataJSON()).toEqual({ title: 'Torte' });
+  expect((await sent).postDataJSON()).toEqual({ title: 'Torte', seen: { title: recipe.title } });
   await expect(rowsOf(page, 'Ingredients')).toHaveText(['Eggs3']);
   await expect.poll(stored).toMatchObject({ title: 'Torte', ingredients: [{ name: 'Eggs' }] });
 });

@@ -1,6 +1,7 @@
 import { countOf } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useHousehold, useHouseholds } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Dialog } from '@/ui/Dialog';
@@ -14,15 +15,24 @@ export const DRAFT_NOT_STORED = 'This device is full, so the draft is lost if th
 
 const openEditor = (draftId: string) => navigate('EditRecipe', { recipeId: draftId });
 
-function describe(draft: Draft) {
-  const title = titleOf(draft);
-  const recipe = title ? `The recipe ${title}` : 'A recipe';
-  const subject = draft.seen && title ? `Your change to ${title}` : recipe;
-  return draft.refusal ? `${subject} was not saved. ${draft.refusal}.` : `${subject} is not saved yet.`;
+/** A draft's household is named where it is not the active one. */
+function useDescribe() {
+  const active = useHousehold();
+  const households = useHouseholds();
+  return (draft: Draft) => {
+    const { householdId, refusal } = draft;
+    const title = titleOf(draft);
+    const recipe = title ? `The recipe ${title}` : 'A recipe';
+    const subject = draft.seen && title ? `Your change to ${title}` : recipe;
+    const name = households?.find(({ id }) => id === householdId)?.name ?? draft.householdName;
+    const where = name && householdId !== active.id ? ` in ${name}` : '';
+    return refusal ? `${subject} was not saved${where}. ${refusal}.` : `${subject} is not saved yet${where}.`;
+  };
 }
 
 function DraftList({ drafts, onOpen }: { drafts: Draft[]; onOpen(draftId: string): void }) {
   const [listing, setListing] = useState(false);
+  const describe = useDescribe();
   const close = () => setListing(false);
   return (
     <>
@@ -57,6 +67,7 @@ interface Props {
 /** It cannot be dismissed: a draft is saved or discarded in the editor. */
 export function DraftNotice({ recipeId, onOpen = openEditor, style }: Props) {
   const { drafts: all, unstored, openId } = useDrafts();
+  const describe = useDescribe();
   const drafts = all.filter((draft) => draft.id !== openId && (!recipeId || draft.recipeId === recipeId));
   const [first, ...more] = drafts;
   if (!first) return null;

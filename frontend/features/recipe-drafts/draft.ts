@@ -32,6 +32,8 @@ export type RecipeForm = z.infer<typeof formSchema>;
 const draftSchema = z.object({
   id: z.string(),
   householdId: z.string(),
+  /** For a notice about a household that the user has lost since. */
+  householdName: z.string().optional(),
   /** The recipe that the draft changes. Saving makes a new one if there is no such recipe. */
   recipeId: z.string().optional(),
   /** That recipe as the author saw it, which is what a save is merged by. */

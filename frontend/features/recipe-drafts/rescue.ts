@@ -13,7 +13,7 @@ const isSave = (refused: RefusedWrite): refused is RefusedSave =>
 
 /** An edit that was made on top of a refused one holds that one's changes too, and takes its place. */
 function draftOfSave(refused: RefusedSave, drafts: Draft[]) {
-  const { write, householdId, refusal } = refused;
+  const { write, householdId, householdName, refusal } = refused;
   const { recipeId, content } = write;
   const seen = write.type === 'changeRecipe' && write.seen ? { ...content, ...write.seen } : undefined;
   const earlier = drafts.find(
@@ -22,7 +22,7 @@ function draftOfSave(refused: RefusedSave, drafts: Draft[]) {
   );
   // Named after the write, so that two browser tabs make one draft of it.
   const id = keyOf(refused).replace('.', '-');
-  return { id, householdId, recipeId, seen, ...earlier, text: { content }, refusal };
+  return { id, householdId, householdName, recipeId, seen, ...earlier, text: { content }, refusal };
 }
 
 function draftOfPhoto({ id, householdId, recipeId, content, jpeg, failure }: Upload, drafts: Draft[]) {

@@ -83,6 +83,12 @@ test('drafts of format 1 open whole, and so do those that release 1.0.0 kept in 
   await device.restart();
   onTestFinished(() => device.sync.stop());
   const stores = { text: device.queueStore, photos: memoryStore(stored.large) };
+  // A session that ends at its start moves nothing.
+  const { store: ended } = await draftsOn(stores);
+  ended.stop();
+  rescueIntoDrafts(ended, device.sync.queue, NO_UPLOADS);
+  expect(device.refusals).toHaveLength(2);
+
   rescueIntoDrafts((await draftsOn(stores)).store, device.sync.queue, NO_UPLOADS);
   await setImmediate();
 
