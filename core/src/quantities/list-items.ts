@@ -11,7 +11,7 @@ import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
 import { scaledName } from './scale-row';
 import { kitchenFor, wordAmount, wordName, type ShownIngredient } from './show-ingredient';
-import { readName } from './text/read-name';
+import { readName } from './names/read-name';
 import { stemOf } from './text/stems';
 import { findUnit, isCounting } from './units';
 

@@ -4,7 +4,7 @@ import { pintOf } from './hints/pints';
 import { countPacks } from './packs';
 import type { Row } from './scale';
 import { readMeasure, type Measure } from './text/measures';
-import { readName } from './text/read-name';
+import { readName } from './names/read-name';
 import { Tokens } from './text/tokens';
 import { findUnit, isCounting, isWeight } from './units';
 

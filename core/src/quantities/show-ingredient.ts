@@ -7,8 +7,8 @@ import { NO_BREAK, wordHint } from './hints/wording';
 import { unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
-import type { Span } from './text/food-and-note';
-import { readName, type ReadName } from './text/read-name';
+import type { Span } from './names/food-and-note';
+import { readName, type ReadName } from './names/read-name';
 import { rewriter, textOf } from './text/rewrite';
 import { findUnit, isMetric } from './units';
 

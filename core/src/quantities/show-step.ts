@@ -1,5 +1,5 @@
 import type { Row } from './scale';
-import { readStep } from './text/read-step';
+import { readStep } from './steps/read-step';
 import { rewriter, textOf, type Segment } from './text/rewrite';
 
 export type { Segment };

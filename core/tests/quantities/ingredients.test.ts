@@ -24,7 +24,7 @@ describe('a doubled ingredient', () => {
     ['1 swede (about 600 g)', '2 | swede | about 1200 g total'],
     ['4 hake fillets (600 g in total)', '8 | hake fillets | 1200 g in total'],
     ['1 packet yeast (2¼ tsp)', '2 packets | yeast | 4½ tsp total'],
-    ['8 oz quark (one 8-oz tub)', '16 oz | quark | 2 8-oz tubs | → 1 lb'],
+    ['8 oz quark (one 8-oz tub)', '16 oz | quark | 2 × 8-oz tubs | → 1 lb'],
   ])('scales the other amounts in "%s"', (line, expected) => {
     expect(shown(line, 1, 2)).toBe(expected);
   });
@@ -57,7 +57,7 @@ describe('a doubled ingredient', () => {
     'Three 8-ounce (680 g) packs quark',
     '11/2 cups rye',
     'Saffron soaked in 2 tbsp',
-    'Small bunch of dill',
+
     '玉ねぎ 2個',
   ])('marks what is in doubt in "%s", and only when scaled', (line) => {
     const [base, doubled] = [1, 2].map((servings) => showIngredient(read(line), 1, servings, 'en-US'));
@@ -71,6 +71,7 @@ describe('a doubled ingredient', () => {
     [{ name: 'hake fillets (6 oz)', quantity: 4, unit: null }, '8 | hake fillets | 6 oz | marked'],
     [{ name: '2 cups kefir', quantity: 400, unit: 'ml' }, '800 ml | kefir | 4 cups'],
     [{ name: '2 bis 3 EL Öl', quantity: null, unit: null }, '2 bis 3 EL Öl | marked'],
+    [{ name: 'Small bunch of dill', quantity: null, unit: null }, 'Small bunch of dill | marked'],
     [{ name: '7 grain bread', quantity: null, unit: null }, '7 grain bread'],
     [{ name: 'Salt, to taste', quantity: null, unit: null }, 'Salt | to taste'],
   ])('reads the stored row %j', (row, expected) => {

@@ -41,6 +41,8 @@ describe('a doubled step', () => {
     ],
     ['Fry in 1 tbsp ghee for 2 minutes per side.', 'Fry in 2 tbsp ghee for 2 minutes per side.'],
     ['Pour 2 cups water into a 3-quart pan.', 'Pour 4 cups water into a 3-quart pan.'],
+    ['Add 1 cup plus 2 tbsp flour and 2 yolks.', 'Add 2 cups plus 4 tbsp flour and 4 yolks.'],
+    ['Add a 15 oz can of hominy.', 'Add 2 × 15 oz cans of hominy.'],
     ['You should have about 3 cups.', 'You should have about 6 cups.'],
     [
       '2. Die 250 g Zucker mit 2 EL Wasser 5 Minuten kochen.',
@@ -62,6 +64,7 @@ describe('a doubled step', () => {
     'Shape into 40 g balls with a ¼ cup measure.',
     'Fold in ⅓ of the flour, then 1/2 the sugar, as in step 2.',
     'Cut each lime into 4 wedges.',
+    'Add the stock in ½ cup additions, and freeze in 2 cup containers.',
     'Make yourself a cup of tea.',
     '3 Beat the eggs.',
   ])('leaves "%s" as it is', (text) => {
@@ -71,7 +74,8 @@ describe('a doubled step', () => {
   it.each([
     'Pour ¼ cup of batter into the pan.',
     'Spread with 1 tbsp ghee and roll up. Repeat with the rest.',
-    'Lay 1 tortilla in the pan.',
+    'Lay 1 tortilla in the pan. Spread with 1 tbsp ghee.',
+    'Top each with 1 egg. Sprinkle with 1 tsp sugar.',
     'Divide the dough into 12 balls.',
     'Add between 2 and 3 cups of water.',
     'Unire 1 e ½ cucchiaio di olio.',

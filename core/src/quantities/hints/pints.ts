@@ -1,5 +1,5 @@
 import type { Row } from '../scale';
-import { readName } from '../text/read-name';
+import { readName } from '../names/read-name';
 import { findUnit, isMetric, type Unit } from '../units';
 import { metricSize, type Pint } from './find-hint';
 

@@ -1,6 +1,7 @@
 import { readEquivalents, readMeasure } from '../text/measures';
 import type { Tokens } from '../text/tokens';
-import { readLeadingAmount, type LineParts } from './leading-amount';
+import { readLeadingAmount } from './leading-amount';
+import type { LineParts } from './line-parts';
 
 const isInBracket = (tokens: Tokens, index: number) =>
   tokens.closing(tokens.find(0, index, (at) => tokens.is(at, 'open'))) >= index &&

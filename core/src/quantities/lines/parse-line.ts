@@ -1,6 +1,6 @@
 import { toHeadingName } from '../headings';
 import type { Row } from '../scale';
-import { readName } from '../text/read-name';
+import { readName } from '../names/read-name';
 import { Tokens } from '../text/tokens';
 import { findHeadings, type PastedLine } from './find-headings';
 import { readLaterAmount } from './later-amount';

@@ -14,7 +14,7 @@ export interface Measure extends Count {
 }
 
 /** No recipe calls for this many cups, so "180 C" is a heat. */
-const LOWEST_HEAT = 30;
+const LOWEST_HEAT = 17;
 const MAX_ADJECTIVES = 5;
 
 /** The position after words such as "heaped" and "small to medium-sized". */
@@ -62,6 +62,19 @@ export function readMeasure(tokens: Tokens, from: number, locale?: string): Meas
   return part < 1
     ? { ...first, quantity: first.quantity + part, smallUnitAt: second.unitAt, next: second.next }
     : first;
+}
+
+/** "Small bunch of dill" and "handful parsley" are one of their unit, while "tin foil" is a name. */
+export function readImpliedOne(tokens: Tokens, from: number): Measure | undefined {
+  const index = skipAdjectives(tokens, from);
+  const { unit, key } = tokens.at(index);
+  if (!unit || unit.kind === 'length' || !unit.words.some(([singular]) => singular === key)) return undefined;
+  const isAmount =
+    tokens.is(index, 'alwaysAmount') || tokens.is(index + 1, 'of') || (index > from && unit.kind === 'count');
+  const namesFood = tokens.isWord(index + 1) && !tokens.is(index + 1, 'link');
+  return isAmount && namesFood
+    ? { quantity: 1, from, afterCount: from, unit, unitAt: index, next: index + 1 }
+    : undefined;
 }
 
 /** Whether it is written as an adjective, as in "14-ounce". */

@@ -7,7 +7,7 @@ import { leadOf } from '../hints/wording';
 import { endsOf } from '../scale';
 import { findUnit, inCaseOf, inflectUnit, isMetric, isWeight } from '../units';
 import type { Measure } from './measures';
-import type { Mention } from './mentions';
+import type { Mention, ReadText } from './mentions';
 import type { Tokens } from './tokens';
 
 export interface Segment {
@@ -95,6 +95,8 @@ function editOf(tokens: Tokens, measure: Measure, ratio: number, locale: string)
 function editsOf(tokens: Tokens, mention: Mention, ratio: number, locale: string): Edit[] {
   const edits = mention.measures.map((measure) => editOf(tokens, measure, ratio, locale));
   const last = edits.at(-1);
+  // "2 ½-pound fillets" would read as two and a half pounds.
+  if (last && !mention.unit && tokens.isNumber(mention.next)) last.text += ' ×';
   const top = (mention.quantityMax ?? mention.quantity) * ratio;
   if (last && mention.needsTotal && ratio > 1) {
     last.text += ' total';
@@ -111,11 +113,7 @@ function editsOf(tokens: Tokens, mention: Mention, ratio: number, locale: string
 }
 
 /** Gives any stretch of a text, by offsets, with its amounts scaled. */
-export function rewriter(
-  { tokens, mentions }: { tokens: Tokens; mentions: Mention[] },
-  ratio: number,
-  locale: string,
-) {
+export function rewriter({ tokens, mentions }: ReadText, ratio: number, locale: string) {
   const edits =
     ratio === 1
       ? []

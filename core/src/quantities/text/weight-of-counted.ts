@@ -27,5 +27,5 @@ export function weighsAll(tokens: Tokens, mention: Mention, { count, from, to, p
   const grams = inMetric(mention.quantity, mention.unit);
   const offBy = (expected: number) => Math.max(grams / expected, expected / grams);
   const nearer = offBy(typical) / offBy(typical * count);
-  return nearer >= (isCut ? 1.9 : saysAbout ? 0.5 : 1.3);
+  return nearer >= (isCut ? (count > 2 ? 1.5 : 1.9) : saysAbout ? 0.5 : 1.3);
 }

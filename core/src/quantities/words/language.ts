@@ -14,6 +14,7 @@ export type Role =
   | 'size' // large, thin
   | 'more' // 5 more minutes, 2 additional cups
   | 'article'
+  | 'alwaysAmount' // a unit that needs no number: handful parsley
   | 'of'
   | 'range' // between two numbers
   | 'or'
@@ -36,6 +37,8 @@ export type Role =
   | 'link' // ends the words that an amount counts
   | 'then' // opens another clause
   | 'into'
+  | 'cutInto'
+  | 'inBatches'
   | 'leadsToAmount' // from 2 lemons, with 1 egg
   | 'dividing' // leads to the number of pieces that the recipe makes
   | 'keeping' // leads to a share of the whole batch: reserve, remaining

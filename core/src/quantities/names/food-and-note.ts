@@ -1,6 +1,6 @@
 import { isMeasuring } from '../units';
-import type { Mention } from './mentions';
-import type { Tokens } from './tokens';
+import type { Mention } from '../text/mentions';
+import type { Tokens } from '../text/tokens';
 
 /** From one position up to another. */
 export type Span = [from: number, to: number];
@@ -59,7 +59,7 @@ function opensNote(tokens: Tokens, index: number, amountStarts: Set<number>) {
   const amount = tokens.skip(index, 'or', 'and', 'about', 'leadsToAmount', 'into');
   return (
     tokens.is(index, 'colon', 'optional', 'opensNote', 'plus') ||
-    (amountStarts.has(amount) && !tokens.is(index - 1, 'of', 'part')) ||
+    (amountStarts.has(amount) && (amount > index || !tokens.is(index - 1, 'of', 'part'))) ||
     opensPreparation(tokens, index)
   );
 }
@@ -148,7 +148,7 @@ export function splitFoodAndNote(tokens: Tokens, mentions: Mention[], hasQuantit
   const named = filled(food);
   if (named.length === 0) return { food: [trim(tokens, [0, tokens.length])], notes: [] };
   // A cook who weighs looks for the second measure first.
-  const isMeasure = ([start, end]: Span) =>
-    mentions.some(({ from, after, unit }) => unit && from === tokens.skip(start, 'about') && after === end);
+  const isMeasure = ([start]: Span) =>
+    mentions.some(({ from, unit }) => isMeasuring(unit) && from === tokens.skip(start, 'about'));
   return { food: named, notes: filled(notes).sort((a, b) => Number(isMeasure(b)) - Number(isMeasure(a))) };
 }

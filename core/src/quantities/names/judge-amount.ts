@@ -1,0 +1,115 @@
+import { phraseEnd, type Mention, type Verdict } from '../text/mentions';
+import { isPackSize } from '../text/neighbours';
+import type { Tokens } from '../text/tokens';
+import { weighsAll } from '../text/weight-of-counted';
+import { inMetric, isMeasuring, isOnLabels, isWeight, type Unit } from '../units';
+import { DICTIONARY } from '../words/dictionary';
+
+/** A name with the amount of its row. */
+export interface Named {
+  tokens: Tokens;
+  quantity: number;
+  unit?: Unit;
+  /** Where the first comma or bracket stands. */
+  firstNote: number;
+}
+
+/** A number alone in brackets counts the food only if it is this small. Larger ones are grades and sizes. */
+const LARGEST_LONE_COUNT = 12;
+const CLAUSE_LENGTH = 8;
+
+/** "cut into 8 wedges", "1 tsp salt per pound". */
+export function isOfOnePiece(tokens: Tokens, { from, after, unitAt }: Mention) {
+  const lead = tokens.skipBack(from - 1, 'about', 'size');
+  const isCut =
+    tokens.is(lead, 'cutInto') ||
+    (tokens.is(lead, 'into') && (tokens.is(unitAt, 'portion') || !tokens.isWord(unitAt)));
+  const end = tokens.find(
+    after,
+    after + CLAUSE_LENGTH,
+    (index) => !tokens.isWord(index) || tokens.is(index, 'plus', 'or'),
+  );
+  const isEachOfSeveral = tokens.at(after).key === 'each' && tokens.isWord(after + 1);
+  return isCut || tokens.is(lead, 'each') || (!isEachOfSeveral && tokens.has(after, end, 'each', 'atATime'));
+}
+
+function judgeCount({ tokens, unit, firstNote }: Named, mention: Mention): Verdict {
+  const { from, after, quantity } = mention;
+  const lead = tokens.skipBack(from - 1, 'about');
+  const saysAbout = lead < from - 1;
+  const countsThings =
+    !!mention.unit ||
+    mention.nounAt !== undefined ||
+    tokens.has(after, phraseEnd(tokens, after), 'countable');
+  const isJoined = tokens.is(lead, 'plus', 'or', 'and', 'leadsToAmount', 'of');
+  // "7 grain bread", "Cure 81 ham".
+  if (from < firstNote && !isJoined && (from === 0 || !countsThings)) return 'fixed';
+  // "enough for 2 tarts".
+  if (tokens.is(lead, 'opensHeading')) return 'doubt';
+  if (countsThings) return 'scales';
+  if (!isJoined && !saysAbout && !tokens.is(lead, 'open', 'comma')) return 'doubt';
+  // "2 packs (6 wraps)" may count those in one pack.
+  if (tokens.isWord(after))
+    return tokens.is(after, 'link') || (unit?.kind === 'container' && !isJoined) ? 'doubt' : 'scales';
+  return isMeasuring(unit) && (saysAbout || quantity <= LARGEST_LONE_COUNT) ? 'scales' : 'doubt';
+}
+
+/** A weight or volume beside a row that counts things. It may be of one of them, or of all. */
+function judgeBesideCount(
+  { tokens, quantity, unit, firstNote }: Named,
+  mention: Mention,
+  lead: number,
+): Verdict {
+  const { from, after } = mention;
+  if (isOnLabels(mention.unit)) {
+    const saysAbout = tokens.is(from - 1, 'about');
+    if (unit?.kind === 'container') return quantity > 1 && saysAbout ? 'doubt' : 'fixed';
+    if (tokens.is(lead, 'sizeLink')) return 'doubt';
+    // "1 boneless 3 pound roast".
+    if (after < firstNote && tokens.isWord(after) && !tokens.is(after, 'link', 'opensNote')) return 'fixed';
+  }
+  if (!unit && tokens.has(0, firstNote, 'vessel')) return 'doubt';
+  mention.needsTotal =
+    quantity === 1 && !tokens.isWord(after) && (isWeight(mention.unit) || unit?.kind === 'container');
+  const pieceWeight = DICTIONARY.get(unit?.key ?? '')?.pieceWeight;
+  return weighsAll(tokens, mention, { count: quantity, from: 0, to: firstNote, pieceWeight })
+    ? 'scales'
+    : 'doubt';
+}
+
+function judgeMeasure(name: Named, mention: Mention, before?: Mention): Verdict {
+  const { tokens, unit } = name;
+  const { from, after } = mention;
+  const lead = tokens.skipBack(from - 1, 'about', 'fullness', 'more', 'article');
+  if (
+    tokens.is(tokens.skip(after, 'close'), 'total') ||
+    tokens.is(tokens.skipBack(lead, 'of', 'colon'), 'total')
+  )
+    return 'scales';
+  // "or 1 can of beans (14 oz)".
+  const followsPack = before?.unit?.kind === 'container' && from - before.after <= CLAUSE_LENGTH / 2;
+  if (followsPack && isOnLabels(mention.unit)) return 'fixed';
+  const isAnotherAmount = tokens.is(lead, 'plus', 'minus', 'or', 'and', 'leadsToAmount', 'into');
+  return isMeasuring(unit) || isAnotherAmount ? 'scales' : judgeBesideCount(name, mention, lead);
+}
+
+/** Whether a size, which stays, has a number with it that should not. */
+function hidesAmount({ tokens, quantity, unit }: Named, size: Mention, before?: Mention) {
+  // "3 cups sauce (700 ml jar)": one jar is enough only for these servings.
+  if (isMeasuring(unit)) {
+    const isCounted = before?.after === tokens.skip(size.after, 'close');
+    return isPackSize(tokens, size) && !isCounted && !tokens.is(size.from - 1, 'leadsToAmount');
+  }
+  // "Three 8-ounce (680 g) packs": the second measure is of all three.
+  const [one, other] = size.measures.map(({ quantity, unit }) =>
+    unit && isWeight(unit) ? inMetric(quantity, unit) : NaN,
+  );
+  return quantity > 1 && (other ?? NaN) > 1.8 * (one ?? NaN);
+}
+
+/** What scaling does to a number in the name of a row that has a quantity. */
+export function judgeAmount(name: Named, mention: Mention, before?: Mention): Verdict {
+  if (mention.verdict) return hidesAmount(name, mention, before) ? 'doubt' : mention.verdict;
+  if (isOfOnePiece(name.tokens, mention)) return 'fixed';
+  return isMeasuring(mention.unit) ? judgeMeasure(name, mention, before) : judgeCount(name, mention);
+}

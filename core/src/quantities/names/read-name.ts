@@ -1,0 +1,55 @@
+import type { Row } from '../scale';
+import { readImpliedOne } from '../text/measures';
+import { findMentions, type Mention, type ReadText } from '../text/mentions';
+import { isSize } from '../text/neighbours';
+import { Tokens } from '../text/tokens';
+import { findUnit } from '../units';
+import { splitFoodAndNote, type Span } from './food-and-note';
+import { isOfOnePiece, judgeAmount } from './judge-amount';
+
+export interface ReadName extends ReadText {
+  food: Span[];
+  notes: Span[];
+}
+
+/** Whether a line with no quantity opens with an amount all the same: "Small bunch of dill", "14-oz can beans". */
+function impliesOne(tokens: Tokens, [first]: Mention[]) {
+  const unit = readImpliedOne(tokens, tokens.skip(0, 'article'))?.unit;
+  return (unit !== undefined && unit.kind !== 'dash') || (first?.from === 0 && isSize(tokens, first));
+}
+
+function read({ name, quantity, unit }: Row): ReadName {
+  const tokens = new Tokens(name);
+  const mentions = findMentions(tokens);
+  const firstNote = tokens.find(0, tokens.length, (index) => tokens.is(index, 'open', 'comma'));
+  for (const [index, mention] of mentions.entries()) {
+    if (quantity !== null) {
+      mention.verdict = judgeAmount(
+        { tokens, quantity, unit: findUnit(unit), firstNote },
+        mention,
+        mentions[index - 1],
+      );
+    } else {
+      // A row with no quantity stays unscaled, whatever it says.
+      mention.verdict ??= isOfOnePiece(tokens, mention) ? 'fixed' : 'doubt';
+    }
+  }
+  const hasDoubt =
+    mentions.some(({ verdict }) => verdict === 'doubt') ||
+    (quantity === null && impliesOne(tokens, mentions));
+  return { tokens, mentions, hasDoubt, ...splitFoodAndNote(tokens, mentions, quantity !== null) };
+}
+
+const MAX_REMEMBERED = 1000;
+const remembered = new Map<string, ReadName>();
+
+/** What an ingredient's name holds. Every step of the stepper asks for the same names, so the latest are kept. */
+export function readName(row: Row): ReadName {
+  const key = `${row.quantity}\n${row.unit}\n${row.name}`;
+  let found = remembered.get(key);
+  if (!found) {
+    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+    remembered.set(key, (found = read(row)));
+  }
+  return found;
+}

@@ -1,0 +1,47 @@
+import type { Row } from '../scale';
+import { findMentions, type ReadText } from '../text/mentions';
+import { Tokens } from '../text/tokens';
+import { isMeasuring } from '../units';
+import { judgeCount } from './judge-count';
+import { judgeMeasure } from './judge-measure';
+import { Pantry } from './pantry';
+import { placeInStep, type Step } from './step-amount';
+
+/** Only in a known language would a word such as "each" be noticed. */
+function languageOf(tokens: Tokens): Step['language'] {
+  let [english, other] = [0, 0];
+  for (let index = 0; index < tokens.length; index++) {
+    const hasUsUnit =
+      /^(tsp|tbsp|cup|oz|lb)$/.test(tokens.at(index).unit?.key ?? '') && tokens.at(index).key.length > 1;
+    english += Number(hasUsUnit || tokens.is(index, 'english'));
+    other += Number(tokens.is(index, 'otherLanguage'));
+  }
+  return other > english ? 'other' : english > 0 ? 'english' : 'unknown';
+}
+
+function read(text: string, pantry: Pantry): ReadText {
+  const tokens = new Tokens(text);
+  let repeatAt = tokens.length;
+  while (repeatAt >= 0 && !tokens.is(repeatAt, 'repeat')) repeatAt--;
+  const step: Step = { tokens, pantry, language: languageOf(tokens), repeatAt, isAtOnePiece: false };
+  const mentions = findMentions(tokens);
+  for (const [index, mention] of mentions.entries()) {
+    const judge = isMeasuring(mention.unit) ? judgeMeasure : judgeCount;
+    mention.verdict ??= judge(step, placeInStep(step, mention), mentions[index - 1]);
+  }
+  return { tokens, mentions, hasDoubt: mentions.some(({ verdict }) => verdict === 'doubt') };
+}
+
+const byRecipe = new WeakMap<readonly Row[], { pantry: Pantry; steps: Map<string, ReadText> }>();
+
+/** The amounts in a step and what scaling does to each. A step is read once for each list of ingredients. */
+export function readStep(text: string, ingredients: readonly Row[]) {
+  const recipe = byRecipe.get(ingredients) ?? {
+    pantry: new Pantry(ingredients),
+    steps: new Map<string, ReadText>(),
+  };
+  byRecipe.set(ingredients, recipe);
+  const step = recipe.steps.get(text) ?? read(text, recipe.pantry);
+  recipe.steps.set(text, step);
+  return step;
+}

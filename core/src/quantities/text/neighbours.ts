@@ -1,0 +1,115 @@
+import { isMeasuring, isOnLabels } from '../units';
+import { isHyphenated, skipAdjectives, type Measure } from './measures';
+import type { Tokens } from './tokens';
+
+/** What a change of servings does to a number. One in doubt stays as written, and is marked. */
+export type Verdict = 'scales' | 'fixed' | 'doubt';
+
+/** A number in a name or a step, with its unit and any equivalents: "½ cup (120 ml)". */
+export interface Mention extends Measure {
+  /** Each measure that it holds, the first included. */
+  measures: Measure[];
+  /** Where the words that it counts start: after its equivalents, or after the size in "2 (14 oz) cans". */
+  after: number;
+  verdict?: Verdict;
+  /** The thing that it counts, where that word has to agree in number. */
+  nounAt?: number;
+  /** A bare weight that reads as the weight of one unless it says "total". */
+  needsTotal?: boolean;
+}
+
+/** A time, a heat, a length, a percentage, a price, or a number that names something. */
+function isNoAmount(tokens: Tokens, { from, next, unit }: Mention, before?: Mention) {
+  if (unit) return unit.kind === 'length';
+  // Any letter but the x of "2x3": "B12", "3rd".
+  const isPartOfWord =
+    (tokens.isGlued(from) && /^[a-wyz]/.test(tokens.at(from - 1).key)) ||
+    (tokens.isGlued(next) && /^[a-wyz]{1,2}$/.test(tokens.at(next).key)) ||
+    (tokens.isHyphen(next) && tokens.isWord(next + 1) && !tokens.is(next + 1, 'range'));
+  const isRatio = tokens.is(next, 'colon') && tokens.isNumber(next + 1);
+  const isListNumber = from === 0 && tokens.is(next, 'stop', 'close', 'colon');
+  const goesOn =
+    before?.verdict === 'fixed' &&
+    before.after === from - 1 &&
+    tokens.is(from - 1, 'colon', 'times', 'dash', 'slash');
+  const isNamed =
+    tokens.is(tokens.skipBack(from - 1, 'colon', 'open'), 'label') ||
+    tokens.is(skipAdjectives(tokens, tokens.skip(next, 'dash')), 'notAnAmount') ||
+    /^0\d/.test(tokens.at(from).text);
+  return isPartOfWord || isRatio || isListNumber || goesOn || isNamed;
+}
+
+/** "⅓ of the dough". */
+const isProportion = (tokens: Tokens, { unit, quantity, quantityMax, next }: Mention) =>
+  !unit && (quantityMax ?? quantity) < 1 && tokens.is(tokens.skip(next, 'of'), 'definite');
+
+/** "150 g each" and "¼ cup at a time", but not "¼ tsp each of salt and pepper". */
+function isOfEach(tokens: Tokens, { after, unit }: Mention) {
+  const index = tokens.skip(after, 'close', 'open', 'size');
+  if (tokens.at(index).key !== 'each') return tokens.is(index, 'each', 'atATime');
+  const word = tokens.skip(index + 1, 'colon', unit?.key === 'tsp' ? 'comma' : 'colon');
+  return (
+    index > after || !tokens.isWord(word) || tokens.is(word, 'link', 'manner', 'preparation', 'opensNote')
+  );
+}
+
+/** "400 g tin". */
+export const isPackSize = (tokens: Tokens, { after, measures }: Mention) =>
+  tokens.at(skipAdjectives(tokens, tokens.skip(after, 'close'))).unit?.kind === 'container' &&
+  measures.some(({ unit }) => isOnLabels(unit));
+
+/** "14-ounce", "400 g tin", "1 tbsp pieces". Some sites write "½-cup sugar" for an amount. */
+export function isSize(tokens: Tokens, mention: Mention) {
+  const isShape = tokens.is(mention.after, 'portion') || tokens.isHyphen(mention.after);
+  const isAdjective = isHyphenated(tokens, mention) && !/^(cup|tbsp|tsp)$/.test(mention.unit?.key ?? '');
+  return isMeasuring(mention.unit) && (isShape || isAdjective || isPackSize(tokens, mention));
+}
+
+/** The verdict that the words next to a number give, be it in a name or in a step. */
+export function settle(tokens: Tokens, mention: Mention, before?: Mention): Verdict | undefined {
+  if ([isNoAmount, isProportion, isOfEach, isSize].some((test) => test(tokens, mention, before)))
+    return 'fixed';
+  if (!mention.measures.some(({ quantity }) => Number.isNaN(quantity))) return undefined;
+  // "11/2 cups" is an amount that cannot be read, and "80/20" is none.
+  return mention.unit || mention.from === 0 ? 'doubt' : 'fixed';
+}
+
+/** A count with the size of each thing after it: "2 x 400 g", "4 (6 oz)". */
+function settleCountAndSize(tokens: Tokens, count: Mention, size: Mention) {
+  const word = tokens.skip(size.after, 'close');
+  const isLength = size.unit?.kind === 'length';
+  const isBracketed = tokens.is(count.next, 'open');
+  const isClear =
+    isLength || isSize(tokens, size) || tokens.is(count.next, 'times') || tokens.is(word, 'cut');
+  // "9 x 13 inch" counts nothing, and "1 500 g" may be one number.
+  if (isLength && !isBracketed && size.from > count.next) count.verdict = 'fixed';
+  else if (!isClear && !isBracketed) count.verdict = 'doubt';
+  count.after = word;
+  size.verdict = isClear ? 'fixed' : 'doubt';
+}
+
+/** Whether a bare number and the next may be one amount that was not read as one: "1 e ½", "between 2 and 3". */
+function isLinked(tokens: Tokens, { next }: Mention, { from }: Mention) {
+  const { text, kind, forms } = tokens.at(next);
+  const isShortWord = kind === 'word' && text.length < 4 && !forms && !tokens.is(next, 'of');
+  const isJoint = isShortWord || tokens.is(next, 'dash', 'range', 'times', 'and', 'slash');
+  return isJoint && (from === next + 1 || (from === next + 2 && tokens.is(next + 1, 'range')));
+}
+
+/** Settles two numbers in a row where they belong together. */
+export function settlePair(tokens: Tokens, first: Mention, second: Mention) {
+  if (first.verdict) return;
+  const hasUnit = isMeasuring(second.unit) || second.unit?.kind === 'length';
+  if (first.unit) {
+    // In "1 cup plus 2 tbsp flour" and "100 g to 150 g each", what follows is said of both.
+    const isJoined =
+      second.from === first.after + 1 && tokens.is(first.after, 'plus', 'minus', 'range', 'dash');
+    if (isJoined && isMeasuring(second.unit))
+      Object.assign(first, { after: second.after, verdict: second.verdict });
+  } else if (hasUnit && tokens.skip(first.next, 'times', 'open', 'dash', 'about') === second.from) {
+    settleCountAndSize(tokens, first, second);
+  } else if (isLinked(tokens, first, second)) {
+    const isDimension = tokens.is(first.next, 'times') && (!second.unit || second.unit.key === 'sheet');
+    first.verdict = second.verdict ??= isDimension ? 'fixed' : 'doubt';
+  }
+}
