@@ -10,7 +10,7 @@ import { isMarked, marked, unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
 import { scaledName } from './scale-row';
-import { kitchenFor, wordAmount, wordName, type ShownIngredient } from './show-ingredient';
+import { kitchenFor, wordName, wordRow, type ShownIngredient } from './show-ingredient';
 import { readName } from './names/read-name';
 import { stemOf } from './text/stems';
 import { findUnit, isCounting } from './units';
@@ -83,10 +83,5 @@ export function showItem(
       return { figure, hint: findHint(quantity, row.unit, kitchenFor(row, units), figure.value) };
     return { figure, hint: item.sourceRecipeId ? buyingHint(quantity, figure.value, row.unit) : undefined };
   });
-  return {
-    ...wordName(readName(row), 1, locale),
-    ...wordAmount(ends, row.unit, locale),
-    hasUnscaled: isMarked(item.name),
-    isHeading: false,
-  };
+  return wordRow(wordName(readName(row), 1, locale), ends, row.unit, locale, isMarked(item.name));
 }

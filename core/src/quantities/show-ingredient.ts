@@ -34,6 +34,8 @@ export function wordName(name: ReadName, ratio: number, locale: string) {
 
 /** The units that a row's hint is in. */
 export function kitchenFor(row: Row, units: UnitSystem, recipeRows?: readonly Row[]): Kitchen {
+  const pint = pintOf(row, recipeRows);
+  if (units === 'asWritten') return { units, pint };
   const { tokens, mentions, food } = readName(row);
   const saysSoItself = mentions.some(
     ({ verdict, measures }) =>
@@ -42,7 +44,7 @@ export function kitchenFor(row: Row, units: UnitSystem, recipeRows?: readonly Ro
   );
   // "2 oz gin" is a volume.
   const mayBeFluid = findUnit(row.unit)?.key === 'oz' && tokens.is((food.at(-1)?.[1] ?? 0) - 1, 'liquid');
-  return { units: saysSoItself || mayBeFluid ? 'asWritten' : units, pint: pintOf(row, recipeRows) };
+  return { units: saysSoItself || mayBeFluid ? 'asWritten' : units, pint };
 }
 
 /** One end of an amount. */
@@ -51,8 +53,14 @@ export interface End {
   hint?: Hint;
 }
 
-/** The amount and its hint. Where only one end of a range has a hint, the other keeps its figure. */
-export function wordAmount(ends: End[], unit: string | null, locale: string) {
+/** A row as it is drawn. Where only one end of a range has a hint, the other keeps its figure. */
+export function wordRow(
+  { food, note }: ReturnType<typeof wordName>,
+  ends: End[],
+  unit: string | null,
+  locale: string,
+  hasUnscaled: boolean,
+): ShownIngredient {
   const amount = withUnit(
     ends.map(({ figure }) => figure),
     unit,
@@ -64,6 +72,10 @@ export function wordAmount(ends: End[], unit: string | null, locale: string) {
     ? joinWordings(hints[0]?.text === hints[1]?.text ? hints.slice(1) : hints, ' to ', ' to ')
     : undefined;
   return {
+    food,
+    note,
+    hasUnscaled,
+    isHeading: false,
     amount: amount.text,
     spokenAmount: amount.spoken,
     hint: hint?.text ?? null,
@@ -85,11 +97,8 @@ export function showIngredient(
     const hasUnscaled =
       isScaled && readName(ingredient).mentions.some(({ verdict, unit }) => verdict === 'doubt' && unit);
     return {
-      food: fromHeadingName(ingredient.name),
-      note: '',
-      hasUnscaled,
+      ...wordRow({ food: fromHeadingName(ingredient.name), note: '' }, [], null, locale, hasUnscaled),
       isHeading: true,
-      ...wordAmount([], null, locale),
     };
   }
 
@@ -101,12 +110,13 @@ export function showIngredient(
     const figure = isScaled ? toFigure(quantity, locale) : exactFigure(quantity, row.unit, locale);
     return { figure, hint: findHint(quantity, row.unit, kitchen, figure.value) };
   });
-  return {
-    ...wordName(name, servings / baseServings, locale),
-    ...wordAmount(ends, row.unit, locale),
-    hasUnscaled: isScaled && name.hasDoubt,
-    isHeading: false,
-  };
+  return wordRow(
+    wordName(name, servings / baseServings, locale),
+    ends,
+    row.unit,
+    locale,
+    isScaled && name.hasDoubt,
+  );
 }
 
 /** What a name is to be found and learnt by: "garlic" for "garlic, finely chopped" and for "finely chopped garlic". */

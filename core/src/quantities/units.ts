@@ -60,6 +60,7 @@ export const UNIT_BY_SPELLING: ReadonlyMap<string, Unit> = new Map(
 
 /** Case, dots, spaces and "(s)" make no difference, except that T is a tablespoon and t a teaspoon. */
 function fold(spelling: string) {
+  if (UNIT_BY_SPELLING.has(spelling)) return spelling;
   const bare = spelling
     .normalize('NFKC')
     .replace(/\(e?[sn]\)/gi, '')

@@ -72,6 +72,8 @@ describe('a doubled ingredient', () => {
     [{ name: '2 cups kefir', quantity: 400, unit: 'ml' }, '800 ml | kefir | 4 cups'],
     [{ name: '2 bis 3 EL Öl', quantity: null, unit: null }, '2 bis 3 EL Öl | marked'],
     [{ name: 'Small bunch of dill', quantity: null, unit: null }, 'Small bunch of dill | marked'],
+    [{ name: '2 sticks lard', quantity: 1, unit: 'cup' }, '2 cups | lard | 4 sticks'],
+    [{ name: '9-inch pie crust', quantity: null, unit: null }, '9-inch pie crust | marked'],
     [{ name: '7 grain bread', quantity: null, unit: null }, '7 grain bread'],
     [{ name: 'Salt, to taste', quantity: null, unit: null }, 'Salt | to taste'],
   ])('reads the stored row %j', (row, expected) => {

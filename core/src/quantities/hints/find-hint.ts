@@ -34,9 +34,11 @@ const BRITISH_MILLILITRES: Record<string, number> = {
 /** Less than this, in grams, reads better in grams than in parts of an ounce. */
 const LEAST_IN_OUNCES = 7;
 
+export const differsInBritain = (unit?: Unit) => unit !== undefined && unit.key in BRITISH_MILLILITRES;
+
 /** Only a pint is as common in Britain as in the US. The other measures are American unless the recipe shows otherwise. */
-const isUsSized = ({ key }: Unit, pint: Pint) =>
-  !(key in BRITISH_MILLILITRES) || pint === 'us' || (pint === 'unknown' && key !== 'pint');
+const isUsSized = (unit: Unit, pint: Pint) =>
+  !differsInBritain(unit) || pint === 'us' || (pint === 'unknown' && unit.key !== 'pint');
 
 /** The size of a weight in grams, or of a volume in millilitres. Undefined for a pint that could be either. */
 export function metricSize(quantity: number, unit: Unit, pint: Pint) {

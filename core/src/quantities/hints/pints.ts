@@ -1,7 +1,7 @@
 import type { Row } from '../scale';
 import { readName } from '../names/read-name';
 import { findUnit, isMetric, type Unit } from '../units';
-import { metricSize, type Pint } from './find-hint';
+import { differsInBritain, metricSize, type Pint } from './find-hint';
 
 /** What a line's own second measure shows: "1½ pints (850 ml)" is British, either way round. */
 function pintOfLine(row: Row): Pint | undefined {
@@ -30,6 +30,7 @@ const byRecipe = new WeakMap<readonly Row[], Pint>();
 
 /** Whose pint a row means, going by its own words and then by the rest of its recipe. */
 export function pintOf(row: Row, recipeRows?: readonly Row[]): Pint {
+  if (!differsInBritain(findUnit(row.unit))) return 'unknown';
   if (recipeRows && !byRecipe.has(recipeRows)) byRecipe.set(recipeRows, pintOfRecipe(recipeRows));
   return pintOfLine(row) ?? (recipeRows && byRecipe.get(recipeRows)) ?? 'unknown';
 }

@@ -33,15 +33,15 @@ export function metricHint(quantity: number, key: string, small: Small): Hint | 
   return isOwnScale ? undefined : inMetricUnits(amount, small);
 }
 
-/** A weight in pounds and ounces. What no scale shows in ounces comes in grams. */
-export function inOunces(ounces: number): Hint {
+/** A weight in ounces and pounds, or in pounds alone at each `poundStep` ounces. What is too light comes in grams. */
+export function inOunces(ounces: number, poundStep = 4): Hint {
   const step = ounces < 1 ? 1 / 8 : ounces < 16 ? 1 / 4 : 1;
   const rounded =
     isWhole(ounces * 4) && ounces < 32 ? roundHalfUp(ounces, 2) : roundHalfUp(ounces / step, 0) * step;
   if (errorOf(rounded, ounces) > TOLERANCE) return convertedToMetric(ounces * GRAMS_PER_OUNCE, 'g');
   const fit = roughly(rounded, ounces);
   if (rounded < 16) return { fit, parts: [{ count: rounded, unit: 'oz' }] };
-  if (isWhole(rounded / 4)) return { fit, parts: [{ count: rounded / 16, unit: 'lb' }] };
+  if (isWhole(rounded / poundStep)) return { fit, parts: [{ count: rounded / 16, unit: 'lb' }] };
   return {
     fit,
     parts: [

@@ -30,7 +30,9 @@ export function readSize(tokens: Tokens, from: number, locale: string): Size | u
 }
 
 /** Behind the food, only "each" still tells the size of one from the weight of all. */
-export function sizeText(tokens: Tokens, { text, measure, next }: Size, isOfEach: boolean) {
+export function sizeText(tokens: Tokens, size: Size | undefined, isOfEach: boolean) {
+  if (!size) return '';
+  const { text, measure, next } = size;
   const saysSo =
     !measure ||
     !isMeasuring(measure.unit) ||

@@ -1,5 +1,5 @@
+import { isHeading } from '../headings';
 import type { Row } from '../scale';
-import { stemOf } from '../text/stems';
 import type { Tokens } from '../text/tokens';
 
 export interface PastedLine {
@@ -19,8 +19,6 @@ interface Placed extends PastedLine {
 }
 
 const MOST_WORDS = 8;
-/** How many lines below a heading may name its food again: "Salmon", then "4 salmon fillets". */
-const SECTION_LENGTH = 8;
 
 const hasAmount = (line?: PastedLine) => line !== undefined && line.row.quantity !== null;
 const isShouted = ({ tokens: { text } }: PastedLine) => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
@@ -47,15 +45,22 @@ function saysItIsHeading({ tokens, end, isEmphasised }: Placed) {
   return isEmphasised || opens || isAllSections || /^ingredients?$/.test(tokens.at(end - 1).key);
 }
 
-/** Whether a line below names the same food with an amount. */
-function isNamedBelow({ tokens, end }: Placed, below: Placed[]) {
-  const stem = stemOf(tokens.at(end - 1).key);
-  return below.some(
-    (line) =>
-      hasAmount(line) &&
-      line.tokens.find(0, line.end, (index) => stemOf(line.tokens.at(index).key) === stem) < line.end,
-  );
+/** Whether it reads like something that is listed with no amount: "Soy sauce", "Chopped chives", "Rice or bread". */
+function readsLikeFood({ tokens, end }: Placed) {
+  const hasUnit =
+    tokens.find(
+      0,
+      end - 1,
+      (index) => tokens.at(index).unit !== undefined && !tokens.is(index, 'link', 'plain'),
+    ) <
+    end - 1;
+  if (end < tokens.length || hasUnit || tokens.has(0, end, 'or', 'article', 'of', 'more')) return true;
+  if (tokens.is(end - 1, 'section', 'dish'))
+    return tokens.is(end - 2, 'staple') && tokens.is(end - 1, 'bottled');
+  return tokens.is(0, 'preparation', 'manner', 'size', 'describing') || tokens.has(0, end, 'staple');
 }
+
+const isTitleCase = ({ tokens, end }: Placed) => /^\P{Ll}/u.test(tokens.at(end - 1).text);
 
 function place(lines: PastedLine[]): Placed[] {
   return lines.flatMap((line, index) => {
@@ -87,6 +92,7 @@ function layoutOf(lines: Placed[]) {
 export function findHeadings(pasted: PastedLine[]): Set<PastedLine> {
   const lines = place(pasted);
   const isSetOff = layoutOf(lines);
+  const usesColons = lines.some((line) => isHeading(line.row));
   const headings = new Set<PastedLine>();
   const possible: PastedLine[] = [];
 
@@ -98,21 +104,14 @@ export function findHeadings(pasted: PastedLine[]): Set<PastedLine> {
       headings.add(line.line);
       continue;
     }
-    const below = lines.slice(index + 1, index + 1 + SECTION_LENGTH);
-    if (!hasAmount(below[0]) || !/^\P{Ll}/u.test(tokens.text) || end < tokens.length) continue;
-    if (
-      tokens.at(tokens.skip(0, 'article', 'size')).unit ||
-      (tokens.is(0, 'preparation', 'manner') && !tokens.is(end - 1, 'dish', 'section'))
-    )
-      continue;
-
-    const endsLikeDish = tokens.is(end - 1, 'section', 'dish');
-    const isStaple = endsLikeDish ? end === 2 && tokens.is(0, 'staple') : tokens.has(0, end, 'staple');
-    if (isStaple) continue;
-    const opensRun = hasAmount(below[1]);
-    if (isSetOff(line) || (opensRun && tokens.is(end - 1, 'section'))) headings.add(line.line);
-    else if (index === 0 || (opensRun && (endsLikeDish || isNamedBelow(line, below))))
-      possible.push(line.line);
+    if (!hasAmount(lines[index + 1]) || /^\p{Ll}/u.test(tokens.text) || readsLikeFood(line)) continue;
+    const opensRun = hasAmount(lines[index + 2]);
+    const endsLikeSection =
+      tokens.is(end - 1, 'section') && (isTitleCase(line) || !tokens.is(end - 1, 'bottled'));
+    // A recipe that writes its headings with a colon does so with all of them.
+    const mayBeTitle = tokens.is(end - 1, 'section', 'dish') || (isTitleCase(line) && !usesColons);
+    if (isSetOff(line) || (opensRun && endsLikeSection)) headings.add(line.line);
+    else if (index === 0 || (opensRun && mayBeTitle)) possible.push(line.line);
   }
   // Sections come in twos at least, so a title that is only possible needs another.
   return headings.size + possible.length > 1 ? new Set([...headings, ...possible]) : headings;

@@ -49,55 +49,58 @@ function skipQualifiers(tokens: Tokens, from: number) {
   return start > from && !tokens.isNumber(next) ? from : next;
 }
 
+/** The unit at a position, unless it is the food, as in "6 whole cloves", or only the word "in". */
+function findLineUnit(tokens: Tokens, index: number, { quantity }: Measure) {
+  const unit = unitAt(tokens, index, quantity);
+  if (tokens.at(index).key === 'in')
+    return tokens.isGlued(index) || tokens.is(index + 1, 'soldByLength') ? unit : undefined;
+  const next = tokens.is(index + 1, 'open') ? tokens.closing(index + 1) + 1 : index + 1;
+  const namesFood = next < tokens.length && !tokens.is(next, 'comma');
+  return namesFood || !isCounting(unit) || unit?.kind === 'container' || unit?.key === 'stick'
+    ? unit
+    : undefined;
+}
+
+/** Whether a number that follows a count leaves it in doubt: "1 2 eggs", "3-2 eggs", "9 x 13 tin". */
+function runsOn(tokens: Tokens, { afterCount }: Measure, next: number) {
+  if (!tokens.isNumber(next)) return false;
+  return next > afterCount || !tokens.is(next + 1, 'dash', 'notAnAmount', 'times');
+}
+
 /** Reads an amount that opens a line at `from`. Undefined when none does, or when the amount is in doubt. */
 export function readLeadingAmount(tokens: Tokens, from: number, locale: string): LineParts | undefined {
   const start = skipQualifiers(tokens, from);
   const count =
     readMeasure(tokens, start, locale) ?? readArticle(tokens, start) ?? readImpliedOne(tokens, start);
   if (!count || Number.isNaN(count.quantity) || (!count.unit && isNoCount(tokens, count))) return undefined;
-  const asides = [tokens.slice(from, tokens.skipBack(start - 1, 'colon') + 1)];
-  if (count.smallUnitAt) return readAfterUnit(tokens, count, asides, locale);
+  const qualifier = tokens.slice(from, tokens.skipBack(start - 1, 'colon') + 1);
+  if (count.smallUnitAt) return readAfterUnit(tokens, count, [qualifier], locale);
 
   const hasTimes = tokens.is(count.afterCount, 'times');
-  let next = tokens.skip(count.afterCount, 'times', 'comma', 'dash');
-  const size = readSize(tokens, next, locale);
-  if (size) {
-    if (hasTimes && size.measure?.unit?.kind === 'length' && tokens.has(size.next, tokens.length, 'vessel'))
-      return undefined;
-    next = size.next;
-  }
+  const afterCount = tokens.skip(count.afterCount, 'times', 'comma', 'dash');
+  const size = readSize(tokens, afterCount, locale);
+  const next = size?.next ?? afterCount;
+  const isTin =
+    hasTimes && size?.measure?.unit?.kind === 'length' && tokens.has(next, tokens.length, 'vessel');
+  if (isTin || (!size && runsOn(tokens, count, next))) return undefined;
+
   const index = skipAdjectives(tokens, next);
-  const unit = unitAt(tokens, index, count.quantity);
-  // In "6 whole cloves" the cloves are the food.
-  const afterAsides = tokens.is(index + 1, 'open') ? tokens.closing(index + 1) + 1 : index + 1;
-  const namesFood = afterAsides < tokens.length && !tokens.is(afterAsides, 'comma');
-  const isUnit =
-    unit && (namesFood || !isCounting(unit) || unit.kind === 'container' || unit.key === 'stick');
-  if (
-    isUnit &&
-    (tokens.at(index).key !== 'in' || tokens.isGlued(index) || tokens.is(index + 1, 'soldByLength'))
-  ) {
-    const measure = { ...count, unit, unitAt: index, next: index + 1 };
+  const unit = findLineUnit(tokens, index, count);
+  if (unit) {
     const isOfEach = hasTimes && isCounting(unit) && unit.kind !== 'container';
-    return readAfterUnit(
-      tokens,
-      measure,
-      [...asides, size ? sizeText(tokens, size, isOfEach) : '', tokens.slice(next, index)],
-      locale,
-    );
+    const asides = [qualifier, sizeText(tokens, size, isOfEach), tokens.slice(next, index)];
+    return readAfterUnit(tokens, { ...count, unit, unitAt: index, next: index + 1 }, asides, locale);
   }
 
-  if (!size) {
-    const runsOn = tokens.isNumber(next) && !tokens.is(next + 1, 'dash', 'notAnAmount', 'times');
-    const isBroken = tokens.isNumber(next) && next > count.afterCount && !hasTimes;
-    const isDimension = hasTimes && tokens.isNumber(next) && !tokens.isNumber(next + 2);
-    return runsOn || isBroken || isDimension ? undefined : readCounted(tokens, count, next, asides);
-  }
-  const isBracketed = tokens.is(size.next - 1, 'close') && size.measure?.from !== count.afterCount;
-  if (!size.measure || !isMeasuring(size.measure.unit))
-    return readCounted(tokens, count, next, [...asides, size.text]);
-  if (!hasTimes && !isBracketed && mayBeOneNumber(tokens, count, size.measure)) return undefined;
-
-  const isOfEach = hasTimes || !isBracketed || (count.quantity === 1 && isOnLabels(size.measure.unit));
-  return readCounted(tokens, count, next, [...asides, sizeText(tokens, size, isOfEach)]);
+  const isBare = !hasTimes && !tokens.is(afterCount, 'open');
+  if (
+    isBare &&
+    size?.measure &&
+    isMeasuring(size.measure.unit) &&
+    mayBeOneNumber(tokens, count, size.measure)
+  )
+    return undefined;
+  // Bakers write "3 (150 g) eggs" for the weight of all.
+  const isOfEach = hasTimes || isBare || (count.quantity === 1 && isOnLabels(size?.measure?.unit));
+  return readCounted(tokens, count, next, [qualifier, sizeText(tokens, size, isOfEach)]);
 }

@@ -51,7 +51,14 @@ export function readAfterUnit(
     return undefined;
   const { text: unit, key } = tokens.at(first.unitAt);
   // Some sites print the unit twice: "500 g g Tomaten".
-  const start = tokens.skip(tokens.at(next).key === key ? next + 1 : next, 'comma', 'colon', 'dash', 'stop');
+  const start = tokens.skip(
+    tokens.at(next).key === key ? next + 1 : next,
+    'comma',
+    'colon',
+    'dash',
+    'stop',
+    'close',
+  );
   const food = tokens.slice(tokens.is(start, 'of') ? start + 1 : start);
   return {
     quantity: measure.quantity,

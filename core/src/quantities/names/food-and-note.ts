@@ -75,8 +75,7 @@ function trim(tokens: Tokens, [from, to]: Span): Span {
 /** What stands before the food and is no part of it: "For dusting:", "Optional:", or a second measure. */
 function findLead(tokens: Tokens, mentions: Mention[], hasQuantity: boolean): Span {
   const [first] = mentions;
-  if (hasQuantity && first?.from === 0 && first.verdict === 'scales' && isMeasuring(first.unit))
-    return [0, first.after];
+  if (hasQuantity && first?.from === 0 && first.verdict === 'scales' && first.unit) return [0, first.after];
   const colon = tokens.find(0, tokens.length, (index) => tokens.is(index, 'colon', 'open', 'comma'));
   const isLabel = tokens.is(0, 'opensHeading', 'optional') || tokens.is(colon - 1, 'section');
   return [0, tokens.is(colon, 'colon') && isLabel ? colon : 0];

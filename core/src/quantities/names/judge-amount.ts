@@ -43,7 +43,7 @@ function judgeCount({ tokens, unit, firstNote }: Named, mention: Mention): Verdi
     tokens.has(after, phraseEnd(tokens, after), 'countable');
   const isJoined = tokens.is(lead, 'plus', 'or', 'and', 'leadsToAmount', 'of');
   // "7 grain bread", "Cure 81 ham".
-  if (from < firstNote && !isJoined && (from === 0 || !countsThings)) return 'fixed';
+  if (from < firstNote && !isJoined && !(from === 0 ? mention.unit : countsThings)) return 'fixed';
   // "enough for 2 tarts".
   if (tokens.is(lead, 'opensHeading')) return 'doubt';
   if (countsThings) return 'scales';

@@ -1,7 +1,7 @@
 import type { Row } from '../scale';
 import { readImpliedOne } from '../text/measures';
 import { findMentions, type Mention, type ReadText } from '../text/mentions';
-import { isSize } from '../text/neighbours';
+
 import { Tokens } from '../text/tokens';
 import { findUnit } from '../units';
 import { splitFoodAndNote, type Span } from './food-and-note';
@@ -15,7 +15,11 @@ export interface ReadName extends ReadText {
 /** Whether a line with no quantity opens with an amount all the same: "Small bunch of dill", "14-oz can beans". */
 function impliesOne(tokens: Tokens, [first]: Mention[]) {
   const unit = readImpliedOne(tokens, tokens.skip(0, 'article'))?.unit;
-  return (unit !== undefined && unit.kind !== 'dash') || (first?.from === 0 && isSize(tokens, first));
+  const opensWithSize =
+    first?.from === 0 &&
+    (!!first.unit || /["”″]/.test(tokens.at(first.next).key)) &&
+    !tokens.has(first.after, tokens.length, 'vessel');
+  return (unit !== undefined && unit.kind !== 'dash') || opensWithSize;
 }
 
 function read({ name, quantity, unit }: Row): ReadName {

@@ -1,7 +1,7 @@
 import { isHyphenated } from '../text/measures';
 import { phraseEnd, type Mention, type Verdict } from '../text/mentions';
 import { weighsAll } from '../text/weight-of-counted';
-import { isMeasuring, isMetric, isOnLabels } from '../units';
+import { isMeasuring, isMetric, isOnLabels, isWeight } from '../units';
 import { judgeShare, mayBePortion, type Step, type StepAmount } from './step-amount';
 
 /** "a 2 litre dish", "a pot (6 quarts)", "¼ cup measure", "a 4 lb chicken", "into 60 g". */
@@ -13,7 +13,9 @@ function isSizeOfThing({ tokens, language }: Step, amount: StepAmount) {
   if (isAllOfIt) return tokens.is(after, 'vessel');
   return (
     tokens.has(after, end, 'vessel') ||
-    (tokens.is(lead, 'open', 'sizeLink') && tokens.is(lead - 1, 'vessel')) ||
+    (tokens.is(lead, 'open', 'sizeLink') &&
+      tokens.is(lead - 1, 'vessel') &&
+      !(isWeight(amount.unit) && lead < amount.from - 1)) ||
     (named.length === 0 && (isHyphenated(tokens, amount) || tokens.is(lead, 'cutInto')))
   );
 }

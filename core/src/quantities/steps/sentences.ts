@@ -38,6 +38,7 @@ export function surroundingsOf(tokens: Tokens, { from, after }: Mention) {
   return {
     /** "Top each bun with 1 tbsp", "Spoon 1 tbsp into each", "Add 1 cup of stock at a time". */
     isOfEach:
+      tokens.is(from - 1, 'each') ||
       saysEach(startOf(opensAction), from) ||
       saysEach(after, clauseEnd) ||
       tokens.has(after, nextAmount, 'atATime'),

@@ -32,7 +32,8 @@ export function unitAt(tokens: Tokens, index: number, quantity: number) {
   const { unit, key } = tokens.at(index);
   if (key === 'c' && quantity >= LOWEST_HEAT) return undefined;
   const opensCompound = tokens.isHyphen(index + 1) && tokens.isWord(index + 2);
-  return opensCompound && !isMeasuring(unit) && unit?.kind !== 'length' ? undefined : unit;
+  // "cup-shaped" is no unit, but the inch of "1-inch-thick" is.
+  return opensCompound && !tokens.isGlued(index) && unit?.kind !== 'length' ? undefined : unit;
 }
 
 function readSimpleMeasure(tokens: Tokens, from: number, locale?: string): Measure | undefined {

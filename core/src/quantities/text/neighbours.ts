@@ -1,4 +1,4 @@
-import { isMeasuring, isOnLabels } from '../units';
+import { inflectUnit, isMeasuring, isOnLabels } from '../units';
 import { isHyphenated, skipAdjectives, type Measure } from './measures';
 import type { Tokens } from './tokens';
 
@@ -59,8 +59,12 @@ export const isPackSize = (tokens: Tokens, { after, measures }: Mention) =>
   measures.some(({ unit }) => isOnLabels(unit));
 
 /** "14-ounce", "400 g tin", "1 tbsp pieces". Some sites write "½-cup sugar" for an amount. */
-export function isSize(tokens: Tokens, mention: Mention) {
-  const isShape = tokens.is(mention.after, 'portion') || tokens.isHyphen(mention.after);
+function isSize(tokens: Tokens, mention: Mention) {
+  // A size is in the singular: "2 cups chunks" is an amount.
+  const { key } = tokens.at(mention.unitAt);
+  const isShape = tokens.is(mention.after, 'portion')
+    ? inflectUnit(key, false) === key
+    : tokens.isHyphen(mention.after);
   const isAdjective = isHyphenated(tokens, mention) && !/^(cup|tbsp|tsp)$/.test(mention.unit?.key ?? '');
   return isMeasuring(mention.unit) && (isShape || isAdjective || isPackSize(tokens, mention));
 }

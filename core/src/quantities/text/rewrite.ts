@@ -1,8 +1,6 @@
-import { decimalFigure, measuredFigure, roundHalfUp, toFigure } from '../figures';
-import { findHint } from '../hints/find-hint';
-import { isExact, isWhole, type Hint, type Part } from '../hints/hint';
-import { inOunces } from '../hints/scales';
-import { isSpoonable } from '../hints/spoons';
+import { decimalFigure, measuredFigure } from '../figures';
+import type { Hint, Part } from '../hints/hint';
+import { measurableInText } from '../hints/in-text';
 import { leadOf } from '../hints/wording';
 import { endsOf } from '../scale';
 import { findUnit, inCaseOf, inflectUnit, isMetric, isWeight } from '../units';
@@ -23,103 +21,68 @@ interface Edit {
   text: string;
 }
 
-const isInDecimals = (tokens: Tokens, { from }: Measure) => /[.,]/.test(tokens.at(from).text);
+const words = (...texts: string[]) => texts.filter(Boolean).join(' ');
 
-/** Running text has no room for a figure and a hint, so it gets what can be measured, in its own unit if that works. */
-function measurable(tokens: Tokens, measure: Measure, quantity: number): Hint {
-  const { unit } = measure;
-  const key = unit?.key ?? null;
-  const asItIs = (count: number): Hint => ({ fit: 'exact', parts: [{ count, unit: key }] });
-  if (measure.smallUnitAt && key === 'lb') {
-    const ounces = roundHalfUp(quantity * 16, 0);
-    const parts = [
-      { count: Math.floor(ounces / 16), unit: key },
-      { count: ounces % 16, unit: 'oz' },
-    ];
-    return ounces < 16
-      ? inOunces(quantity * 16)
-      : { fit: 'exact', parts: parts.filter(({ count }) => count > 0) };
-  }
-  if (isMetric(unit) || (isWeight(unit) && isInDecimals(tokens, measure))) {
-    const isShort = quantity < 100 && isExact(roundHalfUp(quantity, quantity < 10 ? 2 : 1), quantity);
-    const decimals = isShort ? 2 : (unit?.size ?? 1) > 1 ? (quantity < 10 ? 2 : 1) : quantity < 10 ? 1 : 0;
-    if (quantity >= 1 || (isShort && unit?.size === 1 && quantity >= 0.1))
-      return asItIs(roundHalfUp(quantity, decimals));
-  }
-  const { value } = toFigure(quantity);
-  const works =
-    unit?.kind === 'usVolume'
-      ? isSpoonable(value, unit.key)
-      : unit?.kind === 'usWeight' && isWhole(value * 4);
-  return (!works && findHint(quantity, key, { units: 'asWritten', pint: 'unknown' })) || asItIs(value);
-}
-
-function editOf(tokens: Tokens, measure: Measure, ratio: number, locale: string): Edit {
-  const { from, unit, unitAt, afterCount, next, smallUnitAt } = measure;
-  const written = tokens.at(unitAt).text;
+/** A measure for other servings, in the words and the style of the one that was written. */
+function scaleMeasure(tokens: Tokens, measure: Measure, ratio: number, locale: string) {
+  const { from, unit, unitAt, afterCount, smallUnitAt } = measure;
+  const isDecimal = isWeight(unit) && /[.,]/.test(tokens.at(from).text);
+  const style = { unit, isDecimal, isPoundsAndOunces: smallUnitAt !== undefined && unit?.key === 'lb' };
   const adjectives = unit ? tokens.slice(tokens.skip(afterCount, 'dash'), unitAt) : '';
 
-  const isDecimal = isWeight(unit) && isInDecimals(tokens, measure);
-
-  const numberOf = ({ count, unit: key }: Part) =>
-    (isDecimal ? decimalFigure(count, locale) : measuredFigure(count, key, locale)).text;
+  const numberOf = (part: Part) =>
+    (isDecimal ? decimalFigure(part.count, locale) : measuredFigure(part.count, part.unit, locale)).text;
   const withUnit = (part: Part, number = numberOf(part)) => {
-    if (!part.unit) return number;
-    const spelling = findUnit(part.unit) === unit ? written : part.unit;
-    return `${number} ${adjectives && `${adjectives} `}${inflectUnit(spelling, part.count > 1)}`;
+    const spelling = unit && findUnit(part.unit) === unit ? tokens.at(unitAt).text : part.unit;
+    return spelling ? words(number, adjectives, inflectUnit(spelling, part.count > 1)) : number;
   };
-  // "about scant 2 tbsp" says it twice.
-  const isQualified = tokens.is(from - 1, 'about', 'fullness') || tokens.has(afterCount, unitAt, 'fullness');
+  // "about scant 2 tbsp" would say it twice, and whole grams are near enough.
+  const needsNoLead =
+    isMetric(unit) || tokens.is(from - 1, 'about', 'fullness') || tokens.has(afterCount, unitAt, 'fullness');
   const describe = ({ fit, parts }: Hint) =>
-    [
-      parts.length > 0 && (isQualified || isMetric(unit)) ? '' : leadOf(fit),
-      parts.map((part) => withUnit(part)).join(smallUnitAt || isWeight(unit) ? ' ' : ' + '),
-    ]
-      .filter(Boolean)
-      .join(' ');
+    words(
+      needsNoLead && parts.length > 0 ? '' : leadOf(fit),
+      parts.map((part) => withUnit(part)).join(isWeight(unit) ? ' ' : ' + '),
+    );
 
-  const hints = endsOf(measure).map((end) => measurable(tokens, measure, end * ratio));
+  const hints = endsOf(measure).map((end) => measurableInText(end * ratio, style));
   const [low, high] = hints.map(({ parts }) => (parts.length === 1 ? parts[0] : undefined));
   const isPlainRange = low && high && low.unit === high.unit && low.count < high.count;
-  const text = isPlainRange
-    ? withUnit(high, `${numberOf(low)}–${numberOf(high)}`)
-    : [...new Set(hints.map(describe))].join(' to ');
-  // The article of "a ½ cup" would not fit "1 cup".
-  const start =
-    tokens.is(from - 1, 'article') && tokens.is(from - 2, 'english', 'link') && measure.quantity < 1
-      ? from - 1
-      : from;
-  return { start: tokens.at(start).start, end: tokens.at(next - 1).end, text };
+  return {
+    text: isPlainRange
+      ? withUnit(high, `${numberOf(low)}–${numberOf(high)}`)
+      : [...new Set(hints.map(describe))].join(' to '),
+    isPlural: ((high ?? low)?.count ?? 1) > 1,
+  };
 }
 
-function editsOf(tokens: Tokens, mention: Mention, ratio: number, locale: string): Edit[] {
-  const edits = mention.measures.map((measure) => editOf(tokens, measure, ratio, locale));
-  const last = edits.at(-1);
+function editOf(tokens: Tokens, mention: Mention, measure: Measure, ratio: number, locale: string): Edit {
+  const { from, next, quantity } = measure;
+  const { text, isPlural } = scaleMeasure(tokens, measure, ratio, locale);
+  // The article of "a ½ cup" would not fit "1 cup".
+  const hasArticle = quantity < 1 && tokens.is(from - 1, 'article') && tokens.is(from - 2, 'english', 'link');
+  const edit = { start: tokens.at(hasArticle ? from - 1 : from).start, end: tokens.at(next - 1).end, text };
+
   // "2 ½-pound fillets" would read as two and a half pounds.
-  if (last && !mention.unit && tokens.isNumber(mention.next)) last.text += ' ×';
-  const top = (mention.quantityMax ?? mention.quantity) * ratio;
-  if (last && mention.needsTotal && ratio > 1) {
-    last.text += ' total';
-    if (tokens.text[last.end] === '.') last.end++;
+  if (!mention.unit && tokens.isNumber(next)) edit.text += ' ×';
+  if (mention.needsTotal && ratio > 1 && measure === mention.measures.at(-1)) {
+    edit.text += ' total';
+    if (tokens.text[edit.end] === '.') edit.end++;
   }
-  if (last && mention.nounAt !== undefined) {
-    const { text, forms, start, end } = tokens.at(mention.nounAt);
-    const plural = (measurable(tokens, mention, top).parts[0]?.count ?? 1) > 1;
-    const noun = forms ? inCaseOf(text, forms[plural ? 1 : 0]) : inflectUnit(text, plural);
-    if (noun !== text)
-      Object.assign(last, { end, text: last.text + tokens.text.slice(last.end, start) + noun });
-  }
-  return edits;
+  if (mention.nounAt === undefined) return edit;
+  const noun = tokens.at(mention.nounAt);
+  const agreed = noun.forms
+    ? inCaseOf(noun.text, noun.forms[isPlural ? 1 : 0])
+    : inflectUnit(noun.text, isPlural);
+  if (agreed === noun.text) return edit;
+  return { ...edit, end: noun.end, text: edit.text + tokens.text.slice(edit.end, noun.start) + agreed };
 }
 
 /** Gives any stretch of a text, by offsets, with its amounts scaled. */
 export function rewriter({ tokens, mentions }: ReadText, ratio: number, locale: string) {
-  const edits =
-    ratio === 1
-      ? []
-      : mentions.flatMap((mention) =>
-          mention.verdict === 'scales' ? editsOf(tokens, mention, ratio, locale) : [],
-        );
+  const edits = mentions
+    .filter(({ verdict }) => verdict === 'scales' && ratio !== 1)
+    .flatMap((mention) => mention.measures.map((measure) => editOf(tokens, mention, measure, ratio, locale)));
   return (from = 0, to = tokens.text.length): Segment[] => {
     const segments: Segment[] = [];
     let done = from;

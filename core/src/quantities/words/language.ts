@@ -65,6 +65,7 @@ export type Role =
   | 'opensHeading'
   | 'section' // a heading even when it stands alone
   | 'dish' // often ends a heading, but can be bought too
+  | 'bottled' // a dish that is bought when a staple names it: soy sauce
   | 'staple' // often listed with no amount
   // Phrases that only look like something else
   | 'plain' // read as one word with no role: "rib eye", "each side"
