@@ -48,6 +48,10 @@ describe('a paste', () => {
     [['2 eggs', '1 cup rye', '', 'Crunchy bits', '1 cup oats', '1 tsp mace'], ['Crunchy bits']],
     [['- 2 eggs', '- Capers', 'Crunchy bits', '- 1 cup oats'], ['Crunchy bits']],
     [['2 eggs', 'CRUNCHY BITS', '1 cup oats'], ['CRUNCHY BITS']],
+    [
+      ['For the stew:', '1 swede', 'Cornflour', '1 leek', '1 egg', 'Rice or barley', '1 lime', '1 egg'],
+      ['For the stew'],
+    ],
     [['Bread', '2 eggs', '1 cup kefir'], []],
     [['Milk', 'Bread', 'Pasta', 'Icing'], []],
     [

@@ -12,6 +12,8 @@ describe('a doubled ingredient', () => {
     ['350 g (1 lb 9 oz) swede', '700 g | swede | 3 lb 2 oz'],
     ['300 g (1.1 lb) swede', '600 g | swede | 2.2 lb'],
     ['1 cup rye (1,134 g)', '2 cups | rye | 2268 g'],
+    ['1 bass, about 500g/1lb 2oz-1lb 5oz', '2 | bass | about 1000 g/2 lb 4 oz-2 lb 10 oz total'],
+    ['750ml/1⅓ pints kefir', '1500 ml | kefir | scant 2¾ pints | → 1.5 l'],
     ['1 tsp (2-3g) sumac', '2 tsp | sumac | 4–6 g'],
     ['2 eggs + 1 egg yolk', '4 | eggs | + 2 egg yolks'],
     ['1 tbsp ghee, plus 1 tsp for the pan', '2 tbsp | ghee | plus 2 tsp for the pan'],
@@ -56,6 +58,8 @@ describe('a doubled ingredient', () => {
     '1 cup rye (1.134 g)',
     'Three 8-ounce (680 g) packs quark',
     '11/2 cups rye',
+    '4 x 4 bone lamb racks',
+    '1 stock pot to make 500ml stock',
     'Saffron soaked in 2 tbsp',
 
     '玉ねぎ 2個',

@@ -43,6 +43,11 @@ describe('a doubled step', () => {
     ['Pour 2 cups water into a 3-quart pan.', 'Pour 4 cups water into a 3-quart pan.'],
     ['Add 1 cup plus 2 tbsp flour and 2 yolks.', 'Add 2 cups plus 4 tbsp flour and 4 yolks.'],
     ['Add a 15 oz can of hominy.', 'Add 2 × 15 oz cans of hominy.'],
+    [
+      'Stir in 1 cup half & half and 100g to 150g sugar.',
+      'Stir in 2 cups half & half and 200 g to 300 g sugar.',
+    ],
+    ['Ajouter 1 c.s. de jus et remuer.', 'Ajouter 2 c.s. de jus et remuer.'],
     ['You should have about 3 cups.', 'You should have about 6 cups.'],
     [
       '2. Die 250 g Zucker mit 2 EL Wasser 5 Minuten kochen.',
@@ -64,6 +69,7 @@ describe('a doubled step', () => {
     'Shape into 40 g balls with a ¼ cup measure.',
     'Fold in ⅓ of the flour, then 1/2 the sugar, as in step 2.',
     'Cut each lime into 4 wedges.',
+    'Thaw for 24 hours for every 4 pounds of turkey.',
     'Add the stock in ½ cup additions, and freeze in 2 cup containers.',
     'Make yourself a cup of tea.',
     '3 Beat the eggs.',

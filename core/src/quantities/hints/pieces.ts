@@ -21,10 +21,13 @@ export function pieceHint(quantity: number, figure: number, unit: string | null)
     return { fit: known?.kind === 'spoon' ? 'pinch' : 'little', parts: [] };
   }
   const whole = Math.round(quantity);
+  const near =
+    isMeasuring(known) && quantity > 1
+      ? [Math.round(quantity * 4) / 4]
+      : [whole, Math.round(quantity * 2) / 2];
   const count = isVague
     ? whole
-    : ([whole, Math.round(quantity * 2) / 2].find((value) => errorOf(value, quantity) <= TOLERANCE) ??
-      nearest(PARTS, quantity));
+    : (near.find((value) => errorOf(value, quantity) <= TOLERANCE) ?? nearest(PARTS, quantity));
   return { fit: (isMeasuring(known) ? filledTo : roughly)(count, quantity), parts: [{ count, unit }] };
 }
 

@@ -51,9 +51,8 @@ export function readAsides(tokens: Tokens, from: number, locale: string) {
     const isAside =
       measure && (measure.unit ? joint > next || measure.unit.kind !== 'length' : tokens.is(next, 'slash'));
     const start = tokens.is(next, 'slash') ? joint : next;
-    const aside = isAside
-      ? { text: tokens.slice(start, measure.next), next: measure.next }
-      : readBracket(tokens, next);
+    const end = isAside ? readEquivalents(tokens, measure, locale).next : undefined;
+    const aside = end ? { text: tokens.slice(start, end), next: end } : readBracket(tokens, next);
     if (!aside) return { asides, next };
     asides.push(aside.text);
     next = aside.next;

@@ -41,6 +41,7 @@ function readAfterFood(tokens: Tokens, start: number, locale: string): LineParts
   if (!measure.unit && (foodEnd === start || tokens.is(start - 1, 'open') || !tokens.isNumber(from)))
     return undefined;
 
+  if (tokens.is(measure.next, 'dash', 'range') && !tokens.is(measure.next, 'or')) return undefined;
   const { next } = measure.unit ? readEquivalents(tokens, measure, locale) : measure;
   const end = tokens.skip(next, 'close', 'stop');
   if (

@@ -6,6 +6,7 @@ import {
   unitAt,
   type Measure,
 } from '../text/measures';
+import { phraseEnd } from '../text/mentions';
 import type { Tokens } from '../text/tokens';
 import { isCounting, isMeasuring, isOnLabels } from '../units';
 import { readSize, sizeText } from './asides';
@@ -81,7 +82,7 @@ export function readLeadingAmount(tokens: Tokens, from: number, locale: string):
   const size = readSize(tokens, afterCount, locale);
   const next = size?.next ?? afterCount;
   const isTin =
-    hasTimes && size?.measure?.unit?.kind === 'length' && tokens.has(next, tokens.length, 'vessel');
+    hasTimes && size?.measure?.unit?.kind === 'length' && tokens.has(next, phraseEnd(tokens, next), 'vessel');
   if (isTin || (!size && runsOn(tokens, count, next))) return undefined;
 
   const index = skipAdjectives(tokens, next);

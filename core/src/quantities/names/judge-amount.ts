@@ -66,7 +66,9 @@ function judgeBesideCount(
     if (unit?.kind === 'container') return quantity > 1 && saysAbout ? 'doubt' : 'fixed';
     if (tokens.is(lead, 'sizeLink')) return 'doubt';
     // "1 boneless 3 pound roast".
-    if (after < firstNote && tokens.isWord(after) && !tokens.is(after, 'link', 'opensNote')) return 'fixed';
+    if (after < firstNote && tokens.isWord(after) && !tokens.is(after, 'link', 'opensNote')) {
+      return tokens.skip(0, 'describing', 'size') === from ? 'fixed' : 'doubt';
+    }
   }
   if (!unit && tokens.has(0, firstNote, 'vessel')) return 'doubt';
   mention.needsTotal =

@@ -17,7 +17,7 @@ function impliesOne(tokens: Tokens, [first]: Mention[]) {
   const unit = readImpliedOne(tokens, tokens.skip(0, 'article'))?.unit;
   const opensWithSize =
     first?.from === 0 &&
-    (!!first.unit || /["”″]/.test(tokens.at(first.next).key)) &&
+    (!!first.unit || /^["”″x×]$/.test(tokens.at(first.next).key)) &&
     !tokens.has(first.after, tokens.length, 'vessel');
   return (unit !== undefined && unit.kind !== 'dash') || opensWithSize;
 }

@@ -82,7 +82,7 @@ export function readImpliedOne(tokens: Tokens, from: number): Measure | undefine
 export const isHyphenated = (tokens: Tokens, { afterCount, unit }: Measure) =>
   unit !== undefined && tokens.is(afterCount, 'dash');
 
-/** The same amount said again in other units: "/7oz", "or 240 ml", "(1 stick, 113 g)". */
+/** What else belongs to a measure: the same in other units ("/7oz", "(1 stick, 113 g)"), or a range's end ("-150 g"). */
 export function readEquivalents(tokens: Tokens, first: Measure, locale?: string) {
   const isLength = first.unit?.kind === 'length';
   const readOne = (from: number) => {
@@ -92,7 +92,7 @@ export function readEquivalents(tokens: Tokens, first: Measure, locale?: string)
   const readBracket = (open: number) => {
     const inside: Measure[] = [];
     let index = open + 1;
-    for (let one; (one = readOne(tokens.skip(index, 'slash', 'or', 'comma'))); index = one.next)
+    for (let one; (one = readOne(tokens.skip(index, 'slash', 'range', 'dash', 'comma'))); index = one.next)
       inside.push(one);
     return inside.length > 0 && tokens.is(index, 'close') ? { inside, next: index + 1 } : undefined;
   };
@@ -101,7 +101,7 @@ export function readEquivalents(tokens: Tokens, first: Measure, locale?: string)
   let { next } = first;
   for (;;) {
     const bracket = tokens.is(next, 'open') ? readBracket(next) : undefined;
-    const one = bracket ? undefined : readOne(tokens.is(next, 'slash', 'or') ? next + 1 : next);
+    const one = bracket ? undefined : readOne(tokens.is(next, 'slash', 'range', 'dash') ? next + 1 : next);
     const found = bracket ?? (one && { inside: [one], next: one.next });
     if (!found) return { measures, next };
     for (const measure of found.inside) measures.push(measure);

@@ -105,9 +105,8 @@ export function settlePair(tokens: Tokens, first: Mention, second: Mention) {
   if (first.verdict) return;
   const hasUnit = isMeasuring(second.unit) || second.unit?.kind === 'length';
   if (first.unit) {
-    // In "1 cup plus 2 tbsp flour" and "100 g to 150 g each", what follows is said of both.
-    const isJoined =
-      second.from === first.after + 1 && tokens.is(first.after, 'plus', 'minus', 'range', 'dash');
+    // In "1 cup plus 2 tbsp flour", what follows is said of both.
+    const isJoined = second.from === first.after + 1 && tokens.is(first.after, 'plus', 'minus');
     if (isJoined && isMeasuring(second.unit))
       Object.assign(first, { after: second.after, verdict: second.verdict });
   } else if (hasUnit && tokens.skip(first.next, 'times', 'open', 'dash', 'about') === second.from) {
