@@ -119,3 +119,20 @@ test('what needs a connection says "You\'re offline" and keeps what was typed', 
   await expect(page.getByText("You're offline")).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue('ABCDEFGH');
 });
+
+test('households of one name are told apart, and their settings say when the device is offline', async ({
+  family: { first },
+  phoneOf,
+}) => {
+  const page = await phoneOf(first);
+  await first.post('/households', { name: 'Home' });
+  await menu(page).click();
+  await expect(page.getByRole('button', { name: /^Home.*2 members · With Second Shopper/ })).toBeVisible();
+  await page.getByRole('button', { name: /^Home.*1 member · Only you/ }).click();
+  await expect(button(page, 'Household: Home, Only you. Switch household')).toBeVisible();
+
+  await openSettings(page);
+  await expect(button(page, 'Invite someone')).toBeInViewport();
+  await page.network.cut();
+  await expect(offlineBanner(page)).toBeVisible();
+});
