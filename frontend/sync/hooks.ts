@@ -12,7 +12,8 @@ import type { Call } from '@/api/call';
 import type { QueuedWrite } from './write-queue';
 import type { Snapshot } from './snapshot';
 import type { SyncedSession } from './start-sync';
-import type { SyncClient, SyncState } from './sync-client';
+import type { SyncClient } from './sync-client';
+import type { SyncState } from './sync-state';
 
 // Contexts rather than stores, so that a screen on its way out never sees its user or household vanish.
 export const SignedInContext = createContext<SyncedSession | undefined>(undefined);

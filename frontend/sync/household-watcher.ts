@@ -30,10 +30,7 @@ export class HouseholdWatcher {
   socketDown = false;
   private readonly readFailures = new Map<object, RequestFailure>();
   private readonly socket: HouseholdSocket;
-  private readonly poll = setInterval(
-    () => (this.socketDown || this.readFailure) && this.refresh(),
-    POLL_INTERVAL,
-  );
+  private readonly poll = setInterval(() => this.mayBeBehind && this.refresh(), POLL_INTERVAL);
   private readonly pushes: ChangeMessage[] = [];
   private batchTimer?: ReturnType<typeof setTimeout>;
   private stopped = false;
@@ -70,7 +67,7 @@ export class HouseholdWatcher {
   /** After an outage, without waiting for the next try. */
   resume() {
     if (this.socketDown) this.socket.connect();
-    if (this.socketDown || this.readFailure) void this.refresh();
+    if (this.mayBeBehind) void this.refresh();
   }
 
   stop() {
@@ -78,6 +75,10 @@ export class HouseholdWatcher {
     this.socket.stop();
     clearInterval(this.poll);
     clearTimeout(this.batchTimer);
+  }
+
+  private get mayBeBehind() {
+    return this.socketDown || Boolean(this.readFailure) || this.options.connection.reach === 'none';
   }
 
   private async refresh() {

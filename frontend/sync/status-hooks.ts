@@ -43,14 +43,15 @@ export function usePutBack(lost: LostRows) {
   const { restores } = useSignedIn().sync;
   const { id } = useHousehold();
   const submit = useSubmit();
-  const current = {
-    items: useCollection('items').rows,
-    savedLists: useCollection('savedLists').rows,
-    recipes: useCollection('recipes').rows,
-  };
+  const items = useCollection('items');
+  const savedLists = useCollection('savedLists');
+  const recipes = useCollection('recipes');
+  const current = { items: items.rows, savedLists: savedLists.rows, recipes: recipes.rows };
   const { names, writes } = planPutBack(lost, current, newId);
   const dismiss = () => restores.forget(id);
   return {
+    /** Until then, rows that are there would count as missing. */
+    isReady: items.loaded && savedLists.loaded && recipes.loaded,
     names,
     dismiss,
     /** Returns a message when a limit keeps something out. That stays on offer. */

@@ -7,6 +7,7 @@ import type { Snapshot } from './snapshot';
 
 // Lets a burst of changes share one save.
 const SAVE_DELAY = 300;
+const ROWS_PER_SLICE = 500;
 const RETRY_DELAY = 30 * SECOND;
 
 /** The keys of the rows that differ from the stored ones. */
@@ -48,7 +49,7 @@ export class StoredCollection<Name extends CollectionName> {
       return this.load();
     }
     records.delete(this.prefix);
-    const stored = [...records.values()].flatMap((text) => this.rowFormat.decode(text) ?? []);
+    const stored = await this.decode([...records.values()]);
     const unconfirmed = stored.flatMap(({ row, isUnconfirmed }) =>
       isUnconfirmed ? [COLLECTIONS[this.name].keyOf(row)] : [],
     );
@@ -71,6 +72,16 @@ export class StoredCollection<Name extends CollectionName> {
   close() {
     this.closed = true;
     clearTimeout(this.timer);
+  }
+
+  /** In slices, since thousands of recipes would hold up the first taps on the list. */
+  private async decode(texts: string[]) {
+    const rows = [];
+    for (const [index, text] of texts.entries()) {
+      if ((index + 1) % ROWS_PER_SLICE === 0) await new Promise((resolve) => setTimeout(resolve));
+      rows.push(this.rowFormat.decode(text));
+    }
+    return rows.filter((row) => row !== undefined);
   }
 
   private async loadWholeRecord() {

@@ -1,65 +1,36 @@
 import {
   householdSchema,
   kindOf,
-  SECOND,
   type CollectionName,
   type CollectionRows,
-  type Household,
   type Write,
 } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Call } from '@/api/call';
-import { offlineFailure, type ApiClient } from '@/api/client';
-import type { KeyValueStore } from '@/device/key-value-store';
+import { offlineFailure } from '@/api/client';
 import { recordFormat, storedRecord } from '@/device/stored-record';
-import { cachePrefix, type CacheHome } from './cache-home';
+import { cachePrefix } from './cache-home';
 import type { Collection } from './collection';
 import { Collections } from './collections';
 import { Connection } from './connection';
 import { HouseholdDirectory } from './household-directory';
 import { HouseholdWatcher } from './household-watcher';
+import { followOtherTabs } from './other-tabs';
 import { withQueuedDetails } from './overlay';
 import { RestoreRecords } from './restore-records';
 import { Settler } from './settler';
-import { troubleOf, type Trouble } from './trouble';
-import { queuePrefix, WriteQueue, type QueuedWrite, type RefusedWrite } from './write-queue';
+import { STARTING_STATE, type SyncEnvironment } from './sync-state';
+import { troubleOf } from './trouble';
+import { WriteQueue, type QueuedWrite, type RefusedWrite } from './write-queue';
 import { WriteSender } from './write-sender';
 
 const LONG_QUEUE = 20;
-// A tab that is still open sends its own writes within this time.
-const OTHER_TABS_TURN = 2 * SECOND;
-
-export interface SyncEnvironment extends CacheHome {
-  token: string;
-  /** Unique to this run of the app. */
-  writer: string;
-  api: ApiClient;
-  openSocket(householdId: string): WebSocket;
-  queueStore: KeyValueStore;
-  /** Reports the keys of the queue's store that another tab changes. Returns a function that stops it. */
-  watchQueueStore(listener: (key: string) => void): () => void;
-}
-
-export interface SyncState {
-  /** With queued renames laid over them. */
-  households?: Household[];
-  activeHouseholdId?: string;
-  socketDown: boolean;
-  readFailed: boolean;
-  trouble?: Trouble;
-  /** The device had no room for its offline copy. */
-  cacheFailed: boolean;
-}
 
 /** One signed-in user's copy of their households, and the writes that are on their way. */
 export class SyncClient {
-  readonly state = createStore<SyncState>(() => ({
-    socketDown: false,
-    readFailed: false,
-    cacheFailed: false,
-  }));
+  readonly state = createStore(() => STARTING_STATE);
   readonly queue: WriteQueue;
   readonly sender: WriteSender;
   readonly directory: HouseholdDirectory;
@@ -69,17 +40,13 @@ export class SyncClient {
   private readonly settler: Settler;
   private readonly choice;
   private watcher?: HouseholdWatcher;
-  private stopWatchingTabs?: () => void;
-  private tabsTimer?: ReturnType<typeof setTimeout>;
+  private otherTabs?: ReturnType<typeof followOtherTabs>;
   private stopped = false;
 
   constructor(readonly environment: SyncEnvironment) {
     const { userId, queueStore, cacheStore, writer } = environment;
-    this.choice = storedRecord(
-      cacheStore,
-      `${cachePrefix(userId)}active-household`,
-      recordFormat(z.string()),
-    );
+    const choiceKey = `${cachePrefix(userId)}active-household`;
+    this.choice = storedRecord(cacheStore, choiceKey, recordFormat(z.string()));
     this.restores = new RestoreRecords(cacheStore, userId);
     this.queue = new WriteQueue(queueStore, userId, writer);
     this.queue.state.subscribe(() => this.showState());
@@ -115,9 +82,7 @@ export class SyncClient {
 
   /** Resolves without the network, once what the device holds can be shown. */
   async start() {
-    this.stopWatchingTabs = this.environment.watchQueueStore((key) => {
-      if (key.startsWith(queuePrefix(this.environment.userId))) this.followOtherTabs([key]);
-    });
+    this.otherTabs = followOtherTabs(this.environment, this.queue, () => this.sender.wake());
     const [chosen] = await Promise.all([
       this.choice.read().catch(() => undefined),
       this.queue.load(),
@@ -130,9 +95,8 @@ export class SyncClient {
 
   stop() {
     this.stopped = true;
-    this.stopWatchingTabs?.();
-    clearTimeout(this.tabsTimer);
-    for (const part of [this.sender, this.watcher, this.settler, this.connection]) part?.stop();
+    for (const part of [this.sender, this.watcher, this.settler, this.connection, this.otherTabs])
+      part?.stop();
     this.directory.close();
     this.collections.close();
   }
@@ -141,7 +105,7 @@ export class SyncClient {
   reconnect() {
     this.connection.resendStuck();
     // A tab that the browser had frozen has missed what the others did.
-    this.followOtherTabs();
+    this.otherTabs?.reload();
     this.watcher?.reconnect();
     this.sender.wake();
   }
@@ -190,14 +154,6 @@ export class SyncClient {
   private changedBy({ householdId, write }: QueuedWrite) {
     if (!this.directory.find(householdId)) return [];
     return kindOf(write).collections.map((name) => this.collections.get(householdId, name));
-  }
-
-  private followOtherTabs(keys?: string[]) {
-    this.queue.load(keys).catch(() => {});
-    this.tabsTimer ??= setTimeout(() => {
-      this.tabsTimer = undefined;
-      this.sender.wake();
-    }, OTHER_TABS_TURN);
   }
 
   private showState() {

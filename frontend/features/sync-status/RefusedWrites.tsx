@@ -32,8 +32,10 @@ export function RefusedWrites() {
   if (refused.length === 1 && !listing) {
     return (
       <Notice danger icon="alert-circle-outline" message={describe(first)}>
-        {retryButton(first)}
-        <IconButton icon="close" label="Dismiss" onPress={dismissAll} />
+        <View style={{ alignItems: 'center' }}>
+          <IconButton icon="close" label="Dismiss" onPress={dismissAll} />
+          {retryButton(first)}
+        </View>
       </Notice>
     );
   }

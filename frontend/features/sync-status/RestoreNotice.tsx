@@ -12,10 +12,11 @@ const RESTORED = 'The server was restored from a backup';
 const MOST_NAMES_SHOWN = 30;
 
 export function RestoreNotice({ lost }: { lost: LostRows }) {
-  const { names, putBack, dismiss } = usePutBack(lost);
+  const { isReady, names, putBack, dismiss } = usePutBack(lost);
   const [reviewing, setReviewing] = useState(false);
   const [problem, setProblem] = useState<string>();
 
+  if (!isReady) return null;
   if (names.length === 0) {
     return (
       <Notice icon="time-outline" message={`${RESTORED}. What was deleted since may be back.`}>

@@ -2,6 +2,7 @@ import { COLLECTION_NAMES } from '@shared-recipe-shopping/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { headFormat } from '@/sync/cache-format';
 import stored from './stored-format-1.json';
+import second from './stored-format-2.json';
 import { Device } from './support/device';
 import { memoryRowStore, memoryStore } from './support/stores';
 import { startWorld } from './support/world';
@@ -43,6 +44,21 @@ test('a queue and a cache of format 1, with a write of every type, open whole', 
     14,
     ['That item is no longer on the list'],
   ]);
+});
+
+test('a queue of format 2, rows stored one by one, and what a restore took open whole', async () => {
+  const device = await deviceWith(second);
+  const { queue, restores } = device.sync;
+  expect([queue.unsent.length, queue.accepted.length]).toEqual([Object.keys(second.queue).length - 3, 1]);
+  expect(queue.state.getState().refused).toMatchObject([{ canRetry: true }, { lost: [{}] }]);
+  const snapshots = COLLECTION_NAMES.map((name) => device.sync.collection('home', name).snapshot);
+  expect(snapshots.map(({ rows, position }) => [rows.length, position.revision])).toEqual([
+    [4, 5],
+    [4, 5],
+    [1, 5],
+    [2, 5],
+  ]);
+  expect(restores.state.getState().home.recipes).toMatchObject([{ id: 'stew' }]);
 });
 
 test('a torn record, an unknown write, or a record from a later release is left alone and costs no other', async () => {

@@ -45,6 +45,16 @@ describe('the cause that is named', () => {
     ]);
   });
 
+  test('does not stay "Offline" after one lost request while the socket is up', async () => {
+    const { devices, pass, deliver, network, home } = await startWorld();
+    const [phone] = devices;
+    void phone.sync.readResult(home.id, 'recipes', () => false);
+    await deliver(() => false);
+    network.take(network.packets[0]).lose();
+    await pass(6);
+    expect(phone.trouble).toBeUndefined();
+  });
+
   test('is no longer "Offline" once anything gets through, though earlier requests still hang', async () => {
     const { devices, pass, network, serverItems } = await startWorld();
     const [phone] = devices;
