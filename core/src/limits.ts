@@ -28,6 +28,12 @@ export const LIMITS = {
   shareCodesPerUser: 500,
   socketsPerUser: 50,
 
+  importedTextLength: 100_000,
+  pageBytes: 5 * 1024 * 1024,
+  pageRedirects: 5,
+  pageSeconds: 10,
+  pageImportsInTenMinutes: 60,
+
   jsonBodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 40_000_000,
