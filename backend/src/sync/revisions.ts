@@ -5,23 +5,19 @@ import type { Transaction } from '../platform/database/database';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import { endEpoch, recordRemoval } from './history';
 
-const saveRevisions = compiledOnce(
-  (
-    db,
-    {
-      id,
-      epoch,
-      revision,
-      itemsRevision,
-      frequenciesRevision,
-      savedListsRevision,
-      recipesRevision,
-    }: HouseholdRow,
-  ) =>
-    db
-      .updateTable('households')
-      .set({ epoch, revision, itemsRevision, frequenciesRevision, savedListsRevision, recipesRevision })
-      .where('id', '=', id),
+const saveRevisions = compiledOnce((db, row: HouseholdRow) =>
+  db
+    .updateTable('households')
+    .set({
+      epoch: row.epoch,
+      revision: row.revision,
+      itemsRevision: row.itemsRevision,
+      frequenciesRevision: row.frequenciesRevision,
+      savedListsRevision: row.savedListsRevision,
+      recipesRevision: row.recipesRevision,
+      itemsAtMost: row.itemsAtMost,
+    })
+    .where('id', '=', row.id),
 );
 
 export interface HouseholdChange extends Pick<ChangeMessage, 'household' | 'write'> {

@@ -46,6 +46,7 @@ export function createHousehold(context: Context, request: FastifyRequest, name:
       createdAt: new Date(context.now()).toISOString(),
       epoch: context.database.epoch(),
       historyFrom: 0,
+      itemsAtMost: 0,
       revision: 0,
       itemsRevision: 0,
       frequenciesRevision: 0,

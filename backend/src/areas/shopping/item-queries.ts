@@ -1,5 +1,6 @@
 import {
   findItem,
+  LIMITS,
   type ListTotals,
   type NewItem,
   type RowChanges,
@@ -109,17 +110,33 @@ async function itemsAlike(db: Db, householdId: string, items: NewItem[]) {
   return [...repeated, ...sameSource].map(toItem);
 }
 
-const selectTotals = compiledOnce((db, { householdId }: { householdId: string }) => {
-  const items = db.selectFrom('items').where('householdId', '=', householdId);
-  return db.selectNoFrom([
-    items.select((item) => item.fn.countAll<number>().as('count')).as('count'),
-    items.select((item) => item.fn.max('position').as('last')).as('lastPosition'),
-  ]);
-});
+const selectLastPosition = compiledOnce((db, { householdId }: { householdId: string }) =>
+  db
+    .selectFrom('items')
+    .select(({ fn }) => fn.max<number | null>('position').as('position'))
+    .where('householdId', '=', householdId),
+);
 
-export async function listTotals(db: Db, householdId: string): Promise<ListTotals> {
-  const [totals] = await selectTotals(db, { householdId });
-  return { count: totals?.count ?? 0, lastPosition: totals?.lastPosition ?? null };
+/** Counting takes longer the longer the list is, so it is done only when the limit may be near. */
+async function countForLimit({ db, household }: LockedHousehold, adding: number) {
+  if (household.itemsAtMost + adding > LIMITS.itemsPerHousehold) {
+    const { count } = await db
+      .selectFrom('items')
+      .select(db.fn.countAll<number>().as('count'))
+      .where('householdId', '=', household.id)
+      .executeTakeFirstOrThrow();
+    household.itemsAtMost = count;
+  }
+  return household.itemsAtMost;
+}
+
+/** The count may be too high, but never so that it refuses `adding` rows which fit. */
+export async function listTotals(locked: LockedHousehold, adding: number): Promise<ListTotals> {
+  const [count, [last]] = await Promise.all([
+    countForLimit(locked, adding),
+    selectLastPosition(locked.db, { householdId: locked.household.id }),
+  ]);
+  return { count, lastPosition: last?.position ?? null };
 }
 
 const CHANGEABLE = [
@@ -165,6 +182,7 @@ export async function saveItems(
   { db, household }: LockedHousehold,
   { upserted = [], removed = [] }: RowChanges<ShoppingItem>,
 ) {
+  household.itemsAtMost += upserted.length;
   await upsertItems(
     db,
     upserted.map((item) => toRow(item, nextRevision(household))),

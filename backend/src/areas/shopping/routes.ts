@@ -45,10 +45,11 @@ export function shoppingRoutes(api: Api, context: Context) {
   });
 
   writeRoute(api, context, 'addItems', {
-    async load({ db, household }, { body }) {
+    async load(locked, { body }) {
+      const { db, household } = locked;
       const [items, totals, frequencies] = await Promise.all([
         itemsRelatedTo(db, household.id, body.items),
-        listTotals(db, household.id),
+        listTotals(locked, body.items.length),
         frequenciesNamed(db, household.id, body.items.map(suggestionKey)),
       ]);
       return { items, totals, frequencies, revision: nextRevision(household) };
@@ -82,9 +83,9 @@ export function shoppingRoutes(api: Api, context: Context) {
   });
 
   writeRoute(api, context, 'restoreItems', {
-    load: async ({ db, household }, { body }) => ({
-      items: await itemsAnswering(db, household.id, idsOf(body.items.flatMap(partsOf))),
-      totals: await listTotals(db, household.id),
+    load: async (locked, { body }) => ({
+      items: await itemsAnswering(locked.db, locked.household.id, idsOf(body.items.flatMap(partsOf))),
+      totals: await listTotals(locked, body.items.length),
     }),
     save,
   });

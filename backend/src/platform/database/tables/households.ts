@@ -6,6 +6,8 @@ export type HouseholdRow = Omit<Household, 'members'> &
     epoch: string;
     /** The changes since this revision are known, and no earlier ones. */
     historyFrom: number;
+    /** No fewer than the list's rows. A write changes it in its locked row, which is saved with the revision. */
+    itemsAtMost: number;
   };
 
 export interface HouseholdTables {

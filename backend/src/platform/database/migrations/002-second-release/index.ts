@@ -1,6 +1,7 @@
 import type { Database, Db } from '../../database';
 import { extendAccountTables } from './accounts';
 import { createHistory } from './history';
+import { addListSize } from './list-size';
 import { storeEqualThingsOnce } from './stored-once';
 import { indexStoredWrites } from './stored-writes';
 
@@ -9,4 +10,5 @@ export async function secondRelease(db: Db, engine: Database['engine']) {
   await storeEqualThingsOnce(db, engine);
   await indexStoredWrites(db);
   await createHistory(db);
+  await addListSize(db);
 }
