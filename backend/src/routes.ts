@@ -4,6 +4,7 @@ import { householdRoutes } from './areas/households/routes';
 import type { Api } from './platform/http/api';
 import { healthRoutes } from './platform/http/health';
 import { liveRoutes } from './sync/live-route';
+import { importRoutes } from './areas/importing/routes';
 import { photoRoutes } from './areas/photos/routes';
 import { recipeRoutes } from './areas/recipes/routes';
 import { retailerRoutes } from './areas/retailer/routes';
@@ -15,6 +16,7 @@ export const ROUTE_GROUPS: ((api: Api, context: Context) => void | Promise<void>
   accountRoutes,
   healthRoutes,
   householdRoutes,
+  importRoutes,
   liveRoutes,
   photoRoutes,
   recipeRoutes,

@@ -29,6 +29,7 @@ const OPEN_TO_NON_MEMBERS = [
   'POST /households',
   'POST /households/join',
   'GET /retailer/recipes',
+  'POST /recipe-drafts',
   // The code is the permission. An import also checks the household in its body; see the sharing tests.
   'GET /share/:code',
   'GET /share/:code/photo',

@@ -37,6 +37,7 @@ export function exampleBodies({ householdId, itemId }) {
   const fromRecipe = { ...item, sourceRecipeId: id, sourceRecipeTitle: 'Cake' };
   const home = '/households/:householdId';
   return {
+    'POST /recipe-drafts': { text: 'Toast\n2 slices bread\nToast the bread.' },
     'POST /auth/code': { email },
     'POST /auth/verify': { email, code, deviceName: 'Phone' },
     'PATCH /me': { displayName: 'Cook' },

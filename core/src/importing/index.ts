@@ -1,3 +1,4 @@
+export * from '../api/importing';
 export { fitRecipe, type FittedRecipe, type FoundRecipe } from './found-recipe';
 export { readRecipeText } from './read-text';
 export { splitSteps } from './split-steps';

@@ -15,7 +15,7 @@ import { writeToHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
 import { deletePhoto, findPhotoOfRecipe, setPhoto } from './queries';
 import { photoSchema, sendPhoto } from './send';
-import { receivePhoto, UPLOAD_LIMITS } from './upload';
+import { receivePhoto } from './upload';
 
 const response = { 200: recipeSchema };
 
@@ -27,7 +27,7 @@ export async function photoRoutes(api: Api, context: Context) {
 
   // In a scope of its own, so that no other route takes multipart bodies.
   await api.register(async (uploads: Api) => {
-    await uploads.register(multipart, { limits: UPLOAD_LIMITS });
+    await uploads.register(multipart);
     uploads.post(
       `${RECIPE}/photo`,
       {

@@ -1,0 +1,93 @@
+import {
+  fitRecipe,
+  LIMITS,
+  LONGEST_ADDRESS,
+  MINUTE,
+  SECOND,
+  type ImportedRecipe,
+} from '@shared-recipe-shopping/core';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../platform/context';
+import { ApiError } from '../../platform/http/errors';
+import { checkRateLimit } from '../../platform/http/rate-limits';
+import { preparePhoto } from '../photos/prepare';
+import { download } from './download';
+import { checkPageAddress, NO_EXCEPTIONS } from './page-address';
+import type { FoundWithPhoto } from './schema-org';
+import { readDownload, readFile, readText } from './sources';
+
+export type Source = { url: string } | { text: string } | { name: string; bytes: Buffer };
+
+const PHOTO_MISSING = "The recipe's photo could not be fetched.";
+const PHOTO_LEFT_OUT = 'Photos are fetched only for one recipe at a time, so this one has none.';
+
+/** Only an address that is safe to offer as a link. */
+function webAddress(address: string | undefined) {
+  const url = address && URL.canParse(address) ? new URL(address) : undefined;
+  return url && /^https?:$/.test(url.protocol) && url.href.length <= LONGEST_ADDRESS ? url.href : undefined;
+}
+
+function toDraft({ sourceUrl, ...found }: FoundWithPhoto): ImportedRecipe {
+  const draft = fitRecipe({ ...found, sourceUrl: webAddress(sourceUrl) }, randomUUID);
+  if (draft.ingredients.length === 0) draft.notes.push('No ingredients were found. You can paste them in.');
+  if (draft.steps.length === 0) draft.notes.push('No steps were found. You can paste them in.');
+  return draft;
+}
+
+/** One user's import, with the time and the count of fetches that it may take. */
+class Import {
+  private readonly deadline = AbortSignal.timeout(LIMITS.pageSeconds * SECOND);
+  private isCounted = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly userId: string,
+  ) {}
+
+  async find(source: Source): Promise<FoundWithPhoto[]> {
+    if ('text' in source) return readText(source.text);
+    if ('bytes' in source) return readFile(source.name, source.bytes);
+    const { url, bytes, charset } = await this.fetch(source.url, 'text/html,*/*;q=0.5', LIMITS.pageBytes);
+    return (await readDownload(bytes, charset)).map((found) => ({ ...found, sourceUrl: url.href }));
+  }
+
+  async photo(address: string, pageUrl?: string) {
+    const types = 'image/jpeg,image/png,image/webp';
+    const { bytes } = await this.fetch(address, types, LIMITS.photoBytes, pageUrl);
+    return (await preparePhoto(bytes, this.userId)).full.toString('base64');
+  }
+
+  private async fetch(address: string, accept: string, maxBytes: number, base?: string) {
+    const { database, now, pageRules: rules = NO_EXCEPTIONS } = this.context;
+    const url = checkPageAddress(address, rules, base);
+    const limit = LIMITS.pageImportsInTenMinutes;
+    const message = `At most ${limit} pages can be imported in 10 minutes. Try again later`;
+    const rate = { bucket: `page-imports:${this.userId}`, limit, windowMs: 10 * MINUTE, message };
+    if (!this.isCounted)
+      await database.transact(async ({ db }) => (await checkRateLimit(db, rate, now())).spend());
+    this.isCounted = true;
+    return download(url, { rules, accept, maxBytes, deadline: this.deadline });
+  }
+}
+
+/** The recipes in a page, a text or a file, each within the limits. Saves nothing. */
+export async function readDrafts(context: Context, userId: string, source: Source) {
+  const importing = new Import(context, userId);
+  const found = await importing.find(source);
+  if (found.length === 0) {
+    const what = 'url' in source ? 'on that page' : 'text' in source ? 'in that text' : 'in that file';
+    throw new ApiError(422, 'no_recipe', `No recipe was found ${what}. Paste its ingredients and steps`);
+  }
+
+  const drafts: ImportedRecipe[] = [];
+  for (const recipe of found) {
+    const draft = toDraft(recipe);
+    if (recipe.photoAddress && found.length > 1) draft.notes.push(PHOTO_LEFT_OUT);
+    else if (recipe.photoAddress)
+      draft.photo = await importing
+        .photo(recipe.photoAddress, draft.sourceUrl)
+        .catch(() => void draft.notes.push(PHOTO_MISSING));
+    drafts.push(draft);
+  }
+  return drafts;
+}

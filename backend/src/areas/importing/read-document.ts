@@ -1,0 +1,94 @@
+import { LIMITS, toNameKey } from '@shared-recipe-shopping/core';
+import type { Document } from 'domhandler';
+import { findAll, textContent } from 'domutils';
+import { jsonrepair } from 'jsonrepair';
+import { setImmediate } from 'node:timers/promises';
+import { ApiError } from '../../platform/http/errors';
+import { parseHtml } from './html';
+import { readMicrodata } from './microdata';
+import { findRecipes, type FoundWithPhoto } from './schema-org';
+
+const MOST_RECIPES_ON_A_PAGE = 50;
+const MOST_SCRIPTS = 50;
+// Mending is slow, and real pages need it for one small script at most.
+const LONGEST_MENDED = 50_000;
+
+async function readRecipesIn(data: unknown, most: number) {
+  const readers = findRecipes(data);
+  if (readers.length > most)
+    throw new ApiError(413, 'too_large', `At most ${most} recipes can be read at once`);
+  const found: FoundWithPhoto[] = [];
+  for (const reader of readers) {
+    found.push(await reader.read());
+    // Other requests are served between two recipes.
+    await setImmediate();
+  }
+  return found;
+}
+
+const hasContent = ({ rows, steps }: FoundWithPhoto) => rows.length + steps.length > 0;
+
+/** Pages often write their JSON by hand, with raw line breaks in texts or a comma too many. */
+async function readScripts(page: Document) {
+  const scripts = findAll(
+    ({ name, attribs }) => name === 'script' && /ld\+json/i.test(attribs.type ?? ''),
+    page.children,
+  );
+  const data: unknown[] = [];
+  for (const json of scripts
+    .map(textContent)
+    .filter((json) => /recipe/i.test(json))
+    .slice(0, MOST_SCRIPTS)) {
+    await setImmediate();
+    try {
+      data.push(JSON.parse(json.length > LONGEST_MENDED ? json : jsonrepair(json)));
+    } catch {
+      // The page's other scripts and its microdata may still hold the recipe.
+    }
+  }
+  return data;
+}
+
+/** A page may describe one recipe twice, each time in part. */
+function withoutRepeats(found: FoundWithPhoto[]) {
+  const recipes: FoundWithPhoto[] = [];
+  for (const recipe of found) {
+    const isWhole = recipe.rows.length > 0 && recipe.steps.length > 0 && recipe.title !== '';
+    const twin =
+      recipes.find(({ title }) => toNameKey(title) === toNameKey(recipe.title)) ??
+      (isWhole ? undefined : recipes[0]);
+    if (!twin) recipes.push(recipe);
+    if (twin?.rows.length === 0) twin.rows = recipe.rows;
+    if (twin?.steps.length === 0) twin.steps = recipe.steps;
+  }
+  return recipes;
+}
+
+/** The recipes of a web page, from its schema.org data as JSON-LD, microdata or RDFa. */
+export async function readPage(html: string) {
+  const page = await parseHtml(html);
+  const meta = (property: string) =>
+    findAll(({ attribs }) => attribs.property === property, page.children)[0]?.attribs.content;
+  const described = (await readRecipesIn(await readScripts(page), Infinity)).filter(hasContent);
+  const marked = (await readRecipesIn(readMicrodata(page), MOST_RECIPES_ON_A_PAGE)).filter(hasContent);
+  const [title, sourceUrl, photoAddress] = ['og:title', 'og:url', 'og:image'].map(meta);
+  const isWhole = described.some(({ rows, steps }) => rows.length > 0 && steps.length > 0);
+  return withoutRepeats([...described, ...(isWhole ? [] : marked)].slice(0, MOST_RECIPES_ON_A_PAGE)).map(
+    (recipe) => ({
+      ...recipe,
+      title: recipe.title || (title ?? ''),
+      sourceUrl: sourceUrl ?? recipe.sourceUrl,
+      photoAddress: recipe.photoAddress ?? photoAddress,
+    }),
+  );
+}
+
+export async function readJson(json: string) {
+  let data: unknown;
+  try {
+    data = JSON.parse(json);
+  } catch {
+    throw new ApiError(400, 'invalid', 'That file starts like JSON, but is not valid JSON');
+  }
+  return readRecipesIn(data, LIMITS.recipesPerHousehold);
+}
