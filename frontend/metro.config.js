@@ -16,6 +16,7 @@ const UNUSED = [
 // The web app is downloaded, so it leaves out more. To use one of these parts, take its line away.
 const UNUSED_ON_WEB = [
   ...UNUSED,
+  { from: /axios.lib.adapters/, name: /fetch/ },
   { from: /zod.v4/, name: /json-schema-(processors|generator)/ },
   {
     from: /gesture-handler.lib.module.index/,

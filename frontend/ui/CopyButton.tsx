@@ -1,5 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
+import { copyText } from '@/device/clipboard';
 import { Button } from './Button';
 
 interface Props {
@@ -20,7 +20,7 @@ export function CopyButton({ text, kind, label = 'Copy', variant = 'link' }: Pro
       label={copied ? 'Copied' : label}
       spokenLabel={copied ? 'Copied' : `Copy ${kind}`}
       onPress={async () => {
-        if (await setStringAsync(text)) setCopiedText(text);
+        if (await copyText(text)) setCopiedText(text);
       }}
     />
   );
