@@ -13,7 +13,7 @@ async function scrolledList({ family, phoneOf }) {
   const page = await phoneOf(family.first);
   await itemRow(page, 'Item 3').hover();
   for (let turn = 0; turn < 4; turn++) {
-    await page.mouse.wheel(0, 300);
+    await page.mouse.wheel(0, 250);
     await page.waitForTimeout(300);
   }
   await expect(itemRow(page, 'Item 24')).toBeInViewport();
@@ -52,6 +52,7 @@ for (const input of ['touch', 'mouse']) {
     const { page, stored } = await scrolledList({ family, phoneOf });
     await slide(itemRow(page, 'Item 26'), input, { dx: -40 });
     await slide(itemRow(page, 'Item 24'), input, { dx: -160 });
+    await expect(page.getByText('Deleted Item 24')).toBeVisible();
     await expect.poll(stored).toEqual(names.toSpliced(24, 1));
     expect(
       (await family.first.get(`${family.home.path}/items`)).body.items.filter((item) => item.boughtBy),

@@ -1,5 +1,5 @@
 import { itemsBought, itemsToBuy, type ShoppingItem } from '@shared-recipe-shopping/core';
-import { useState } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { InviteButton } from '@/features/links/InviteButton';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
@@ -24,6 +24,15 @@ function ShoppingList() {
   const [chosenId, setChosenId] = useState<string>();
   const toBuy = itemsToBuy(rows);
 
+  // While these keep their identity, a tick draws no other row again.
+  const choose = useCallback(({ id }: ShoppingItem) => setChosenId(id), []);
+  const renderRow = useCallback(
+    (item: ShoppingItem, handle: ReactNode) => (
+      <ItemRow item={item} handle={handle} onToggle={toggle} onDelete={remove} />
+    ),
+    [toggle, remove],
+  );
+
   return (
     <Screen>
       <AddItemField toBuy={toBuy} />
@@ -41,12 +50,10 @@ function ShoppingList() {
       ) : (
         <ReorderList
           rows={toBuy}
-          renderRow={(item, handle) => (
-            <ItemRow item={item} handle={handle} onToggle={toggle} onDelete={remove} />
-          )}
+          renderRow={renderRow}
           handleLabel={handleLabel}
           onMove={move}
-          onHandlePress={({ id }) => setChosenId(id)}
+          onHandlePress={choose}
           initialNumToRender={16}
           windowSize={3}
           ListHeaderComponent={

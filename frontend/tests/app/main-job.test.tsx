@@ -83,6 +83,12 @@ test('the whole app signs in, makes a household, scales a recipe and shares a li
     expect(items).toMatchObject([{ name: 'Flour', quantity: 300, status: 'bought' }]);
   }, PATIENCE);
 
+  await type('Add an item', '2 l milk\n7 Up');
+  fireEvent(screen.getByLabelText('Add an item'), 'submitEditing');
+  await control('checkbox', /^milk, 2 lit/);
+  await press('Undo');
+  await waitFor(() => expect(screen.queryByText('7 Up')).toBeNull(), PATIENCE);
+
   await act(() => endSession({ keepUnsent: false }));
   await control('button', 'Send code');
 }, 240_000);
