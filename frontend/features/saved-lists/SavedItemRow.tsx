@@ -18,7 +18,8 @@ export function SavedItemRow({ item, onEdit, onDelete }: Props) {
     <View style={[layout.row, styles.row]}>
       <Pressable
         role="button"
-        aria-label={`Edit ${shown.spoken}`}
+        // As it is written, so that voice control finds the row.
+        aria-label={['Edit', item.name, shown.amount, shown.hint].filter(Boolean).join(' ')}
         onPress={onFirstTap(onEdit)}
         style={({ pressed }) => [layout.row, layout.grow, styles.item, pressed && styles.pressed]}
       >
