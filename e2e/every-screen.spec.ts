@@ -158,9 +158,10 @@ for (const viewport of [
       await page.getByTestId('recipe-title').locator('visible=true').first().click();
       await inspect(page, 'retailer-recipe');
       await page.goto(`${server.origin}/recipes/import`);
+      await inspect(page, 'import-start');
       await field(page, 'Share code').fill((await cook.post(`${recipe.path}/share`)).body.code);
       await button(page, 'Preview recipe').click();
-      await expect(button(page, 'Import')).toBeVisible();
+      await expect(button(page, 'Import another copy')).toBeVisible();
       await inspect(page, 'import');
     });
 

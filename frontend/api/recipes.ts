@@ -1,5 +1,6 @@
 import {
   MINUTE,
+  type ImportedRecipe,
   type Recipe,
   type RetailerRecipe,
   type ShareCode,
@@ -23,6 +24,19 @@ export const recipeCalls = {
     data: form,
     timeout: UPLOAD_TIME,
     signal,
+  }),
+  readPage: (url: string): Call<{ recipes: ImportedRecipe[] }> => ({
+    method: 'POST',
+    url: '/recipe-drafts',
+    data: { url },
+    timeout: MINUTE,
+  }),
+  readFile: (form: FormData): Call<{ recipes: ImportedRecipe[] }> => ({
+    method: 'POST',
+    url: '/recipe-drafts',
+    headers: { 'content-type': 'multipart/form-data' },
+    data: form,
+    timeout: UPLOAD_TIME,
   }),
   share: (recipeId: string): Call<ShareCode> => ({ method: 'POST', url: `/recipes/${recipeId}/share` }),
   previewShare: (code: string): Call<SharePreview> => ({ url: `/share/${code}` }),

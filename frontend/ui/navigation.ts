@@ -24,7 +24,7 @@ export type Routes = {
   Recipe: { recipeId: string };
   NewRecipe: undefined;
   EditRecipe: { recipeId: string };
-  ImportRecipe: undefined;
+  ImportRecipe: { address: string } | undefined;
   RetailerRecipe: { externalId: string };
   SavedList: { listId: string };
 };

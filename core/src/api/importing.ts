@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { optionalText } from './fields';
-import { recipeContentSchema } from './recipes';
-
-export const LONGEST_ADDRESS = 2_000;
+import { LONGEST_ADDRESS, recipeContentSchema } from './recipes';
 
 export const importedTextField = optionalText('The text', LIMITS.importedTextLength);
+
+/** Whether a paste is a page's address, with or without its scheme, and nothing else. */
+export const isOnlyAnAddress = (text: string) =>
+  text.length <= LONGEST_ADDRESS && /^(?:https?:\/\/|www\.|[\w-]+(?:\.[a-z-]+)+\/)\S+$/i.test(text.trim());
 
 export const recipeSourceSchema = z.object({
   url: optionalText('The address', LONGEST_ADDRESS).optional(),
@@ -14,7 +16,6 @@ export const recipeSourceSchema = z.object({
 
 export const importedRecipeSchema = recipeContentSchema.extend({
   title: z.string().describe('Empty where the source has none.'),
-  sourceUrl: z.string().optional(),
   photo: z.string().optional().describe('A JPEG, in base64.'),
   notes: z.array(z.string()).describe('What was left out or changed, in sentences to show.'),
 });

@@ -5,6 +5,7 @@ import {
   hasUniqueIds,
   idField,
   itemNameField,
+  optionalText,
   quantityField,
   requiredText,
   timeField,
@@ -56,6 +57,14 @@ const numberedInOrder = (steps: Step[]) =>
 
 export const labelField = requiredText('A label', LIMITS.labelLength);
 
+export const LONGEST_ADDRESS = 2_000;
+
+/** The page offers it as a link, so it can be nothing but a web address. */
+export const sourceUrlField = optionalText('The source', LONGEST_ADDRESS).regex(
+  /^https?:\/\/\S+$/i,
+  'The source must be a web address',
+);
+
 export const recipeContentSchema = z.object({
   title: requiredText('The title', LIMITS.recipeTitleLength),
   servings: z.int(SERVINGS_RULE).min(1, SERVINGS_RULE).max(LIMITS.servings, SERVINGS_RULE),
@@ -73,6 +82,9 @@ export const recipeContentSchema = z.object({
     .max(MOST_LABELS_WITH_REPEATS, TOO_MANY_LABELS)
     .overwrite(uniqueLabels)
     .max(LIMITS.labelsPerRecipe, TOO_MANY_LABELS),
+  sourceUrl: sourceUrlField
+    .optional()
+    .describe('Where the recipe came from. It is set when the recipe is made.'),
 });
 export type RecipeContent = z.infer<typeof recipeContentSchema>;
 
@@ -100,9 +112,10 @@ export type Overwritten = z.infer<typeof overwrittenSchema>;
 export const MAX_OVERWRITTEN = 200;
 const overwritten = z.array(overwrittenSchema).max(MAX_OVERWRITTEN).optional();
 
-export const recipeChangesSchema = recipeContentSchema.partial().extend({
-  seen: recipeContentSchema
-    .partial()
+const changeableFields = recipeContentSchema.omit({ sourceUrl: true }).partial();
+
+export const recipeChangesSchema = changeableFields.extend({
+  seen: changeableFields
     .optional()
     .describe('The fields as the author saw them. These are merged, and the others replaced.'),
   settled: overwritten.describe("Entries to take out of the recipe's `overwritten`."),

@@ -1,6 +1,7 @@
 import { unitField } from '../api/fields';
 import {
   labelField,
+  sourceUrlField,
   stepSchema,
   TOO_MANY_INGREDIENTS,
   TOO_MANY_STEPS,
@@ -25,7 +26,7 @@ export interface FoundRecipe {
   notes: string[];
 }
 
-export type FittedRecipe = RecipeContent & Pick<FoundRecipe, 'sourceUrl' | 'notes'>;
+export type FittedRecipe = RecipeContent & Pick<FoundRecipe, 'notes'>;
 
 const USUAL_SERVINGS = 4;
 const QUOTED_LENGTH = 40;
@@ -114,13 +115,14 @@ function fitLabels(found: string[], notes: string[]) {
 /** The recipe within every limit, with a note for whatever that cost. Its title may be empty. */
 export function fitRecipe(found: FoundRecipe, newId: () => string): FittedRecipe {
   const notes = [...found.notes];
+  const sourceUrl = sourceUrlField.safeParse(found.sourceUrl).data;
   return {
     title: fitText(found.title, LIMITS.recipeTitleLength, 'The title', notes),
     servings: fitServings(found.yield, notes),
     ingredients: fitRows(found.rows, notes).map((row) => ({ id: newId(), ...row })),
     steps: fitSteps(found.steps, notes).map((step, order) => ({ id: newId(), ...step, order })),
     labels: fitLabels(found.labels, notes),
-    ...(found.sourceUrl && { sourceUrl: found.sourceUrl }),
+    ...(sourceUrl && { sourceUrl }),
     notes,
   };
 }

@@ -4,12 +4,20 @@ import { formatLimit, LIMITS } from '../limits';
 import { RuleViolation } from '../rule-violation';
 
 /** What a cook wrote, without anything that names a user or a household. */
-export const contentOf = ({ title, servings, ingredients, steps, labels }: RecipeContent): RecipeContent => ({
+export const contentOf = ({
   title,
   servings,
   ingredients,
   steps,
   labels,
+  sourceUrl,
+}: RecipeContent): RecipeContent => ({
+  title,
+  servings,
+  ingredients,
+  steps,
+  labels,
+  ...(sourceUrl && { sourceUrl }),
 });
 
 /** Whether the id names this recipe. */

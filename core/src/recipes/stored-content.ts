@@ -17,4 +17,5 @@ export const storedContentSchema = z.object({
     z.object({ id: z.string(), text: z.string(), minutes: z.number().nullable(), order: z.number() }),
   ),
   labels: z.array(z.string()),
+  sourceUrl: z.string().optional(),
 });

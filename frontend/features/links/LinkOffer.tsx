@@ -1,21 +1,18 @@
-import { Platform, Share } from 'react-native';
 import { serverOrigin } from '@/device/server-address';
+import { hasShareSheet, openShareSheet } from '@/device/share-sheet';
 import { webLink, type CodeLink } from '@/session/code-links';
 import { Button } from '@/ui/Button';
 import { CopyButton } from '@/ui/CopyButton';
 import { Notice } from '@/ui/Notice';
 import { QrCode } from '@/ui/QrCode';
 
-// Browsers have a share sheet only over HTTPS, and many desktop ones have none.
-const hasShareSheet = () => Platform.OS !== 'web' || 'share' in navigator;
 const THIS_COMPUTER = /\/\/(localhost|127(\.\d+){3}|\[::1\])(:|$)/;
 
 /** A code as a link to scan, send or copy. `invitation` goes before the link in a message. */
 export function LinkOffer({ kind, code, invitation }: Omit<CodeLink, 'server'> & { invitation: string }) {
   const server = serverOrigin();
   const link = webLink({ kind, server, code });
-  // A browser rejects when its sheet is closed without a choice.
-  const send = () => Share.share({ message: `${invitation} ${link}` }).catch(() => {});
+  const send = () => openShareSheet(`${invitation} ${link}`);
   return (
     <>
       <QrCode text={link} label={`QR code of the ${kind} link`} />

@@ -1,5 +1,5 @@
 import type { ShownIngredient } from '@shared-recipe-shopping/core';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { onFirstTap } from '@/ui/double-tap';
 import { Text } from '@/ui/Text';
 import { colors, layout, space, TOUCH_TARGET } from '@/ui/theme';
@@ -31,13 +31,16 @@ export function IngredientLine({ shown, atHome = false, onToggleAtHome }: Props)
     spokenHint && `that is ${spokenHint}`,
     note,
     hasUnscaled && notScaledLabel(partly),
+    atHome && 'already at home',
   ];
   const struck = atHome && styles.struck;
   return (
     <View role="listitem">
       <Pressable
         role={onToggleAtHome ? 'button' : 'group'}
-        aria-label={[...spoken, atHome && 'already at home'].filter(Boolean).join(', ')}
+        // In a browser a button's name must be its visible text, or voice control cannot find it.
+        aria-label={Platform.select({ native: spoken.filter(Boolean).join(', ') })}
+        aria-pressed={onToggleAtHome && atHome}
         onPress={onToggleAtHome && onFirstTap(onToggleAtHome)}
         tabIndex={onToggleAtHome ? 0 : -1}
         style={({ pressed }) => [styles.row, pressed && onToggleAtHome && styles.pressed]}

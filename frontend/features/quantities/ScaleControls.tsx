@@ -9,11 +9,7 @@ import { FromAmountDialog } from './FromAmountDialog';
 import { servingsFigure, servingsText } from './servings-text';
 import { ServingsStepper } from './ServingsStepper';
 
-const MULTIPLES = [
-  { factor: 0.5, label: '½×', spokenLabel: 'Half the recipe' },
-  { factor: 2, label: '2×', spokenLabel: 'Double the recipe' },
-  { factor: 3, label: '3×', spokenLabel: 'Triple the recipe' },
-];
+const MULTIPLES = { '½×': 0.5, '2×': 2, '3×': 3 };
 
 interface Props {
   ingredients: Ingredient[];
@@ -36,19 +32,24 @@ export function ScaleControls({ ingredients, baseServings, servings, onChange }:
     <View style={styles.controls}>
       <ServingsStepper servings={servings} onChange={change} />
       <View style={styles.chips}>
-        {MULTIPLES.map(({ factor, ...labels }) => {
+        {Object.entries(MULTIPLES).map(([label, factor]) => {
           const selected = servings === baseServings * factor;
           return (
             <Chip
               key={factor}
-              {...labels}
+              label={label}
+              spokenLabel={`${label} the recipe`}
               selected={selected}
               onPress={() => change(selected ? baseServings : baseServings * factor)}
             />
           );
         })}
         {ingredients.some(({ quantity }) => quantity !== null) && (
-          <Chip label="I have…" spokenLabel="Scale from an ingredient" onPress={() => setAsking(true)} />
+          <Chip
+            label="I have…"
+            spokenLabel="I have… (scale from an ingredient)"
+            onPress={() => setAsking(true)}
+          />
         )}
       </View>
       <View style={[layout.row, styles.status, isScaled && styles.scaled]}>

@@ -39,7 +39,7 @@ function HouseholdRecipes(search: SearchProps) {
           <EmptyState
             icon="restaurant-outline"
             title="No recipes yet"
-            hint="Write one down, or copy one that a friend has shared."
+            hint="Write one down, or import one from a friend's code, a web page or a file."
           >
             <Button {...NEW} />
             <Button variant="soft" {...IMPORT} />

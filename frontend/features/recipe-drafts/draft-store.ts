@@ -1,4 +1,4 @@
-import type { RecipeContent } from '@shared-recipe-shopping/core';
+import type { ImportedRecipe } from '@shared-recipe-shopping/core';
 import { createStore } from 'zustand/vanilla';
 import { newId } from '@/device/ids';
 import type { KeyValueStore } from '@/device/key-value-store';
@@ -51,9 +51,9 @@ export class DraftStore {
   }
 
   /** Makes a draft of a recipe from elsewhere. The editor opens it by the id that this returns. */
-  start(householdId: string, content: RecipeContent, jpeg?: string) {
+  start(householdId: string, { photo, notes, ...content }: ImportedRecipe) {
     const id = newId();
-    void this.keep({ id, householdId, text: { content }, jpeg });
+    void this.keep({ id, householdId, text: { content }, jpeg: photo, notes });
     return id;
   }
 

@@ -11,7 +11,7 @@ const ingredientDraftSchema = z.object({
   heading: z.boolean().optional(),
   /**
    * Whether an amount in the name moves to its own fields. Typing a name sets it. Once the row has had
-   * an amount it is false for good, so that a correction such as "7 grain bread" stands.
+   * an amount it is false for good, so that a correction such as "3 bean salad" stands.
    */
   readsName: z.boolean().optional(),
 });
@@ -24,6 +24,7 @@ const formSchema = z.object({
   labels: z.array(z.string()),
   /** Typed but not yet added. Saving adds it. */
   newLabel: z.string(),
+  sourceUrl: z.string().optional(),
 });
 
 /** A recipe as it stands in the editor's fields. */
@@ -44,6 +45,8 @@ const draftSchema = z.object({
   text: z.union([z.object({ form: formSchema }), z.object({ content: storedContentSchema })]),
   /** Why the server did not take it. */
   refusal: z.string().optional(),
+  /** What an import left out or changed. */
+  notes: z.array(z.string()).optional(),
   keptAt: z.number(),
 });
 

@@ -1,9 +1,16 @@
-import { countOf, LIMITS, TOO_MANY_INGREDIENTS, TOO_MANY_STEPS } from '@shared-recipe-shopping/core';
+import {
+  countOf,
+  isOnlyAnAddress,
+  LIMITS,
+  TOO_MANY_INGREDIENTS,
+  TOO_MANY_STEPS,
+} from '@shared-recipe-shopping/core';
 import truncate from 'lodash/truncate';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
+import { navigate } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { ReorderList } from '@/ui/ReorderList';
 import { SectionHeading } from '@/ui/SectionHeading';
@@ -62,6 +69,9 @@ export function FormList({ ingredients, steps, onChange, focus, onFocus, showErr
             <StepRow draft={row.draft} {...shared} />
           ) : (
             <IngredientRow draft={row.draft} {...shared} />
+          )}
+          {row.kind === 'ingredient' && isOnlyAnAddress(row.draft.name) && (
+            <ImportOffer address={row.draft.name} onLeave={() => actions.removeIngredient(draft.id)} />
           )}
         </>
       );
@@ -129,6 +139,18 @@ function Between({ isFull, actions }: { isFull: boolean; actions: RowActions }) 
       )}
       <SectionHeading>Steps</SectionHeading>
     </View>
+  );
+}
+
+function ImportOffer({ address, onLeave }: { address: string; onLeave(): void }) {
+  function leave() {
+    onLeave();
+    navigate('ImportRecipe', { address: address.trim() });
+  }
+  return (
+    <Notice message="That is a web address.">
+      <Button variant="link" label="Import the page" onPress={leave} />
+    </Notice>
   );
 }
 

@@ -2,6 +2,7 @@ import { isRecipeId, isSameContent, labelsInUse } from '@shared-recipe-shopping/
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoField } from '@/features/photos/PhotoField';
+import type { Draft } from '@/features/recipe-drafts/draft';
 import { DRAFT_NOT_STORED, DraftNotice } from '@/features/recipe-drafts/DraftNotice';
 import { useCollection } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
@@ -21,6 +22,11 @@ import { checkForm, type RecipeForm } from './recipe-form';
 import { RemoveButton } from './RemoveButton';
 import { useKeptDraft } from './use-kept-draft';
 import { useRecipeSaving } from './use-recipe-saving';
+
+function describeDraft({ notes, refusal }: Draft) {
+  if (notes) return ['Check the imported recipe, then save it.', ...notes].join('\n');
+  return `This is a draft that was not saved.${refusal ? ` ${refusal}.` : ''}`;
+}
 
 export function RecipeEditor({ opened }: { opened: Opened }) {
   const { rows } = useCollection('recipes');
@@ -66,13 +72,7 @@ export function RecipeEditor({ opened }: { opened: Opened }) {
 
   const above = (
     <View style={styles.above}>
-      {opened.draft && (
-        <Notice
-          message={
-            ['This is a draft that was not saved', opened.draft.refusal].filter(Boolean).join('. ') + '.'
-          }
-        />
-      )}
+      {opened.draft && <Notice message={describeDraft(opened.draft)} />}
       {!opened.recipeId && !opened.draft && (
         <DraftNotice onOpen={(recipeId) => replaceScreen('EditRecipe', { recipeId })} />
       )}

@@ -60,7 +60,7 @@ export function StepRow({ draft, number, handle, focus, showErrors, actions }: P
         scrollEnabled={false}
         {...textFocus}
         value={draft.text}
-        onChangeText={(text) => actions.changeStep({ ...draft, text })}
+        onChangeText={(text) => actions.typeStep(draft, text)}
         error={errors.text}
         style={styles.text}
       />

@@ -21,7 +21,14 @@ export type StepDraft = RecipeForm['steps'][number];
 
 export const newStepDraft = (): StepDraft => ({ id: newId(), text: '', minutes: '' });
 
-export const toForm = ({ title, servings, ingredients, steps, labels }: RecipeContent): RecipeForm => ({
+export const toForm = ({
+  title,
+  servings,
+  ingredients,
+  steps,
+  labels,
+  sourceUrl,
+}: RecipeContent): RecipeForm => ({
   title,
   servings: String(servings),
   ingredients: toIngredientDrafts(ingredients),
@@ -30,6 +37,7 @@ export const toForm = ({ title, servings, ingredients, steps, labels }: RecipeCo
     : [newStepDraft()],
   labels,
   newLabel: '',
+  ...(sourceUrl && { sourceUrl }),
 });
 
 const messageOf = (result: ZodSafeParseResult<unknown>) => result.error?.issues[0]?.message;
@@ -123,6 +131,7 @@ export function checkForm(form: RecipeForm, knownLabels: string[]): CheckedForm 
     ingredients: ingredients.flatMap(({ id, checked }) => (checked?.ok ? [{ id, ...checked.row }] : [])),
     steps: withoutEmptyRows(form).steps.map(readStep),
     labels: labels.labels,
+    ...(form.sourceUrl && { sourceUrl: form.sourceUrl }),
   });
   return { errors, problem: messageOf(checked), content: checked.data };
 }

@@ -29,7 +29,7 @@ export function useKeptDraft(opened: Opened, form: RecipeForm, photo: PhotoChoic
     const { recipeId, seen, seenPhotoUrl: url, draft } = opened;
     const seenPhoto = { url, isRemoved: url !== null && !photo.url };
     const written = { id, householdId, recipeId, seen, seenPhoto, text: { form }, jpeg: photo.jpeg };
-    if (hasChanges) void store.keep({ ...written, refusal: draft?.refusal });
+    if (hasChanges) void store.keep({ ...written, refusal: draft?.refusal, notes: draft?.notes });
     else if (wasKept.current) undoChanges(store, opened);
     wasKept.current = hasChanges;
   }, [store, opened, id, householdId, form, photo, hasChanges]);

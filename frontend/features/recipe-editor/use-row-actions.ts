@@ -2,6 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 import { editName, finishRow, type NameEdit } from './edit-name';
 import type { FieldAddress } from './focus';
 import { newIngredientDraft, type IngredientDraft } from './ingredient-drafts';
+import { editStepText } from './paste-steps';
 import { newStepDraft, type RecipeForm, type StepDraft } from './recipe-form';
 import { replacing, without } from './row-edits';
 
@@ -51,6 +52,7 @@ function rowActions(editor: Editor) {
       change({ steps: [...editor.steps, added] });
       editor.onFocus({ rowId: added.id, field: 'text' });
     },
+    typeStep: (step: StepDraft, text: string) => change({ steps: editStepText(editor.steps, step, text) }),
     changeStep: (step: StepDraft) => change({ steps: replacing(editor.steps, step) }),
     removeStep: (id: string) => change({ steps: without(editor.steps, id) }),
   };

@@ -12,6 +12,7 @@ import { Notice } from '@/ui/Notice';
 import { ScrollScreen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { ImportFromElsewhere } from './ImportFromElsewhere';
 import { ImportPreview } from './ImportPreview';
 
 const WHOLE_CODE = new RegExp(`^[A-Z\\d]{${SHARE_CODE_LENGTH}}$`);
@@ -92,7 +93,6 @@ function Import({ linkedCode }: { linkedCode?: string }) {
         onChangeText={type}
         onSubmitEditing={find}
         error={lookUp.error?.message}
-        autoFocus={!linkedCode}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
@@ -101,7 +101,10 @@ function Import({ linkedCode }: { linkedCode?: string }) {
       {found ? (
         <ImportPreview preview={found.preview} />
       ) : (
-        <Button label="Preview recipe" busy={lookUp.isPending} onPress={find} />
+        <>
+          <Button label="Preview recipe" busy={lookUp.isPending} onPress={find} />
+          <ImportFromElsewhere />
+        </>
       )}
     </ScrollScreen>
   );

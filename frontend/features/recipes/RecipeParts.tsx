@@ -1,7 +1,8 @@
 import type { RecipeContent } from '@shared-recipe-shopping/core';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Photo } from '@/features/photos/Photo';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
+import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space } from '@/ui/theme';
 import { LabelList } from '@/ui/Chip';
@@ -16,7 +17,20 @@ export function RecipeHeading({ recipe, photo }: { recipe: RecipeContent; photo?
       </View>
       {photo?.jpeg || photo?.url ? <Photo {...photo} /> : null}
       <LabelList labels={recipe.labels} />
+      {recipe.sourceUrl ? <Source address={recipe.sourceUrl} /> : null}
     </View>
+  );
+}
+
+function Source({ address }: { address: string }) {
+  const site = /^https?:\/\/(?:[^/]*@)?(?:www\.)?([^/?#]*)/i.exec(address)?.[1];
+  return (
+    <Button
+      variant="link"
+      icon="open-outline"
+      label={`From ${site}`}
+      onPress={() => Linking.openURL(address)}
+    />
   );
 }
 

@@ -36,7 +36,7 @@ export function RecipeScreen() {
       <UploadNotice recipeId={recipeId} photoUrl={recipe.photoUrl} />
       <DraftNotice recipeId={recipeId} />
       <OverwrittenNotice recipes={[recipe]} />
-      {sharing && <ShareDialog recipeId={recipeId} onDismiss={() => setSharing(false)} />}
+      {sharing && <ShareDialog recipe={recipe} onDismiss={() => setSharing(false)} />}
     </RecipePage>
   );
 }

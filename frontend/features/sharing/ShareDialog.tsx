@@ -1,4 +1,4 @@
-import { SHARE_CODE_DAYS } from '@shared-recipe-shopping/core';
+import { SHARE_CODE_DAYS, type Recipe } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { recipeCalls } from '@/api/recipes';
@@ -12,14 +12,16 @@ import { CopyableCode } from '@/ui/CopyableCode';
 import { Dialog } from '@/ui/Dialog';
 import { Loading } from '@/ui/EmptyState';
 import { ErrorText, Text } from '@/ui/Text';
+import { ShareAsText } from './ShareAsText';
 
 interface Props {
-  recipeId: string;
+  recipe: Recipe;
   onDismiss(): void;
 }
 
 /** Makes a new code each time it opens. */
-export function ShareDialog({ recipeId, onDismiss }: Props) {
+export function ShareDialog({ recipe, onDismiss }: Props) {
+  const { id: recipeId } = recipe;
   const call = useCall();
   const retrySync = useRetrySync();
   const offline = useIsOffline();
@@ -56,6 +58,7 @@ export function ShareDialog({ recipeId, onDismiss }: Props) {
       ) : (
         <Loading />
       )}
+      <ShareAsText recipe={recipe} />
       <Button variant="link" label="Close" onPress={onDismiss} />
     </Dialog>
   );

@@ -28,7 +28,7 @@ async function draftsOn(stores = { text: memoryStore(), photos: memoryStore() })
 test('a draft and its photo are there at the next start, and the photo is written once', async () => {
   const { store, stores } = await draftsOn();
   const writingPhoto = vi.spyOn(stores.photos, 'set');
-  const id = store.start('home', CAKE, 'AAAA');
+  const id = store.start('home', { ...CAKE, photo: 'AAAA', notes: [] });
   await store.keep({ ...store.drafts[0], text: { content: { ...CAKE, title: 'Torte' } } });
   expect(writingPhoto).toHaveBeenCalledOnce();
   expect((await draftsOn(stores)).store.drafts).toMatchObject([
@@ -42,7 +42,7 @@ test('a draft and its photo are there at the next start, and the photo is writte
 test('a draft that the device has no room for is marked, kept in memory, and stored once there is room', async () => {
   const { store, stores } = await draftsOn();
   stores.photos.full = true;
-  const id = store.start('home', CAKE, 'AAAA');
+  const id = store.start('home', { ...CAKE, photo: 'AAAA', notes: [] });
   await setImmediate();
   await store.load();
   expect(store.state.getState()).toMatchObject({ unstored: [id], drafts: [{ jpeg: 'AAAA' }] });

@@ -1,11 +1,4 @@
-import {
-  fitRecipe,
-  LIMITS,
-  LONGEST_ADDRESS,
-  MINUTE,
-  SECOND,
-  type ImportedRecipe,
-} from '@shared-recipe-shopping/core';
+import { fitRecipe, LIMITS, MINUTE, SECOND, type ImportedRecipe } from '@shared-recipe-shopping/core';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import { ApiError } from '../../platform/http/errors';
@@ -21,14 +14,8 @@ export type Source = { url: string } | { text: string } | { name: string; bytes:
 const PHOTO_MISSING = "The recipe's photo could not be fetched.";
 const PHOTO_LEFT_OUT = 'Photos are fetched only for one recipe at a time, so this one has none.';
 
-/** Only an address that is safe to offer as a link. */
-function webAddress(address: string | undefined) {
-  const url = address && URL.canParse(address) ? new URL(address) : undefined;
-  return url && /^https?:$/.test(url.protocol) && url.href.length <= LONGEST_ADDRESS ? url.href : undefined;
-}
-
-function toDraft({ sourceUrl, ...found }: FoundWithPhoto): ImportedRecipe {
-  const draft = fitRecipe({ ...found, sourceUrl: webAddress(sourceUrl) }, randomUUID);
+function toDraft(found: FoundWithPhoto): ImportedRecipe {
+  const draft = fitRecipe(found, randomUUID);
   if (draft.ingredients.length === 0) draft.notes.push('No ingredients were found. You can paste them in.');
   if (draft.steps.length === 0) draft.notes.push('No steps were found. You can paste them in.');
   return draft;

@@ -130,24 +130,24 @@ it('shows a fault beside its field until it is mended', () => {
 const typeKeys = (label, text) => [...text].forEach((_, index) => type(label, text.slice(0, index + 1)));
 
 it.each([
-  ['just read', [], () => typeKeys('1 name', '7 grain bread\n')],
-  ['read in an earlier save', [{ id: 'a', name: 'grain bread', quantity: 7, unit: null }], () => {}],
+  ['just read', [], () => typeKeys('1 name', '3 bean salad\n')],
+  ['read in an earlier save', [{ id: 'a', name: 'bean salad', quantity: 3, unit: null }], () => {}],
 ])('lets the correction of a row that was %s stand', (_, ingredients, misread) => {
   const { rows, saved } = open(ingredients);
   misread();
-  expect(rows()[0]).toBe('7||grain bread');
-  type('1 name', '7 grain bread');
+  expect(rows()[0]).toBe('3||bean salad');
+  type('1 name', '3 bean salad');
   type('1 quantity', '');
-  type('1 name', '7 grain bread\n');
-  expect(saved()).toEqual(['||7 grain bread']);
+  type('1 name', '3 bean salad\n');
+  expect(saved()).toEqual(['||3 bean salad']);
 });
 
 it('reads a name that was typed on saving, but not a stored one that only looks like an amount', () => {
-  const { saved } = open([{ id: 'a', name: '7 grain bread', quantity: null, unit: null }]);
-  type('1 name', '7 grain bread, sliced');
+  const { saved } = open([{ id: 'a', name: '3 bean salad', quantity: null, unit: null }]);
+  type('1 name', '3 bean salad, sliced');
   press('Add ingredient');
   typeKeys('2 name', '2 eggs');
-  expect(saved()).toEqual(['||7 grain bread, sliced', '2||eggs']);
+  expect(saved()).toEqual(['||3 bean salad, sliced', '2||eggs']);
 });
 
 it('adds a row on Return in the middle of the list', () => {
@@ -180,4 +180,10 @@ it('adds a heading, moves it, and unmakes it', () => {
   press('Move ingredient 1');
   press('Make it an ingredient');
   expect(saved()[0]).toBe('||2 days ahead');
+});
+
+it('offers to import an address that is pasted as an ingredient', () => {
+  open();
+  type('1 name', 'https://example.com/soup');
+  expect(screen.getByLabelText('Import the page')).toBeOnTheScreen();
 });

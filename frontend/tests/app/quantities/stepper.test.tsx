@@ -90,16 +90,16 @@ it.each(['120', '0', '1.5', '1x'])('refuses %s and keeps the servings from befor
 });
 
 it('scales by a multiple, also to a fraction or past the stepper, which then steps to a whole number', () => {
-  fireEvent.press(button('Triple the recipe'));
+  fireEvent.press(button('3× the recipe'));
   expect(screen.getByText('600 g')).toBeOnTheScreen();
-  fireEvent.press(button('Triple the recipe'));
+  fireEvent.press(button('3× the recipe'));
   expect(field()).toHaveDisplayValue('4');
 
   screen.rerender(<Recipe baseServings={45} />);
   for (const [multiple, shown, step, next] of [
-    ['Half the recipe', '22½', 'More servings', '23'],
-    ['Half the recipe', '22½', 'Fewer servings', '22'],
-    ['Triple the recipe', '135', 'Fewer servings', '99'],
+    ['½× the recipe', '22½', 'More servings', '23'],
+    ['½× the recipe', '22½', 'Fewer servings', '22'],
+    ['3× the recipe', '135', 'Fewer servings', '99'],
   ]) {
     fireEvent.changeText(field(), '7');
     fireEvent.press(button(multiple));
@@ -110,7 +110,7 @@ it('scales by a multiple, also to a fraction or past the stepper, which then ste
 });
 
 it('scales from what the cook has of one ingredient', () => {
-  fireEvent.press(button('Scale from an ingredient'));
+  fireEvent.press(button('I have… (scale from an ingredient)'));
   fireEvent.press(screen.getAllByText('Flour').find(isInDialog));
   const amount = screen.getByLabelText('How much do you have?');
   fireEvent.changeText(amount, '2 cups');

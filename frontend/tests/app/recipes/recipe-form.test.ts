@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { EMPTY_RECIPE } from '@/features/recipe-drafts/draft';
+import { editStepText } from '@/features/recipe-editor/paste-steps';
 import { addLabel, checkForm, formsDiffer, newStepDraft, toForm } from '@/features/recipe-editor/recipe-form';
 
 const formWith = (fields) => ({ ...toForm({ ...EMPTY_RECIPE, title: 'Soup' }), ...fields });
@@ -58,4 +59,21 @@ test('an eleventh label is refused, and a repeated one is not an eleventh', () =
   const labels = [...'abcdefghij'];
   expect(addLabel(labels, 'k', []).error).toBe('A recipe can have at most 10 labels');
   expect(addLabel(labels, ' A ', []).labels).toEqual(labels);
+});
+
+test.each([
+  ['', '1. Mix.\r\n2. Bake.', ['Mix.', 'Bake.']],
+  ['Weigh.', 'Weigh.Mix.\nBake.', ['Weigh.', 'Mix.', 'Bake.']],
+  ['Weigh.', 'Mix.\nBake.', ['Mix.', 'Bake.']],
+  ['Mix.', 'Mix.\n', ['Mix.\n']],
+  ['Mix.\nBkae.', 'Mix.\nBake.', ['Mix.\nBake.']],
+])('a step that goes from %j to %j becomes %j', (before, after, texts) => {
+  const step = { ...newStepDraft(), text: before };
+  expect(editStepText([step], step, after).map(({ text }) => text)).toEqual(texts);
+});
+
+test('pasted steps that have no room stay in the last row', () => {
+  const steps = Array.from({ length: 49 }, newStepDraft);
+  const pasted = editStepText(steps, steps[48], 'Mix.\nBake.\nCool.');
+  expect(pasted.slice(48).map(({ text }) => text)).toEqual(['Mix.', 'Bake.\nCool.']);
 });

@@ -1,0 +1,94 @@
+import {
+  fitRecipe,
+  importedTextField,
+  isOnlyAnAddress,
+  readRecipeText,
+  type ImportedRecipe,
+} from '@shared-recipe-shopping/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { recipeCalls } from '@/api/recipes';
+import { fileForm, pickFile } from '@/device/file-picker';
+import { newId } from '@/device/ids';
+import { deviceLocale } from '@/device/locale';
+import { useDraftStore } from '@/features/recipe-drafts/use-drafts';
+import { useCall, useHousehold } from '@/sync/hooks';
+import { Button } from '@/ui/Button';
+import { replaceScreen, useParams } from '@/ui/navigation';
+import { SectionHeading } from '@/ui/SectionHeading';
+import { ErrorText, Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+/** Text is read on the device, so it needs no connection. */
+function readPasted(typed: string): ImportedRecipe[] {
+  const { data: text, error } = importedTextField.safeParse(typed);
+  if (error) throw new Error(error.issues[0]?.message);
+  if (!text) throw new Error("Paste a page's address, or a whole recipe");
+  const found = readRecipeText(text, deviceLocale());
+  if (!found) throw new Error('No recipe was found in that text. Paste its ingredients and steps');
+  return [fitRecipe(found, newId)];
+}
+
+/** Takes a recipe from a web page, a text or a file, and opens it in the editor as a draft. */
+export function ImportFromElsewhere() {
+  const call = useCall();
+  const drafts = useDraftStore();
+  const householdId = useHousehold().id;
+  const [typed, setTyped] = useState(useParams<'ImportRecipe'>()?.address ?? '');
+
+  const reading = useMutation({
+    async mutationFn(source: 'typed' | 'file') {
+      if (source === 'typed')
+        return isOnlyAnAddress(typed) ? (await call(recipeCalls.readPage(typed))).recipes : readPasted(typed);
+      const file = await pickFile();
+      return file ? (await call(recipeCalls.readFile(fileForm(file)))).recipes : [];
+    },
+  });
+  const read = (source: 'typed' | 'file') => () =>
+    reading.mutate(source, {
+      onSuccess: ([recipe]) =>
+        recipe && replaceScreen('EditRecipe', { recipeId: drafts.start(householdId, recipe) }),
+    });
+  const stateOf = (source: 'typed' | 'file') => (reading.variables === source ? reading : undefined);
+
+  return (
+    <>
+      <SectionHeading>From elsewhere</SectionHeading>
+      <TextField
+        label="Web address or recipe text"
+        hint="It opens in the editor, and nothing is saved until you save it."
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          reading.reset();
+        }}
+        error={stateOf('typed')?.error?.message}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        style={styles.text}
+      />
+      <Button
+        variant="soft"
+        icon="reader-outline"
+        label="Read recipe"
+        busy={stateOf('typed')?.isPending}
+        onPress={read('typed')}
+      />
+      <Button
+        variant="soft"
+        icon="document-outline"
+        label="Choose a file"
+        busy={stateOf('file')?.isPending}
+        onPress={read('file')}
+      />
+      <ErrorText centred>{stateOf('file')?.error?.message}</ErrorText>
+      <Text variant="secondary" centred>
+        A saved web page, a text, a recipe in JSON, or an export from this app.
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ text: { height: 120, verticalAlign: 'top' } });
