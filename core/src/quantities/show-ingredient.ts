@@ -1,9 +1,9 @@
-import { exactFigure, joinWordings, toFigure, withUnit, type Figure } from './figures';
+import { exactFigure, toFigure, withUnit, type Figure } from './figures';
 import { fromHeadingName, isHeading } from './headings';
 import { findHint, type Kitchen, type UnitSystem } from './hints/find-hint';
 import type { Hint } from './hints/hint';
 import { pintOf } from './hints/pints';
-import { NO_BREAK, wordHint } from './hints/wording';
+import { wordHints } from './hints/wording';
 import { unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
@@ -65,12 +65,10 @@ export function wordRow(
     ends.map(({ figure }) => figure),
     unit,
   );
-  const hints = ends.map(({ figure, hint }) =>
-    hint ? wordHint(hint, locale, NO_BREAK) : withUnit([figure], unit, NO_BREAK),
+  const hints = ends.map(
+    ({ figure, hint }): Hint => hint ?? { fit: 'exact', parts: [{ count: figure.value, unit }] },
   );
-  const hint = ends.some((end) => end.hint)
-    ? joinWordings(hints[0]?.text === hints[1]?.text ? hints.slice(1) : hints, ' to ', ' to ')
-    : undefined;
+  const hint = ends.some((end) => end.hint) ? wordHints(hints, locale) : undefined;
   return {
     food,
     note,

@@ -23,6 +23,7 @@ describe('a doubled ingredient', () => {
     ['1 egg, beaten with a teaspoon of milk', '2 | egg | beaten with 2 teaspoons of milk'],
     ['2 carrots, diced (1 cup)', '4 | carrots | 2 cups, diced'],
     ['3 eggs (150 g)', '6 | eggs | 300 g'],
+    ['2 large (100g) eggs', '4 | large eggs | 200 g'],
     ['1 swede (about 600 g)', '2 | swede | about 1200 g total'],
     ['4 hake fillets (600 g in total)', '8 | hake fillets | 1200 g in total'],
     ['1 packet yeast (2¼ tsp)', '2 packets | yeast | 4½ tsp total'],

@@ -54,6 +54,7 @@ describe('a pasted line', () => {
     ['Small bunch of dill', 1, 'bunch', 'dill (Small)'],
     ['handful capers', 1, 'handful', 'capers'],
     ['4 x 125g pieces hake', 4, 'pieces', 'hake (125g each)'],
+    ['1 13.5 – ounce can hominy', 1, 'can', 'hominy (13.5 – ounce)'],
     ['An onion', 1, null, 'onion'],
     ['Juice of half a lime', 0.5, null, 'Juice of lime'],
     ['1 pound cake flour', 1, 'pound', 'cake flour'],

@@ -1,7 +1,9 @@
 import { findUnit, isMeasuring } from '../units';
 import { errorOf, filledTo, isWhole, nearest, roughly, TOLERANCE, type Hint } from './hint';
 
-const PARTS = [1 / 8, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 5 / 4, 3 / 2, 2];
+const PARTS = [1 / 8, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1];
+/** A cook takes 1 egg for 1¼. */
+const PIECE_TOLERANCE = 1 / 5 + 1e-9;
 /** Above this, nobody halves one more. */
 const MOST_HALVED = 5;
 
@@ -27,7 +29,7 @@ export function pieceHint(quantity: number, figure: number, unit: string | null)
       : [whole, Math.round(quantity * 2) / 2];
   const count = isVague
     ? whole
-    : (near.find((value) => errorOf(value, quantity) <= TOLERANCE) ?? nearest(PARTS, quantity));
+    : (near.find((value) => errorOf(value, quantity) <= PIECE_TOLERANCE) ?? nearest(PARTS, quantity));
   return { fit: (isMeasuring(known) ? filledTo : roughly)(count, quantity), parts: [{ count, unit }] };
 }
 

@@ -38,7 +38,7 @@ const TEASPOONS = [
   ),
 ];
 const SPOONS = [...TABLESPOONS, ...HALF_TABLESPOONS, ...TEASPOONS];
-const ADDED_SPOONS = [...SPOONS.filter(({ teaspoons }) => teaspoons <= 9), scoop(SMALLEST_SPOON, 'tsp', 3)];
+const ADDED_SPOONS = SPOONS.filter(({ teaspoons }) => teaspoons <= 9);
 
 function cupsNear(teaspoons: number) {
   const whole = Math.floor(teaspoons / sizeOf('cup'));
@@ -81,11 +81,13 @@ export function inSpoons(teaspoons: number): Hint {
   if (errorOf(SMALLEST_SPOON, teaspoons) <= CLOSE) {
     return { fit: roughly(SMALLEST_SPOON, teaspoons), parts: [{ count: SMALLEST_SPOON, unit: 'tsp' }] };
   }
-  const mayPair = teaspoons > 1 / 8;
+
   const parts =
-    easiest(teaspoons, 1e-9, mayPair) ??
+    easiest(teaspoons, 1e-9, true) ??
     easiest(teaspoons, TOLERANCE, false) ??
-    easiest(teaspoons, TOLERANCE, mayPair);
+    easiest(teaspoons, TOLERANCE, true) ??
+    // Nothing lies between ⅛ tsp and ⅛ tsp + 1/16 tsp.
+    (teaspoons > 1 / 8 ? easiest(teaspoons, 1 / 4, false) : undefined);
   if (!parts) return { fit: 'pinch', parts: [] };
   const total = parts.reduce((sum, part) => sum + part.teaspoons, 0);
   return { fit: (parts.length > 1 ? roughly : filledTo)(total, teaspoons), parts };

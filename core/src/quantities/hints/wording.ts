@@ -1,6 +1,7 @@
 import { joinWordings, measuredFigure, withUnit, type Wording } from '../figures';
+import { unitKey } from '../units';
 import { findHint } from './find-hint';
-import type { Fit, Hint } from './hint';
+import type { Fit, Hint, Part } from './hint';
 
 const LEADS: Record<Fit, string> = {
   exact: '',
@@ -13,15 +14,30 @@ const LEADS: Record<Fit, string> = {
   little: 'a little',
 };
 
-export const NO_BREAK = '\u00a0';
+const NO_BREAK = '\u00a0';
 
 export const leadOf = (fit: Fit) => LEADS[fit];
 
-/** `gap` stands between a number and its unit. */
-export function wordHint({ fit, parts }: Hint, locale: string, gap: string): Wording {
-  const measures = parts.map(({ count, unit }) => withUnit([measuredFigure(count, unit, locale)], unit, gap));
+/** `gap` stands between a number and its unit. With `low`, the hint is the top of a range. */
+function wordHint({ fit, parts }: Hint, locale: string, gap: string, low?: Part): Wording {
+  const figureOf = ({ count, unit }: Part) => measuredFigure(count, unit, locale);
+  const measures = parts.map((part) => withUnit((low ? [low, part] : [part]).map(figureOf), part.unit, gap));
   const lead = { text: LEADS[fit], spoken: fit === 'about' ? 'about' : LEADS[fit] };
   return joinWordings([lead, joinWordings(measures, ' + ', ' plus ')], fit === 'about' ? gap : ' ', ' ');
+}
+
+const plainPart = ({ fit, parts }: Hint) =>
+  parts.length === 1 && (fit === 'exact' || fit === 'about') ? parts[0] : undefined;
+
+/** The hint for an amount, or for the two ends of a range: "≈ 6–8", "2 tbsp to ¼ cup". It never wraps inside a measure. */
+export function wordHints(hints: Hint[], locale: string): Wording {
+  const [low, high] = hints.map(plainPart);
+  if (low && high && unitKey(low.unit) === unitKey(high.unit)) {
+    const fit = hints.every((hint) => hint.fit === 'exact') ? 'exact' : 'about';
+    return wordHint({ fit, parts: [high] }, locale, NO_BREAK, low);
+  }
+  const wordings = hints.map((hint) => wordHint(hint, locale, NO_BREAK));
+  return joinWordings(wordings[0]?.text === wordings[1]?.text ? wordings.slice(1) : wordings, ' to ', ' to ');
 }
 
 /** The hint for one quantity, with US sizes and a decimal point. */

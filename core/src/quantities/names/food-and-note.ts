@@ -66,7 +66,7 @@ function opensNote(tokens: Tokens, index: number, amountStarts: Set<number>) {
 
 /** A span without the commas at its edges, or the brackets around it. */
 function trim(tokens: Tokens, [from, to]: Span): Span {
-  const start = tokens.skip(from, 'comma', 'colon');
+  const start = tokens.skip(from, 'comma', 'colon', 'stop');
   const end = Math.max(start, tokens.skipBack(to - 1, 'comma') + 1);
   const isWrapped = end > start && tokens.is(start, 'open') && tokens.closing(start) === end - 1;
   return isWrapped ? trim(tokens, [start + 1, end - 1]) : [start, end];

@@ -74,9 +74,9 @@ function judgeBesideCount(
   mention.needsTotal =
     quantity === 1 && !tokens.isWord(after) && (isWeight(mention.unit) || unit?.kind === 'container');
   const pieceWeight = DICTIONARY.get(unit?.key ?? '')?.pieceWeight;
-  return weighsAll(tokens, mention, { count: quantity, from: 0, to: firstNote, pieceWeight })
-    ? 'scales'
-    : 'doubt';
+  // In "large (100 g) eggs" the food comes after the bracket.
+  const to = tokens.skip(0, 'size', 'describing') < firstNote ? firstNote : tokens.length;
+  return weighsAll(tokens, mention, { count: quantity, from: 0, to, pieceWeight }) ? 'scales' : 'doubt';
 }
 
 function judgeMeasure(name: Named, mention: Mention, before?: Mention): Verdict {

@@ -44,8 +44,7 @@ function readSimpleMeasure(tokens: Tokens, from: number, locale?: string): Measu
   const article = tokens.skip(afterCount, 'of');
   if (count.quantity < 1 && tokens.is(article, 'article') && !tokens.isNumber(article + 1))
     afterCount = article + 1;
-  const isHyphenated = tokens.is(afterCount, 'dash') && tokens.isGlued(afterCount);
-  const index = isHyphenated ? afterCount + 1 : skipAdjectives(tokens, afterCount);
+  const index = tokens.is(afterCount, 'dash') ? afterCount + 1 : skipAdjectives(tokens, afterCount);
   const unit = unitAt(tokens, index, count.quantity);
   return { ...count, from, afterCount, unit, unitAt: index, next: unit ? index + 1 : afterCount };
 }
