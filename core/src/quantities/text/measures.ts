@@ -1,4 +1,4 @@
-import { isMeasuring, type Unit } from '../units';
+import type { Unit } from '../units';
 import { readCount, type Count } from './counts';
 import type { Tokens } from './tokens';
 
