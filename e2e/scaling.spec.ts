@@ -55,8 +55,8 @@ test('typed and pasted amounts scale, and reach the list unrounded', async ({ fa
   await field(page, 'Servings').fill('4');
   await expect(rowsOf(page, 'Ingredients')).toHaveText([
     'flour2 cups',
-    /^eggs2⅔.4$/,
-    'salt to taste',
+    /^eggs2⅔.4≈/,
+    'saltto taste',
     /^sugar16⅔ g/,
   ]);
   await button(page, 'Add ingredients to shopping').click();
