@@ -10,6 +10,8 @@ interface Expected {
 
 /** The file of a multipart body, or nothing if the body has none in that field. */
 export async function readUploadedFile(request: FastifyRequest, { field, subject, maxBytes }: Expected) {
+  // The library would wait for ever on a request that broke off while it waited for its turn.
+  if (request.raw.destroyed) return undefined;
   try {
     const part = await request.file({
       limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
