@@ -1,4 +1,3 @@
-import { DAY } from '@shared-recipe-shopping/core';
 import { expect, openTab, test } from './support/fixtures';
 import { button } from './support/locators';
 
@@ -82,14 +81,18 @@ test("two browser tabs keep each other's timers", async ({ family, phoneOf }) =>
   await expect(countdown(first)).toHaveText(['6:00']);
 });
 
-test('the timers go when the session ends', async ({ server, family, phoneOf }) => {
+test('the timers go when the user signs out', async ({ family, phoneOf }) => {
   const page = await phoneOf(family.first);
   await openTimers(page);
   await startTimer(page, 'Eggs', '6');
   const stored = () => page.evaluate(() => localStorage.getItem('timers'));
   expect(await stored()).toContain('Eggs');
 
-  server.clock.advance(365 * DAY);
-  await page.reload();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Sign out/ })
+    .click();
   await expect.poll(stored).toBeNull();
 });
