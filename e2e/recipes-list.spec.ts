@@ -114,7 +114,8 @@ test('2,000 recipes can be searched, read, edited and added to after a cold star
   await expect(listedTitles(page).first()).toHaveText('Recipe 0');
   expect(await listedTitles(page).count()).toBeLessThan(60);
   await button(page, 'label 9').click();
-  await listedTitles(page).last().scrollIntoViewIfNeeded();
+  await expect(listedTitles(page).first()).toHaveText('Recipe 10');
+  await listedTitles(page).getByText('Recipe 370', { exact: true }).scrollIntoViewIfNeeded();
   await expect(button(page, 'label 9')).toBeInViewport();
   await button(page, 'label 9').click();
   await searchField(page).fill('1777x3');
