@@ -45,7 +45,11 @@ const children = [
     // A half-written migration must never meet a household's real data.
     DATA_DIR: process.env.DATA_DIR || join(ROOT, '.dev-data'),
   }),
-  start('expo/bin/cli', ['start', '--localhost', '--port', metroPort], 'frontend', { WEB_ONLY: '1' }),
+  start('expo/bin/cli', ['start', '--localhost', '--port', metroPort], 'frontend', {
+    WEB_ONLY: '1',
+    // Or Expo would download a debugger that is for phones only.
+    EXPO_UNSTABLE_HEADLESS: '1',
+  }),
 ];
 
 function stop(code) {
