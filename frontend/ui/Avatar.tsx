@@ -1,24 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { colors, radius } from './theme';
 
 interface Props {
-  /** Left out for someone whose name is not known. */
-  initials?: string;
+  initials: string;
   size?: number;
 }
 
 export function Avatar({ initials, size = 32 }: Props) {
   return (
     <View style={[styles.ring, { minWidth: size, minHeight: size, borderWidth: size > 48 ? 3 : 1.5 }]}>
-      {initials ? (
-        <Text variant="name" maxFontSizeMultiplier={1.3} style={{ fontSize: Math.round(size * 0.38) }}>
-          {initials}
-        </Text>
-      ) : (
-        <Icon name="person" size={Math.round(size / 2)} color={colors.secondary} />
-      )}
+      <Text variant="name" maxFontSizeMultiplier={1.3} style={{ fontSize: Math.round(size * 0.38) }}>
+        {initials}
+      </Text>
     </View>
   );
 }
