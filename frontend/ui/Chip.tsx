@@ -38,22 +38,6 @@ export function Chip({ label, onPress, selected, icon, spokenLabel, repeatable }
   );
 }
 
-/** Labels that are only read. */
-export function LabelList({ labels }: { labels: string[] }) {
-  if (labels.length === 0) return null;
-  return (
-    <View role="list" aria-label="Labels" style={styles.list}>
-      {labels.map((label) => (
-        <View key={label} role="listitem" style={[styles.chip, styles.plain]}>
-          <Text variant="secondary" style={styles.label}>
-            {label}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   chip: {
@@ -69,7 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   selected: { backgroundColor: colors.selected, borderColor: colors.link },
-  plain: { paddingVertical: space.xs, borderWidth: 0, backgroundColor: colors.fill },
   label: { flexShrink: 1, minWidth: 0, fontWeight: '600', color: colors.title },
-  list: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.s },
 });

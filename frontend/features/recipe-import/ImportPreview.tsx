@@ -1,7 +1,7 @@
 import type { SharePreview } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { ScaledIngredients } from '@/features/quantities/ScaledIngredients';
-import { RecipeHeading } from '@/features/recipes/RecipeParts';
+import { RecipeHeading } from '@/features/recipes/RecipeHeading';
 import { RecipeSteps } from '@/features/recipes/RecipeSteps';
 
 export function ImportPreview({ preview }: { preview: SharePreview }) {

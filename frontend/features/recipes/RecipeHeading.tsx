@@ -3,9 +3,9 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Photo } from '@/features/photos/Photo';
 import type { PhotoChoice } from '@/features/photos/PhotoField';
 import { Button } from '@/ui/Button';
+import { LabelList } from '@/ui/LabelList';
 import { Text } from '@/ui/Text';
 import { colors, layout, radius, space } from '@/ui/theme';
-import { LabelList } from '@/ui/Chip';
 
 export function RecipeHeading({ recipe, photo }: { recipe: RecipeContent; photo?: PhotoChoice }) {
   return (
