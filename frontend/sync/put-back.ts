@@ -11,6 +11,7 @@ import {
   type ShoppingItem,
   type Write,
 } from '@shared-recipe-shopping/core';
+import chunk from 'lodash/chunk';
 import { changedFields } from './changed-fields';
 import type { LostRows } from './restore-records';
 
@@ -33,9 +34,7 @@ function putBackItems(lost: ShoppingItem[], list: ShoppingItem[]): PutBack {
   const isMissing = (item: ShoppingItem) => partsOf(item).some(({ id }) => !adds.has(id));
   const missing = lost.filter(isMissing);
   const names = missing.map(({ name }) => name);
-  const writes: Write[] = [];
-  for (let start = 0; start < missing.length; start += ROWS_PER_WRITE)
-    writes.push({ type: 'restoreItems', items: missing.slice(start, start + ROWS_PER_WRITE) });
+  const writes = chunk(missing, ROWS_PER_WRITE).map((items): Write => ({ type: 'restoreItems', items }));
 
   for (const item of lost) {
     const row = rows.get(item.id);

@@ -22,7 +22,7 @@ export const formatLongCode = (code: string) =>
   code.replace(new RegExp(`.{${LONG_CODE.groupLength}}(?=.)`, 'g'), '$&-');
 
 /** The long code that this text is, or that stands in it as in the mail. */
-export function longCodeIn(text: string) {
+function longCodeIn(text: string) {
   const code = normalizeCode(LONG_CODE_AS_MAILED.exec(text)?.[0] ?? text.slice(0, 4 * LONG_CODE.length));
   return isLongCode(code) ? formatLongCode(code) : undefined;
 }

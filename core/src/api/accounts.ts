@@ -86,7 +86,7 @@ export type SessionEnding = z.infer<typeof sessionEndSchema>;
 export const tokenRefusalSchema = z.object({ databaseId: z.string(), ended: sessionEndSchema.optional() });
 export type TokenRefusal = z.infer<typeof tokenRefusalSchema>;
 
-export const deviceSchema = z.object({
+const deviceSchema = z.object({
   id: z.string(),
   name: z.string(),
   createdAt: timeField,

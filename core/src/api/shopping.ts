@@ -87,7 +87,7 @@ export const addItemsReplySchema = z.object({
 });
 
 /** A row as the author of a write saw it. `parts` has an entry for each add, also in a row that never merged. */
-export const seenItemSchema = z.object({
+const seenItemSchema = z.object({
   name: storedNameField,
   unit: unitField,
   status: statusField,

@@ -12,4 +12,7 @@ export const toLines = (text: string) =>
 /** Without Markdown's marks for a heading or bold text. */
 export const withoutMarkup = (line: string) => line.replace(/^#{1,6} |\*\*|__/g, '').trim();
 
+/** A line of dashes or the like, under a heading or between parts. */
+export const isRule = (line: string) => /^[-=_*]{3,}$/.test(line);
+
 export const endsSentence = (line: string) => /[.!?。]["”’)]?$/.test(line);

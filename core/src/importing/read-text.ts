@@ -1,6 +1,6 @@
 import { parseIngredientLine, parseIngredientLines } from '../quantities';
 import { leftOut, type FoundRecipe } from './found-recipe';
-import { endsSentence, toLines, withoutMarkup } from './lines';
+import { endsSentence, isRule, toLines, withoutMarkup } from './lines';
 import { numberOf, splitSteps } from './split-steps';
 import { anyOf, COOKING_VERBS, FACT_WORDS, LABEL_WORDS, SECTION_WORDS } from './words';
 import { findYield } from './yield';
@@ -18,7 +18,6 @@ const SECTION_STARTS = Object.entries(SECTION_WORDS).map(([section, words]) => (
 const FACT = new RegExp(`^${anyOf(FACT_WORDS)}(?: ?:| \\d+ ?(?:m|h|k)[a-z]{0,6}$|$)`, 'i');
 const LABELS = new RegExp(`^${anyOf(LABEL_WORDS)} ?:(.+)`, 'i');
 const ADDRESS = /^(?:[\p{L} ]{1,20}: ?)?(https?:\/\/\S+)$/iu;
-const UNDERLINE = /^[-=_*]{3,}$/;
 const LONGEST_FACT = 120;
 
 function sectionStart(line: string) {
@@ -88,7 +87,7 @@ function sortLines(text: string) {
     // A title may end in its yield: "Pancakes (serves 4)".
     else if (made && section === 'top' && !sections.top.some(Boolean))
       sections.top.push(plain.replace(made, '').replace(/[\s(),|•·]{1,9}$/, ''));
-    else if (!(made && plain.startsWith(made)) && !UNDERLINE.test(line)) sections[section].push(line);
+    else if (!(made && plain.startsWith(made)) && !isRule(line)) sections[section].push(line);
   }
   return { ...sections, facts };
 }

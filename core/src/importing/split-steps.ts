@@ -1,4 +1,4 @@
-import { endsSentence, toLines, withoutMarkup } from './lines';
+import { endsSentence, isRule, toLines, withoutMarkup } from './lines';
 import { anyOf, STEP_WORDS } from './words';
 
 const NUMBER = new RegExp(
@@ -6,7 +6,6 @@ const NUMBER = new RegExp(
   'u',
 );
 const BULLET = /^(?:[-–—*•·‣◦▢□☐▪●] ?)(?!\d+ ?°)/;
-const RULE = /^[-=_*]{3,}$/;
 const LONGEST_HEADING = 60;
 
 // Only the word "Step" may have any case: "2 Add the eggs" is numbered, and "2 eggs go in" is not.
@@ -42,7 +41,7 @@ function stepStarts(lines: string[]): (line: string, above: string) => boolean {
 /** The steps of a method, without their numbers and bullets. A heading joins the step under it. */
 export function splitSteps(text: string): string[] {
   const lines = toLines(text.trim())
-    .filter((line) => !RULE.test(line))
+    .filter((line) => !isRule(line))
     .map((line) =>
       /^#{1,6} /.test(line) && !numberOf(withoutMarkup(line)) ? `${line.replace(/:$/, '')}:` : line,
     )

@@ -1,6 +1,6 @@
 import { predictWrite, seenOf, type ShoppingItem, type Write } from '../../src';
 
-export const stampOf = (userId = 'cook') => ({ householdId: 'home', userId, at: '2027-01-01T00:00:00.000Z' });
+const stampOf = (userId = 'cook') => ({ householdId: 'home', userId, at: '2027-01-01T00:00:00.000Z' });
 
 /** The list after a write, and what its author is told. A refusal leaves the list as it is. */
 export function applyWrite(list: ShoppingItem[], write: Write, userId?: string) {

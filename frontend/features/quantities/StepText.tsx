@@ -1,4 +1,4 @@
-import type { showStep } from '@shared-recipe-shopping/core';
+import type { ShownStep } from '@shared-recipe-shopping/core';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { onFirstTap } from '@/ui/double-tap';
@@ -6,8 +6,6 @@ import { Text } from '@/ui/Text';
 import { colors, space, TOUCH_TARGET } from '@/ui/theme';
 import { NotScaled } from './NotScaled';
 import { servingsText } from './servings-text';
-
-type ShownStep = ReturnType<typeof showStep>;
 
 export const hasScaledAmount = ({ segments }: ShownStep) =>
   segments.some(({ written }) => written !== undefined);

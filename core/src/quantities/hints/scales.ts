@@ -9,7 +9,7 @@ const LARGE = { g: 'kg', ml: 'l' };
 const LEAST = 0.45;
 
 /** An amount in grams or millilitres, as scales and jugs show it. `steps` go from coarse to fine. */
-export function inMetricUnits(amount: number, small: Small, steps = [1]): Hint {
+function inMetricUnits(amount: number, small: Small, steps = [1]): Hint {
   if (amount < LEAST) return { fit: small === 'g' ? 'pinch' : 'drops', parts: [] };
   const rounded =
     steps
