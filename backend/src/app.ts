@@ -1,17 +1,17 @@
 import { LIMITS, MINUTE } from '@shared-recipe-shopping/core';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { guardRoutes } from './platform/access/guard';
 import type { Context } from './platform/context';
-import { acceptSockets } from './platform/http/sockets';
-import { ROUTE_GROUPS } from './routes';
 import { API_REPLY_HEADERS, type Api } from './platform/http/api';
 import { drainOnClose } from './platform/http/draining';
 import { sendError } from './platform/http/errors';
 import { reportIgnoredForwarding } from './platform/http/forwarded-headers';
-import { guardRoutes } from './platform/access/guard';
 import { readRequestsStrictly } from './platform/http/reading-requests';
 import { SECURITY_HEADERS } from './platform/http/security-headers';
+import { acceptSockets } from './platform/http/sockets';
 import { refuseAddress, refuseUnreadable } from './platform/http/unrouted';
 import { serveWebApp } from './platform/http/web-app';
+import { ROUTE_GROUPS } from './routes';
 
 export interface AppOptions {
   trustedProxies?: string[];

@@ -1,7 +1,7 @@
 import { cleanUpAccounts } from './areas/accounts/clean-up';
-import type { Context } from './platform/context';
 import { deleteExpiredShares } from './areas/sharing/queries';
 import { pruneSuggestions } from './areas/shopping/clean-up';
+import type { Context } from './platform/context';
 import { forgetOldRemovals } from './sync/history';
 import { WRITE_RETENTION } from './sync/stored-writes';
 

@@ -1,10 +1,10 @@
 import { HOUR, SECOND } from '@shared-recipe-shopping/core';
 import { setTimeout } from 'node:timers/promises';
+import { buildApp } from './app';
 import { cleanUp } from './clean-up';
 import { believedTime } from './platform/clock';
 import type { Context } from './platform/context';
 import { openDatabase } from './platform/database/open';
-import { buildApp } from './app';
 import { backgroundWork } from './platform/http/background';
 import { createMailer } from './platform/mail/create-mailer';
 import { keptSecretKey } from './platform/secret-key';

@@ -3,9 +3,9 @@ import * as core from '@shared-recipe-shopping/core';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import manifest from '../../package.json';
+import { buildApp } from '../src/app';
 import type { Context } from '../src/platform/context';
 import { openSqlite } from '../src/platform/database/sqlite';
-import { buildApp } from '../src/app';
 
 export const OPENAPI_FILE = new URL('../../documentation/backend/openapi.json', import.meta.url);
 

@@ -1,6 +1,6 @@
 import { reportError } from './crash-reports';
-import { unlockSound } from './timer-sound.web';
 import type { AlertPermission, Notifier } from './timer-ports';
+import { unlockSound } from './timer-sound.web';
 
 // Browsers have no way to schedule a notification, so the page waits for the moment itself.
 const waiting = new Map<string, ReturnType<typeof setTimeout>>();

@@ -2,9 +2,9 @@ import { HOUR } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { reportError } from '@/device/crash-reports';
+import { deviceStore } from '@/device/device-store';
 import { watchLinks } from '@/device/incoming-links';
 import { serverOrigin } from '@/device/server-address';
-import { deviceStore } from '@/device/device-store';
 import { recordFormat, storedRecord } from '@/device/stored-record';
 import { codeLinkSchema, readLink, type CodeLink } from './code-links';
 

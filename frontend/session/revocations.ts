@@ -1,11 +1,11 @@
 import { MINUTE } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import { accountCalls } from '@/api/accounts';
+import { createApiClient, type RequestFailure } from '@/api/client';
 import { serverOrigin } from '@/device/server-address';
 import { recordFormat, storedRecord } from '@/device/stored-record';
-import { tokenStore } from '@/device/token-store';
-import { createApiClient, type RequestFailure } from '@/api/client';
 import { backoffDelay, oneAtATime } from '@/device/timing';
+import { tokenStore } from '@/device/token-store';
 
 const stored = storedRecord(tokenStore, 'tokens-to-revoke', recordFormat(z.array(z.string())));
 

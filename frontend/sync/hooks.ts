@@ -9,11 +9,11 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { Call } from '@/api/call';
-import type { QueuedWrite } from './write-queue';
 import type { Snapshot } from './snapshot';
 import type { SyncedSession } from './start-sync';
 import type { SyncClient } from './sync-client';
 import type { SyncState } from './sync-state';
+import type { QueuedWrite } from './write-queue';
 
 // Contexts rather than stores, so that a screen on its way out never sees its user or household vanish.
 export const SignedInContext = createContext<SyncedSession | undefined>(undefined);

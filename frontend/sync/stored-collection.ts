@@ -1,6 +1,6 @@
 import { COLLECTIONS, SECOND, type CollectionName } from '@shared-recipe-shopping/core';
-import { oneAtATime } from '@/device/timing';
 import type { RowBatch, RowChange } from '@/device/row-store-port';
+import { oneAtATime } from '@/device/timing';
 import { headFormat, rowFormatOf, wholeCollectionFormatOf, type Head } from './cache-format';
 import { householdPrefix, type CacheHome } from './cache-home';
 import type { Snapshot } from './snapshot';

@@ -8,12 +8,12 @@ import {
 } from '@shared-recipe-shopping/core';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { requireMember } from '../platform/access/guard';
+import { householdParams } from '../platform/access/household-params';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/database';
-import { householdParams } from '../platform/access/household-params';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import type { Api } from '../platform/http/api';
-import { requireMember } from '../platform/access/guard';
 import { joinedRows, sizesOfRows, type RowSource } from './changed-rows';
 import { changesRoute } from './changes-route';
 import { CACHED_BYTES, sendRendering, splitIntoPages, type Rendering } from './renderings';

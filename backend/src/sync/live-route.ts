@@ -1,11 +1,11 @@
 import { LIMITS, SECOND, SOCKET_CLOSE } from '@shared-recipe-shopping/core';
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
-import type { Context } from '../platform/context';
+import { requireSession } from '../platform/access/guard';
 import { householdParams } from '../platform/access/household-params';
+import type { Context } from '../platform/context';
 import type { Api } from '../platform/http/api';
 import { ApiError, logFailure, notAMember, notSignedIn } from '../platform/http/errors';
-import { requireSession } from '../platform/access/guard';
 import { watchForMissedChanges } from './missed-changes';
 import { SocketHub } from './socket-hub';
 

@@ -2,8 +2,8 @@ import { DAY, parseWriteKey, toWriteKey } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
 import { compiledOnce } from '../platform/database/compiled-once';
 import type { Db } from '../platform/database/database';
-import { ApiError } from '../platform/http/errors';
 import type { SyncTables } from '../platform/database/tables/sync';
+import { ApiError } from '../platform/http/errors';
 
 export const WRITE_RETENTION = 180 * DAY;
 

@@ -1,8 +1,8 @@
 import { parseWriteKey, type WriteStamp } from '@shared-recipe-shopping/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { lockHouseholdOfMember } from '../platform/access/membership';
 import type { Context } from '../platform/context';
 import type { Transaction } from '../platform/database/database';
-import { lockHouseholdOfMember } from '../platform/access/membership';
 import type { HouseholdRow } from '../platform/database/tables/households';
 import { JSON_TYPE } from '../platform/http/api';
 import { ApiError, notAMember, storageFull } from '../platform/http/errors';

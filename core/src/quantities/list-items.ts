@@ -6,12 +6,12 @@ import { isHeading } from './headings';
 import { findHint, type UnitSystem } from './hints/find-hint';
 import { CLOSE, errorOf } from './hints/hint';
 import { buyingHint } from './hints/pieces';
+import { readName } from './names/read-name';
 import { isMarked, marked, unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
 import { scaledName } from './scale-row';
 import { kitchenFor, wordName, wordRow, type ShownIngredient } from './show-ingredient';
-import { readName } from './names/read-name';
 import { stemOf } from './text/stems';
 import { findUnit, isCounting } from './units';
 

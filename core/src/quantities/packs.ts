@@ -1,6 +1,6 @@
+import { readName } from './names/read-name';
 import { quantityToText } from './quantity-text';
 import type { Row } from './scale';
-import { readName } from './names/read-name';
 import { findUnit, inflectUnit, isOnLabels } from './units';
 
 /** "400 g" of "tin butter beans" is one tin of that size. Any other row comes back as it is. */

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
-import { scaleQuantity, type Row } from './scale';
 import { readName } from './names/read-name';
+import { scaleQuantity, type Row } from './scale';
 import { rewriter, textOf } from './text/rewrite';
 
 /** A row's name with its second measures scaled. Undefined if that is too long to store. */

@@ -1,10 +1,10 @@
 import { formatLimit, LIMITS } from '../limits';
 import { metricSize } from './hints/find-hint';
 import { pintOf } from './hints/pints';
+import { readName } from './names/read-name';
 import { countPacks } from './packs';
 import type { Row } from './scale';
 import { readMeasure, type Measure } from './text/measures';
-import { readName } from './names/read-name';
 import { Tokens } from './text/tokens';
 import { findUnit, isCounting, isWeight } from './units';
 

@@ -4,11 +4,11 @@ import { findHint, type Kitchen, type UnitSystem } from './hints/find-hint';
 import type { Hint } from './hints/hint';
 import { pintOf } from './hints/pints';
 import { wordHints } from './hints/wording';
+import type { Span } from './names/food-and-note';
+import { readName, type ReadName } from './names/read-name';
 import { unmarked } from './not-scaled';
 import { countPacks } from './packs';
 import { endsOf, scaleQuantity, type Row } from './scale';
-import type { Span } from './names/food-and-note';
-import { readName, type ReadName } from './names/read-name';
 import { rewriter, textOf } from './text/rewrite';
 import { findUnit, isMetric } from './units';
 

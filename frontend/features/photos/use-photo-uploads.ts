@@ -2,8 +2,8 @@ import { useStore } from 'zustand';
 import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
 import { forgetServerImages } from '@/device/server-image';
-import { useSignedIn } from '@/sync/hooks';
 import { onSignOut } from '@/session/lifecycle';
+import { useSignedIn } from '@/sync/hooks';
 import type { SyncClient } from '@/sync/sync-client';
 import { PhotoUploads, uploadsPrefix } from './photo-uploads';
 

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NotLoaded } from '@/features/sync-status/NotLoaded';
+import { OverwrittenNotice } from '@/features/recipes/OverwrittenNotice';
+import { RecipeList, type SearchProps } from '@/features/recipes/RecipeList';
 import { RetailerRecipes } from '@/features/retailer/RetailerRecipes';
+import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { useCollection, useHousehold } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -9,8 +11,6 @@ import { IconButton } from '@/ui/IconButton';
 import { navigate } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { layout, space } from '@/ui/theme';
-import { OverwrittenNotice } from '@/features/recipes/OverwrittenNotice';
-import { RecipeList, type SearchProps } from '@/features/recipes/RecipeList';
 import { Segments } from './Segments';
 
 const SEGMENTS = ['Household', 'Retailer'] as const;

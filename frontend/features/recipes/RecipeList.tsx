@@ -2,10 +2,10 @@ import { labelKey, labelsInUse, searchRecipes, sortByTitle } from '@shared-recip
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { TextField } from '@/ui/TextField';
 import { layout, space } from '@/ui/theme';
-import { Chip } from '@/ui/Chip';
 import { RecipeCard, type ListedRecipe } from './RecipeCard';
 
 export interface SearchProps {

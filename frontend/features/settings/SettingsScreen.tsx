@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { HttpsNotice } from './HttpsNotice';
 import { Profile } from '@/features/account/Profile';
 import { SignOutButton } from '@/features/account/SignOutButton';
 import { useHousehold } from '@/sync/hooks';
@@ -7,6 +6,7 @@ import { MenuButton } from '@/ui/MenuButton';
 import { navigate } from '@/ui/navigation';
 import { ScrollScreen } from '@/ui/Screen';
 import { layout } from '@/ui/theme';
+import { HttpsNotice } from './HttpsNotice';
 
 export function SettingsScreen() {
   const household = useHousehold();

@@ -1,12 +1,12 @@
 import { SHARE_CODE_DAYS, type Recipe } from '@shared-recipe-shopping/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
+import { OFFLINE_MESSAGE } from '@/api/client';
 import { recipeCalls } from '@/api/recipes';
 import { LinkOffer } from '@/features/links/LinkOffer';
 import { useWaitingPhoto } from '@/features/photos/use-photo-uploads';
-import { hasWriteFor } from '@/sync/recipe-sync';
-import { OFFLINE_MESSAGE } from '@/api/client';
 import { useCall, useIsOffline, useRetrySync, useUnsentCount } from '@/sync/hooks';
+import { hasWriteFor } from '@/sync/recipe-sync';
 import { Button } from '@/ui/Button';
 import { CopyableCode } from '@/ui/CopyableCode';
 import { Dialog } from '@/ui/Dialog';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { AmountFields } from '@/features/quantities/AmountFields';
 import {
   checkAmountDraft,
   toAmountDraft,
   type AmountErrors,
   type AmountRow,
 } from '@/features/quantities/amount-draft';
+import { AmountFields } from '@/features/quantities/AmountFields';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 

@@ -1,9 +1,9 @@
 import { DEVICE_NAME_LENGTH, HOUR, signInSchema } from '@shared-recipe-shopping/core';
 import { accountCalls } from '@/api/accounts';
 import type { Call } from '@/api/call';
+import { createApiClient } from '@/api/client';
 import { deviceName } from '@/device/device-name';
 import { serverOrigin } from '@/device/server-address';
-import { createApiClient } from '@/api/client';
 import { beginSession } from '@/session/session';
 import { codeRequestSchema, requestCode } from './code-request';
 import { keptStep } from './kept-step';

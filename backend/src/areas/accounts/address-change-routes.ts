@@ -5,17 +5,17 @@ import {
   codeSentSchema,
   userSchema,
 } from '@shared-recipe-shopping/core';
+import { endOtherSessions, type Session } from '../../platform/access/sessions';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
-import { lockUser } from '../households/queries';
 import { noContent, type Api } from '../../platform/http/api';
 import { inBackground } from '../../platform/http/background';
 import { ApiError, notSignedIn } from '../../platform/http/errors';
+import { lockUser } from '../households/queries';
 import { addressKeyOf, canonicalAddress } from './addresses';
 import { addressChangedMail } from './mails';
 import { redeemCode } from './redeem-code';
 import { sendCode } from './send-code';
-import { endOtherSessions, type Session } from '../../platform/access/sessions';
 import { hasAccount, readUser, updateUser } from './users';
 
 const config = { access: 'user' } as const;

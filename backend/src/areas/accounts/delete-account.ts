@@ -1,9 +1,9 @@
 import type { AgreedExits } from '@shared-recipe-shopping/core';
+import { endSessions } from '../../platform/access/sessions';
 import type { Context } from '../../platform/context';
 import type { Transaction } from '../../platform/database/database';
 import { leaveAllHouseholds } from '../households/changes';
 import { lockUser } from '../households/queries';
-import { endSessions } from '../../platform/access/sessions';
 
 /** Shared content keeps the user's id, which then belongs to nobody and is shown as a former member. */
 export async function deleteAccount(

@@ -1,7 +1,7 @@
 import { codeSentSchema, deletionSchema, profileSchema, userSchema } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
-import { publishMemberChange } from '../households/changes';
 import { noContent, type Api } from '../../platform/http/api';
+import { publishMemberChange } from '../households/changes';
 import type { Challenge } from './challenge';
 import { deleteAccount } from './delete-account';
 import { redeemCode } from './redeem-code';

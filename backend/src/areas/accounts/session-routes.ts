@@ -1,8 +1,5 @@
 import { deviceListSchema, idField, sessionCheckSchema } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
-import type { Context } from '../../platform/context';
-import { noContent, type Api } from '../../platform/http/api';
-import { notFound } from '../../platform/http/errors';
 import {
   endOtherSessions,
   endSessions,
@@ -10,7 +7,10 @@ import {
   type Ending,
   type Session,
 } from '../../platform/access/sessions';
+import type { Context } from '../../platform/context';
 import { readDatabaseId } from '../../platform/database/identity';
+import { noContent, type Api } from '../../platform/http/api';
+import { notFound } from '../../platform/http/errors';
 import { readUser } from './users';
 
 const config = { access: 'user' } as const;

@@ -1,11 +1,11 @@
 import { addressSchema, codeSentSchema, signInReplySchema, signInSchema } from '@shared-recipe-shopping/core';
+import { createSession } from '../../platform/access/sessions';
 import type { Context } from '../../platform/context';
+import { readDatabaseId } from '../../platform/database/identity';
 import type { Api } from '../../platform/http/api';
 import { canonicalAddress } from './addresses';
 import { redeemCode } from './redeem-code';
 import { sendCode } from './send-code';
-import { createSession } from '../../platform/access/sessions';
-import { readDatabaseId } from '../../platform/database/identity';
 import { prepareSignUp } from './sign-up';
 import { lockUserAt } from './users';
 

@@ -1,17 +1,17 @@
 import { LIMITS, RuleViolation } from '@shared-recipe-shopping/core';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import { requireMember } from '../../platform/access/guard';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/database';
+import type { HouseholdRow } from '../../platform/database/tables/households';
 import { notFound } from '../../platform/http/errors';
-import { requireMember } from '../../platform/access/guard';
 import { tryCode } from '../../platform/http/typed-codes';
 import { nextRevision, publishChange } from '../../sync/revisions';
 import { findEarlierWrite } from '../../sync/stored-writes';
 import { keyReused, rememberReply, targetOf } from '../../sync/write';
 import { changeHousehold, unusedInviteCode } from './changes';
 import { listHouseholdRows, lockUser, withMembers } from './queries';
-import type { HouseholdRow } from '../../platform/database/tables/households';
 
 const codeNotFound = () => notFound('Code not found');
 

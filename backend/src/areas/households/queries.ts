@@ -1,8 +1,8 @@
 import type { Household } from '@shared-recipe-shopping/core';
 import { householdsOf } from '../../platform/access/membership';
 import type { Db } from '../../platform/database/database';
-import { notSignedIn } from '../../platform/http/errors';
 import type { HouseholdRow } from '../../platform/database/tables/households';
+import { notSignedIn } from '../../platform/http/errors';
 
 export const listHouseholdRows = (db: Db, userId: string) =>
   householdsOf(db, userId).orderBy('memberships.joinedAt').orderBy('households.id').execute();

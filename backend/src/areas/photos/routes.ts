@@ -8,11 +8,11 @@ import {
 } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
+import { writeToHousehold } from '../../sync/write';
+import { writeRoute } from '../../sync/write-route';
 import { forMembersOfRecipe, RECIPE, recipeParams as params, requireRecipe } from '../recipes/access';
 import { updateRecipe } from '../recipes/queries';
 import { loadRecipe } from '../recipes/writes';
-import { writeToHousehold } from '../../sync/write';
-import { writeRoute } from '../../sync/write-route';
 import { deletePhoto, findPhotoOfRecipe, setPhoto } from './queries';
 import { photoSchema, sendPhoto } from './send';
 import { receivePhoto } from './upload';

@@ -9,10 +9,10 @@ import {
   type RecipeContent,
 } from '@shared-recipe-shopping/core';
 import type { Db } from '../../platform/database/database';
-import { randomCode } from '../../platform/http/typed-codes';
-import { digestOf } from '../../platform/digest';
-import { findPhotoOfRecipe } from '../photos/queries';
 import type { SharingTables } from '../../platform/database/tables/sharing';
+import { digestOf } from '../../platform/digest';
+import { randomCode } from '../../platform/http/typed-codes';
+import { findPhotoOfRecipe } from '../photos/queries';
 
 type Share = SharingTables['shareCodes'];
 

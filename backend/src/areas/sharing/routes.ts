@@ -8,20 +8,20 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { createHash, randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import type { Context } from '../../platform/context';
+import { requireMember } from '../../platform/access/guard';
 import { householdParams } from '../../platform/access/household-params';
 import { lockHouseholdOfMember } from '../../platform/access/membership';
-import { lockUser } from '../households/queries';
+import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { notAMember, notFound, storageFull } from '../../platform/http/errors';
-import { requireMember } from '../../platform/access/guard';
 import { tryCode } from '../../platform/http/typed-codes';
+import { writeToHousehold } from '../../sync/write';
+import { lockUser } from '../households/queries';
 import { setStoredPhoto } from '../photos/queries';
 import { photoSchema, sendPhoto } from '../photos/send';
 import { forMembersOfRecipe, RECIPE, recipeParams, requireRecipe } from '../recipes/access';
 import { findRecipe } from '../recipes/queries';
 import { addRecipe } from '../recipes/writes';
-import { writeToHousehold } from '../../sync/write';
 import { createShare, findLiveShare } from './queries';
 
 const SHARE = '/share/:code';

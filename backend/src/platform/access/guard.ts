@@ -1,12 +1,12 @@
 import { idField } from '@shared-recipe-shopping/core';
-import { resumeSession, type Session } from './sessions';
-import { explainRefusal } from './token-refusal';
 import type { Context } from '../context';
 import type { Db } from '../database/database';
-import { findHouseholdOfMember } from './membership';
 import type { HouseholdRow } from '../database/tables/households';
 import type { Api } from '../http/api';
 import { notAMember, notSignedIn, refusedToken } from '../http/errors';
+import { findHouseholdOfMember } from './membership';
+import { resumeSession, type Session } from './sessions';
+import { explainRefusal } from './token-refusal';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
-import type { LiveEvent, LiveFeed } from './feed';
 import { isFullDisk, type Database, type Db, type Transaction } from './database';
 import type { DiskRoom } from './disk-room';
+import type { LiveEvent, LiveFeed } from './feed';
 
 const [SAVEPOINT, RELEASE, ROLL_BACK] = ['savepoint job', 'release job', 'rollback to job'].map((sql) =>
   CompiledQuery.raw(sql),

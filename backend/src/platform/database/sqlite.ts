@@ -13,9 +13,9 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { randomBytes } from 'node:crypto';
-import { LiveFeed } from './feed';
 import type { Database } from './database';
 import { DiskRoom } from './disk-room';
+import { LiveFeed } from './feed';
 import { groupCommits } from './group-commit';
 import type { Tables } from './tables';
 

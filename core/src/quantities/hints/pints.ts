@@ -1,5 +1,5 @@
-import type { Row } from '../scale';
 import { readName } from '../names/read-name';
+import type { Row } from '../scale';
 import { findUnit, isMetric, type Unit } from '../units';
 import { differsInBritain, metricSize, type Pint } from './find-hint';
 

@@ -1,6 +1,6 @@
 import { toHeadingName } from '../headings';
-import type { Row } from '../scale';
 import { readName } from '../names/read-name';
+import type { Row } from '../scale';
 import { Tokens } from '../text/tokens';
 import { findHeadings, type PastedLine } from './find-headings';
 import { readLaterAmount } from './later-amount';

@@ -1,6 +1,6 @@
-import { isMeasuring } from '../units';
 import type { Mention } from '../text/mentions';
 import type { Tokens } from '../text/tokens';
+import { isMeasuring } from '../units';
 
 /** From one position up to another. */
 export type Span = [from: number, to: number];

@@ -1,10 +1,10 @@
 import { isHeading } from '../headings';
-import type { Row } from '../scale';
-import { findUnit, isMeasuring, type Unit } from '../units';
-import type { Measure } from '../text/measures';
 import { readName } from '../names/read-name';
+import type { Row } from '../scale';
+import type { Measure } from '../text/measures';
 import { stemOf } from '../text/stems';
 import type { Tokens } from '../text/tokens';
+import { findUnit, isMeasuring, type Unit } from '../units';
 
 /** An ingredient as a step may speak of it. */
 export interface Listed {

@@ -1,7 +1,7 @@
-import { isMeasuring } from '../units';
-import type { Role } from '../words/language';
 import type { Mention } from '../text/mentions';
 import type { Tokens } from '../text/tokens';
+import { isMeasuring } from '../units';
+import type { Role } from '../words/language';
 
 /** A sentence is searched this far each way, which keeps the work linear in a text with no full stops. */
 const REACH = 40;

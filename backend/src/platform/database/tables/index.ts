@@ -1,7 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { HouseholdTables } from './households';
-import type { RateLimitTables } from './rate-limits';
 import type { PhotoTables } from './photos';
+import type { RateLimitTables } from './rate-limits';
 import type { RecipeTables } from './recipes';
 import type { SavedListTables } from './saved-lists';
 import type { SharingTables } from './sharing';
