@@ -1,5 +1,6 @@
 import { accountRoutes } from './areas/accounts/routes';
 import type { Context } from './platform/context';
+import { exportRoutes } from './areas/exporting/routes';
 import { householdRoutes } from './areas/households/routes';
 import type { Api } from './platform/http/api';
 import { healthRoutes } from './platform/http/health';
@@ -14,6 +15,7 @@ import { shoppingRoutes } from './areas/shopping/routes';
 
 export const ROUTE_GROUPS: ((api: Api, context: Context) => void | Promise<void>)[] = [
   accountRoutes,
+  exportRoutes,
   healthRoutes,
   householdRoutes,
   importRoutes,

@@ -35,3 +35,4 @@ export * from './writes/kind';
 export { requireCreator } from './writes/households';
 export { PHOTO_CHANGED, RECIPE_GONE, requireSeenPhoto, savedRecipe } from './writes/recipes';
 export * from './importing';
+export * from './exporting';

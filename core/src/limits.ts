@@ -33,6 +33,10 @@ export const LIMITS = {
   pageRedirects: 5,
   pageSeconds: 10,
   pageImportsInTenMinutes: 60,
+  exportsPerUser: 3,
+  exportedFileBytes: 3 * 1024 * 1024,
+  unpackedZipBytes: 32 * 1024 * 1024,
+  recipeFromFileBytes: 6 * 1024 * 1024,
 
   jsonBodyBytes: 1024 * 1024,
   photoBytes: 10 * 1024 * 1024,

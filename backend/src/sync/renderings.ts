@@ -28,8 +28,9 @@ interface Paged {
 
 export type Rendering = { tag: string; bytes: number } & (Whole | Paged);
 
-/** Gives nothing for a collection that is small enough to render whole. */
-export function splitIntoPages(sizes: { key: string; bytes: number }[]) {
+type RowSizes = { key: string; bytes: number }[];
+
+export function pagesOf(sizes: RowSizes) {
   const pages: string[][] = [];
   let [rowBytes, pageEnd] = [0, 0];
   for (const { key, bytes } of sizes) {
@@ -40,7 +41,13 @@ export function splitIntoPages(sizes: { key: string; bytes: number }[]) {
     pages.at(-1)!.push(key);
     rowBytes += bytes;
   }
-  return rowBytes > WHOLE_UP_TO_BYTES ? { pages, rowBytes } : undefined;
+  return { pages, rowBytes };
+}
+
+/** Gives nothing for a collection that is small enough to render whole. */
+export function splitIntoPages(sizes: RowSizes) {
+  const paged = pagesOf(sizes);
+  return paged.rowBytes > WHOLE_UP_TO_BYTES ? paged : undefined;
 }
 
 // By the page's own list of keys, which belongs to one rendering.

@@ -64,6 +64,7 @@ export function exampleBodies({ householdId, itemId }) {
     [`PATCH ${home}/saved-lists/:listId/items/:itemId`]: { ...fields, seen: item },
     [`POST ${home}/saved-lists/:listId/items/:itemId/deletion`]: { seen: item },
     [`POST ${home}/recipes`]: { id, ...recipe },
+    [`POST ${home}/recipes/from-file`]: { exportedId: id, ...recipe },
     [`POST ${home}/recipes/from-retailer`]: { id, externalId: 'unknown' },
     'PATCH /recipes/:recipeId': recipe,
     'POST /recipes/:recipeId/deletion': { seen: { ...recipe, photoUrl: '/api/photo' } },

@@ -6,6 +6,7 @@ import { checkRateLimit } from '../../platform/http/rate-limits';
 import { preparePhoto } from '../photos/prepare';
 import { download } from './download';
 import { checkPageAddress, NO_EXCEPTIONS } from './page-address';
+import { readZip, startsLikeZip } from './read-zip';
 import type { FoundWithPhoto } from './schema-org';
 import { readDownload, readFile, readText } from './sources';
 
@@ -59,6 +60,7 @@ class Import {
 
 /** The recipes in a page, a text or a file, each within the limits. Saves nothing. */
 export async function readDrafts(context: Context, userId: string, source: Source) {
+  if ('bytes' in source && startsLikeZip(source.bytes)) return readZip(source.bytes);
   const importing = new Import(context, userId);
   const found = await importing.find(source);
   if (found.length === 0) {

@@ -7,6 +7,7 @@ import { ApiError } from '../../platform/http/errors';
 import { readUploadedFile } from '../../platform/http/uploaded-file';
 import { takingTurns } from '../../platform/turns';
 import type { Source } from './drafts';
+import { fromFileRoute } from './from-file-route';
 
 // A page takes tens of megabytes while it is read. One user's imports follow each other, and few run at once.
 const [turnOfUser, turnOfServer] = [takingTurns(1), takingTurns(4)];
@@ -31,6 +32,8 @@ function namedSource({ url, text }: { url?: string; text?: string }): Source {
 }
 
 export async function importRoutes(api: Api, context: Context) {
+  fromFileRoute(api, context);
+
   await api.register(async (uploads: Api) => {
     await uploads.register(multipart);
     uploads.post(

@@ -1,4 +1,12 @@
-import { LIMITS, parseIngredientLines, splitSteps, type FoundRecipe } from '@shared-recipe-shopping/core';
+import {
+  EXACT,
+  exactRecipeSchema,
+  LIMITS,
+  parseIngredientLines,
+  splitSteps,
+  type FoundRecipe,
+  type Ingredient,
+} from '@shared-recipe-shopping/core';
 import { ApiError } from '../../platform/http/errors';
 import { withoutHtml } from './html';
 
@@ -45,6 +53,11 @@ class RecipeReader {
   ) {}
 
   async read(): Promise<FoundWithPhoto> {
+    const exact = exactRecipeSchema.safeParse(this.recipe[EXACT]).data;
+    if (exact) {
+      const notes = this.recipe.image ? ['The photo comes only with the whole export.'] : [];
+      return { ...exact, yield: String(exact.servings), rows: exact.ingredients.map(withoutId), notes };
+    }
     const { name, headline, recipeIngredient, ingredients, recipeInstructions, recipeYield, recipeCategory } =
       this.recipe;
     const [title = ''] = await this.texts(name ?? headline);
@@ -123,5 +136,7 @@ class RecipeReader {
       : undefined;
   }
 }
+
+const withoutId = ({ id: _id, ...row }: Ingredient) => row;
 
 const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();

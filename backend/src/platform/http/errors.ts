@@ -1,5 +1,4 @@
 import {
-  LIMITS,
   Refusal,
   RuleViolation,
   SECOND,
@@ -35,15 +34,18 @@ export const storageFull = (message = "The server's disk is full, so nothing was
 const REQUEST_FAULTS: Record<string, string> = {
   FST_ERR_BAD_URL: 'The address is not valid',
   FST_ERR_MAX_PARAM_LENGTH: 'The address is too long',
-  FST_ERR_CTP_BODY_TOO_LARGE: `A request can be at most ${LIMITS.jsonBodyBytes / 1024 / 1024} MB`,
   FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON',
   FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as application/json',
 };
 
-function explain(error: FastifyError): ApiError {
+function explain(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof Refusal) return new ApiError(error.status, error.code, error.message);
   if (error instanceof RuleViolation) return new ApiError(409, 'limit_reached', error.message);
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = request.routeOptions.bodyLimit / 2 ** 20;
+    return new ApiError(413, 'bad_request', `A request can be at most ${megabytes} MB`);
+  }
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(
       error.statusCode,
@@ -69,7 +71,7 @@ export function logFailure({ message, stack }: Error, request: FastifyRequest) {
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, retryAfterMs, details } = explain(error as FastifyError);
+  const { status, code, message, retryAfterMs, details } = explain(error as FastifyError, request);
   if (status === 507 || (status >= 500 && !(error instanceof ApiError))) logFailure(error, request);
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
   return reply

@@ -1,0 +1,71 @@
+import {
+  recipeFile,
+  safeFileName,
+  savedListFile,
+  shoppingListFile,
+  type Recipe,
+  type SavedList,
+} from '@shared-recipe-shopping/core';
+import { setImmediate } from 'node:timers/promises';
+import { requireMember } from '../../platform/access/guard';
+import type { Db } from '../../platform/database/database';
+import { takingTurns } from '../../platform/turns';
+import { joinedRows, sizesOfRows, type RowSource } from '../../sync/changed-rows';
+import { pagesOf } from '../../sync/renderings';
+import { findPhotoOfRecipe, readJpeg } from '../photos/queries';
+import { RECIPE_ROWS } from '../recipes/queries';
+import { SAVED_LIST_ROWS } from '../saved-lists/queries';
+import { listItems } from '../shopping/item-queries';
+
+export interface ExportedFile {
+  name: string;
+  bytes: Buffer;
+}
+
+const turnToLoad = takingTurns(1);
+
+const jsonFile = (name: string, data: object) => ({
+  name: `${name}.json`,
+  bytes: Buffer.from(JSON.stringify(data, null, 2)),
+});
+
+/** The number keeps namesakes apart, and keeps a name such as "con" from meaning something to Windows. */
+const numbered = (count: number, name: string) => `${String(count).padStart(4, '0')}-${safeFileName(name)}`;
+
+/** The files of an export. Each is loaded when it is asked for, and no connection is held in between. */
+export async function* filesOf(db: Db, householdId: string, userId: string): AsyncGenerator<ExportedFile> {
+  const load = <Loaded>(query: () => Promise<Loaded>) =>
+    turnToLoad('', async () => {
+      await setImmediate();
+      const loaded = await query();
+      // A slow reader must get nothing that was written after their removal.
+      await requireMember(db, householdId, userId);
+      return loaded;
+    });
+
+  async function* rowsOf<Row extends { id: string }>(source: RowSource): AsyncGenerator<Row> {
+    for (const keys of pagesOf(await load(() => sizesOfRows(db, source, householdId))).pages) {
+      const rows: Row[] = JSON.parse(`[${await load(() => joinedRows(db, source, householdId, keys))}]`);
+      yield* rows.sort((a, b) => keys.indexOf(a.id) - keys.indexOf(b.id));
+    }
+  }
+
+  async function jpegOf({ id }: Recipe) {
+    const photo = await findPhotoOfRecipe(db, id);
+    return photo && readJpeg(db, photo.digest, 'full');
+  }
+
+  yield jsonFile('shopping-list', shoppingListFile(await load(() => listItems(db, householdId))));
+
+  let count = 0;
+  for await (const list of rowsOf<SavedList>(SAVED_LIST_ROWS))
+    yield jsonFile(`saved-lists/${numbered(++count, list.name)}`, savedListFile(list));
+
+  count = 0;
+  for await (const recipe of rowsOf<Recipe>(RECIPE_ROWS)) {
+    const name = numbered(++count, recipe.title);
+    const jpeg = recipe.photoUrl ? await load(() => jpegOf(recipe)) : undefined;
+    yield jsonFile(`recipes/${name}`, recipeFile(recipe, jpeg && `${name}.jpg`));
+    if (jpeg) yield { name: `recipes/${name}.jpg`, bytes: jpeg };
+  }
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { idField } from './fields';
+import { recipeContentSchema } from './recipes';
+
+export const recipeFromFileSchema = recipeContentSchema.extend({
+  exportedId: idField.optional().describe('The id that the recipe has in the export that it comes from.'),
+  photo: z.string('The photo must be text').optional().describe('A JPEG, PNG or WebP image, in base64.'),
+});
+export type RecipeFromFile = z.infer<typeof recipeFromFileSchema>;
+
+export const addedFromFileSchema = z.object({
+  id: z.string(),
+  added: z.boolean().describe('False if the household had the recipe already.'),
+});
+export type AddedFromFile = z.infer<typeof addedFromFileSchema>;
+
+export const photoLeftOut = (why: string) => `The photo was left out. ${why}.`;

@@ -1,0 +1,4 @@
+export * from '../api/exporting';
+export * from './comparable';
+export * from './files';
+export * from './read-export';
