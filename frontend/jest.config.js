@@ -12,7 +12,7 @@ const platform = (name) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|uuid))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|uuid|unzipit))',
   ],
 });
 

@@ -12,6 +12,7 @@ import { ScrollScreen } from '@/ui/Screen';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { Text } from '@/ui/Text';
 import { colors, layout, space } from '@/ui/theme';
+import { ExportHousehold } from './ExportHousehold';
 import {
   deleteHousehold,
   leave,
@@ -54,6 +55,9 @@ export function HouseholdSettingsScreen() {
         <CopyableCode code={household.inviteCode} kind="invite code" />
         <Button variant="link" label="Regenerate code" onPress={() => setAction(regenerateCode(household))} />
       </View>
+
+      <SectionHeading>Your data</SectionHeading>
+      <ExportHousehold />
 
       <View style={styles.exits}>
         <Button variant="dangerLink" label="Leave" onPress={() => setAction(leave(household, user.id))} />

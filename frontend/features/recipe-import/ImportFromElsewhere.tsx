@@ -2,6 +2,7 @@ import {
   fitRecipe,
   importedTextField,
   isOnlyAnAddress,
+  openExport,
   readRecipeText,
   type ImportedRecipe,
 } from '@shared-recipe-shopping/core';
@@ -9,6 +10,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { recipeCalls } from '@/api/recipes';
+import { bytesOf } from '@/device/file-bytes';
 import { fileForm, pickFile } from '@/device/file-picker';
 import { newId } from '@/device/ids';
 import { deviceLocale } from '@/device/locale';
@@ -19,6 +21,7 @@ import { replaceScreen, useParams } from '@/ui/navigation';
 import { SectionHeading } from '@/ui/SectionHeading';
 import { ErrorText, Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import { partsOfDrafts, type Parts } from './import-parts';
 
 /** Text is read on the device, so it needs no connection. */
 function readPasted(typed: string): ImportedRecipe[] {
@@ -30,26 +33,28 @@ function readPasted(typed: string): ImportedRecipe[] {
   return [fitRecipe(found, newId)];
 }
 
-/** Takes a recipe from a web page, a text or a file, and opens it in the editor as a draft. */
-export function ImportFromElsewhere() {
+/** Takes a recipe from a web page, a text or a file, and opens it in the editor as a draft. Several go to `onMany`. */
+export function ImportFromElsewhere({ onMany }: { onMany(parts: Parts): void }) {
   const call = useCall();
   const drafts = useDraftStore();
   const householdId = useHousehold().id;
   const [typed, setTyped] = useState(useParams<'ImportRecipe'>()?.address ?? '');
 
   const reading = useMutation({
-    async mutationFn(source: 'typed' | 'file') {
+    async mutationFn(source: 'typed' | 'file'): Promise<ImportedRecipe[] | Parts> {
       if (source === 'typed')
         return isOnlyAnAddress(typed) ? (await call(recipeCalls.readPage(typed))).recipes : readPasted(typed);
       const file = await pickFile();
+      if (file && /\.zip$/i.test(file.name)) return openExport(bytesOf(file));
       return file ? (await call(recipeCalls.readFile(fileForm(file)))).recipes : [];
     },
   });
-  const read = (source: 'typed' | 'file') => () =>
-    reading.mutate(source, {
-      onSuccess: ([recipe]) =>
-        recipe && replaceScreen('EditRecipe', { recipeId: drafts.start(householdId, recipe) }),
-    });
+  function open(found: ImportedRecipe[] | Parts) {
+    if (!Array.isArray(found)) onMany(found);
+    else if (found.length > 1) onMany(partsOfDrafts(found));
+    else if (found[0]) replaceScreen('EditRecipe', { recipeId: drafts.start(householdId, found[0]) });
+  }
+  const read = (source: 'typed' | 'file') => () => reading.mutate(source, { onSuccess: open });
   const stateOf = (source: 'typed' | 'file') => (reading.variables === source ? reading : undefined);
 
   return (
@@ -85,7 +90,7 @@ export function ImportFromElsewhere() {
       />
       <ErrorText centred>{stateOf('file')?.error?.message}</ErrorText>
       <Text variant="secondary" centred>
-        A saved web page, a text, a recipe in JSON, or an export from this app.
+        A saved web page, a text, recipes in JSON, or an export from this app.
       </Text>
     </>
   );

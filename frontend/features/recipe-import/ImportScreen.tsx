@@ -12,12 +12,14 @@ import { Notice } from '@/ui/Notice';
 import { ScrollScreen } from '@/ui/Screen';
 import { ErrorText } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
+import type { Parts } from './import-parts';
 import { ImportFromElsewhere } from './ImportFromElsewhere';
+import { ImportMany } from './ImportMany';
 import { ImportPreview } from './ImportPreview';
 
 const WHOLE_CODE = new RegExp(`^[A-Z\\d]{${SHARE_CODE_LENGTH}}$`);
 
-function Import({ linkedCode }: { linkedCode?: string }) {
+function Import({ linkedCode, onMany }: { linkedCode?: string; onMany(parts: Parts): void }) {
   const call = useCall();
   const readResult = useReadResult('recipes');
   const householdId = useHousehold().id;
@@ -103,7 +105,7 @@ function Import({ linkedCode }: { linkedCode?: string }) {
       ) : (
         <>
           <Button label="Preview recipe" busy={lookUp.isPending} onPress={find} />
-          <ImportFromElsewhere />
+          <ImportFromElsewhere onMany={onMany} />
         </>
       )}
     </ScrollScreen>
@@ -112,5 +114,7 @@ function Import({ linkedCode }: { linkedCode?: string }) {
 
 export function ImportScreen() {
   const linkedCode = useLinkedCode('share');
-  return <Import key={linkedCode} linkedCode={linkedCode} />;
+  const [many, setMany] = useState<Parts>();
+  if (many) return <ImportMany parts={many} onCancel={() => setMany(undefined)} />;
+  return <Import key={linkedCode} linkedCode={linkedCode} onMany={setMany} />;
 }
