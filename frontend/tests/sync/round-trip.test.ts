@@ -1,5 +1,5 @@
 import { contentOf, LIMITS } from '@shared-recipe-shopping/core';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { householdOf } from '../../../backend/tests/support/client';
