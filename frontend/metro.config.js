@@ -17,7 +17,7 @@ const UNUSED = [
 const UNUSED_ON_WEB = [
   ...UNUSED,
   { from: /axios.lib.adapters/, name: /fetch/ },
-  { from: /zod.v4/, name: /json-schema-(processors|generator)/ },
+  { from: /zod.v4/, name: /json-schema-(processors|generator)|to-json-schema/ },
   {
     from: /gesture-handler.lib.module.index/,
     name: /components.(touchables|Swipeable|Pressable|DrawerLayout|Text)$/,
@@ -25,7 +25,7 @@ const UNUSED_ON_WEB = [
   // Reanimated's animations of layout, screens and CSS.
   { from: /reanimated.lib.module.index/, name: /screenTransition|css.index|PerformanceMonitor/ },
   { from: /layoutReanimation.index/, name: /defaultAnimations|defaultTransitions/ },
-  { from: /layoutReanimation.web.index/, name: /animationsManager|componentUtils/ },
+  { from: /layoutReanimation.web.(index|domUtils)/, name: /animationsManager|componentUtils|config/ },
   { from: /reanimated.lib.module.css.component/, name: /\.\.\/native/ },
   // Its check of versions runs in development only.
   ...(process.env.NODE_ENV === 'production' ? [{ from: /reanimated/, name: /workletsVersion/ }] : []),
