@@ -13,6 +13,8 @@ export interface SessionEnd {
   userId: string;
   /** What the user has not sent waits for their return. */
   keepUnsent: boolean;
+  /** The server may have lost data, so the device's copy of it waits for the user's return too. */
+  keepCopy?: boolean;
   /** The user did not ask for it on this device, and may be in the middle of cooking. */
   forced?: boolean;
 }

@@ -8,6 +8,7 @@ import { createLane, oneAtATime } from '@/device/timing';
 import { createApiClient, RequestFailure } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { removeDataOf, startWork, type SessionEnd } from './lifecycle';
+import { moveUserData } from './move-user-data';
 import { revokeAtNextContact, sendRevocations } from './revocations';
 import { isSuspension, noticeOf } from './sign-out-notice';
 import { useSession, type SignedIn } from './state';
@@ -38,10 +39,12 @@ const endOnRefusal = (token: string, refusal?: TokenRefusal) =>
     if (ended?.token !== token) return;
     const keepUnsent = refusal?.ended?.reason !== 'accountDeleted';
     const notice = noticeOf(refusal, keepUnsent ? ended.work.countUnsent() : 0);
+    const keepCopy = notice.reason === 'notOnRecord';
+    if (keepCopy) notice.copyKeptFor = { id: ended.user.id, email: ended.user.email };
     useSession.setState({ endedByServer: notice });
     close(ended);
     await storedNotice.write(notice).catch(reportError);
-    if (!isSuspension(notice)) await removeFromDevice(ended, { keepUnsent, forced: true });
+    if (!isSuspension(notice)) await removeFromDevice(ended, { keepUnsent, keepCopy, forced: true });
   });
 
 async function open(session: StoredSession) {
@@ -103,6 +106,14 @@ export const refreshUser = oneAtATime(async () => {
   if (reply) updateUser(reply.data.user, reply.data.databaseId);
 });
 
+const readNotice = () => storedNotice.read().catch(() => undefined);
+
+/** Clears up after a session whose end this run of the app did not handle. */
+async function removeLeftovers(userId: string, isSignedInAgain = false) {
+  const keepCopy = isSignedInAgain || (await readNotice())?.copyKeptFor?.id === userId;
+  await removeDataOf({ userId, keepUnsent: true, keepCopy, forced: true });
+}
+
 /** Follows the stored session, which another tab may have changed. */
 async function adoptStored() {
   const { token, user, databaseId } = await readStoredSession();
@@ -110,10 +121,10 @@ async function adoptStored() {
   if (signedIn && signedIn.token !== token) {
     close(signedIn);
     // The other tab has dealt with unsent changes, but this one may have saved its cache again since.
-    await removeDataOf({ userId: signedIn.user.id, keepUnsent: true, forced: true });
+    await removeLeftovers(signedIn.user.id, Boolean(token) && user?.id === signedIn.user.id);
   }
   if (current()) return void (user && show({ user, databaseId }));
-  const endedByServer = await storedNotice.read().catch(() => undefined);
+  const endedByServer = await readNotice();
   if (token && user && !isSuspension(endedByServer)) await open({ token, user, databaseId });
   else useSession.setState({ endedByServer });
 }
@@ -126,7 +137,7 @@ async function dropHalfSession() {
     await removeStoredToken();
   }
   if (user && !token) {
-    await removeDataOf({ userId: user.id, keepUnsent: true, forced: true });
+    await removeLeftovers(user.id);
     await removeStoredUser();
   }
 }
@@ -153,9 +164,14 @@ export async function beginSession(session: StoredSession) {
   await inTurn(async () => {
     const replaced = current();
     if (replaced) close(replaced);
-    const earlier = await readStoredUser();
-    if (earlier && earlier.id !== session.user.id)
-      await removeDataOf({ userId: earlier.id, keepUnsent: true });
+    const keptFor = (await readNotice())?.copyKeptFor;
+    const earlier = keptFor ?? (await readStoredUser());
+    if (earlier && earlier.id !== session.user.id) {
+      // The same address under a new id: the restored backup lacked the account, and signing in has made it again.
+      if (keptFor?.email === session.user.email)
+        await moveUserData(earlier.id, session.user.id).catch(reportError);
+      else await removeDataOf({ userId: earlier.id, keepUnsent: true });
+    }
     // The code is spent, so a store that fails must cost no more than signing in again at the next start.
     await storeSession(session).catch(reportError);
     await open(session);

@@ -1,4 +1,4 @@
-import { DAY, sessionEndSchema, type TokenRefusal } from '@shared-recipe-shopping/core';
+import { DAY, sessionEndSchema, userSchema, type TokenRefusal } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 
 /** Why the server signed this device out. It is kept until the next sign-in. */
@@ -6,6 +6,8 @@ export const signOutNoticeSchema = z.object({
   reason: z.enum([...sessionEndSchema.shape.reason.options, 'notOnRecord', 'clockAhead']).optional(),
   newAddress: z.string().optional(),
   unsent: z.number(),
+  /** Whose copy of the server's data stays on the device, since a restore may have taken more than the session. */
+  copyKeptFor: userSchema.pick({ id: true, email: true }).optional(),
 });
 export type SignOutNotice = z.infer<typeof signOutNoticeSchema>;
 

@@ -1,4 +1,4 @@
-import type { CollectionName } from '@shared-recipe-shopping/core';
+import { COLLECTION_NAMES, type CollectionName, type Household } from '@shared-recipe-shopping/core';
 import { removeUnder } from '@/device/key-value-store';
 import { removeRowsUnder } from '@/device/row-store-port';
 import { householdPrefix } from './cache-home';
@@ -23,6 +23,17 @@ export class Collections {
     return [...this.opened.values()].some(({ stored }) => stored.hasFailed);
   }
 
+  /** Keeps all the rows of a household that a restore has taken, to be put back. */
+  async keepAsLost(household: Household) {
+    const { restores } = this.home;
+    for (const name of COLLECTION_NAMES) {
+      const collection = this.get(household.id, name);
+      await collection.loaded;
+      await restores.keepNewer(household.id, name, collection.rows, []);
+    }
+    await restores.noteLostHousehold(household);
+  }
+
   /** Takes a household that the user has left off the device. */
   async forget(householdId: string) {
     for (const [key, collection] of this.opened) {
@@ -30,7 +41,8 @@ export class Collections {
       collection.close();
       this.opened.delete(key);
     }
-    const { userId, rowStore, cacheStore } = this.home;
+    const { userId, rowStore, cacheStore, restores } = this.home;
+    if (!restores.state.getState()[householdId]?.lostHousehold) restores.forget(householdId);
     const prefix = householdPrefix(userId, householdId);
     await Promise.allSettled([removeRowsUnder(rowStore, prefix), removeUnder(cacheStore, prefix)]);
   }

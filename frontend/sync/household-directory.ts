@@ -1,10 +1,20 @@
 import { householdListSchema, type Household, type HouseholdList } from '@shared-recipe-shopping/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import type { z } from 'zod';
 import type { ApiClient } from '@/api/client';
 import { householdCalls } from '@/api/households';
 import { recordFormat, storedRecord } from '@/device/stored-record';
 import { oneAtATime } from '@/device/timing';
 import { cachePrefix, type CacheHome } from './cache-home';
+
+/** `left` is missing until the list has been read from a server that gives it. */
+const heldListSchema = householdListSchema.partial({ left: true });
+
+interface Listeners {
+  /** For a household that a restore has taken from the user. It stays listed until this resolves. */
+  onLost(household: Household): Promise<void>;
+  onChanged(goneIds: string[]): void;
+}
 
 const newerOf = (held: Household | undefined, arrived: Household) =>
   held && held.revision > arrived.revision ? held : arrived;
@@ -12,7 +22,7 @@ const newerOf = (held: Household | undefined, arrived: Household) =>
 /** The user's households, each with its members. */
 export class HouseholdDirectory {
   /** Undefined until it has been read once. */
-  list?: HouseholdList;
+  list?: z.infer<typeof heldListSchema>;
   private readonly stored;
   private joinsAndLeaves = 0;
   private closed = false;
@@ -20,13 +30,9 @@ export class HouseholdDirectory {
   constructor(
     private readonly api: ApiClient,
     { cacheStore, userId }: CacheHome,
-    private readonly onChanged: (leftIds: string[]) => void,
+    private readonly listeners: Listeners,
   ) {
-    this.stored = storedRecord(
-      cacheStore,
-      `${cachePrefix(userId)}households`,
-      recordFormat(householdListSchema),
-    );
+    this.stored = storedRecord(cacheStore, `${cachePrefix(userId)}households`, recordFormat(heldListSchema));
   }
 
   get households() {
@@ -48,13 +54,14 @@ export class HouseholdDirectory {
     do {
       joinsAndLeaves = this.joinsAndLeaves;
       list = (await this.api(householdCalls.list())).data;
+      for (const household of this.lostFrom(list)) await this.listeners.onLost(household);
     } while (joinsAndLeaves !== this.joinsAndLeaves);
 
     const sameEpoch = list.epoch === this.list?.epoch;
     const households = list.households.map((arrived) =>
       sameEpoch ? newerOf(this.find(arrived.id), arrived) : arrived,
     );
-    this.set(households, list.epoch);
+    this.set(households, list);
   });
 
   /** Takes a push or a reply about a household that is listed already. */
@@ -77,13 +84,19 @@ export class HouseholdDirectory {
     this.closed = true;
   }
 
-  private set(households: Household[], epoch = this.list?.epoch ?? '') {
+  private lostFrom({ epoch, households, left }: HouseholdList) {
+    if (this.closed || !this.list?.left || this.list.epoch === epoch) return [];
+    const known = new Set([...households.map(({ id }) => id), ...left]);
+    return this.households.filter(({ id }) => !known.has(id));
+  }
+
+  private set(households: Household[], read = this.list) {
     const before = this.households;
-    const list = replaceEqualDeep(this.list, { epoch, households });
+    const list = replaceEqualDeep(this.list, { epoch: '', ...read, households });
     if (list === this.list || this.closed) return;
     this.list = list;
     // A full device costs only the offline copy.
     this.stored.write(list).catch(() => {});
-    this.onChanged(before.map(({ id }) => id).filter((id) => !this.find(id)));
+    this.listeners.onChanged(before.map(({ id }) => id).filter((id) => !this.find(id)));
   }
 }

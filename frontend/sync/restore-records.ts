@@ -4,6 +4,7 @@ import {
   type CollectionName,
   type CollectionRows,
   type HeldRows,
+  type Household,
 } from '@shared-recipe-shopping/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -15,14 +16,18 @@ import { applyRowChanges } from './snapshot';
 export const restoresPrefix = (userId: string) => `restores/${userId}/`;
 
 /** Rows that this device had, and that a restore from backup took from the server or made older. */
-export type LostRows = Partial<Omit<HeldRows, 'household'>>;
+export type LostRows = Partial<Omit<HeldRows, 'household'>> & {
+  /** The household's name, if the backup lacks it or the user's place in it. Any other can then take the rows. */
+  lostHousehold?: string;
+};
 
 const format = recordFormat(
   z.object({
     householdId: z.string(),
-    rows: z.object(
-      Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(rowSchemaOf(name)).optional()])),
-    ) as z.ZodType<LostRows>,
+    rows: z.object({
+      ...Object.fromEntries(COLLECTION_NAMES.map((name) => [name, z.array(rowSchemaOf(name)).optional()])),
+      lostHousehold: z.string().optional(),
+    }) as z.ZodType<LostRows>,
   }),
 );
 
@@ -45,6 +50,10 @@ export class RestoreRecords {
   /** The user is told of a restore even when no row is missing. */
   async note(householdId: string) {
     if (!this.state.getState()[householdId]) await this.save(householdId, {});
+  }
+
+  async noteLostHousehold({ id, name }: Household) {
+    await this.save(id, { ...this.state.getState()[id], lostHousehold: name });
   }
 
   /** Keeps the held rows that the server lacks or has older. Counts of names have no time, and are not kept. */

@@ -54,10 +54,10 @@ onSignIn(async ({ user, token, api }) => {
   return { stop: () => sync.stop(), countUnsent: () => sync.queue.unsent.length };
 });
 
-onSignOut(({ userId, keepUnsent }) =>
+onSignOut(({ userId, keepUnsent, keepCopy }) =>
   Promise.allSettled([
-    removeUnder(largeStore, cachePrefix(userId)),
-    removeRowsUnder(rowStore, cachePrefix(userId)),
+    keepCopy || removeUnder(largeStore, cachePrefix(userId)),
+    keepCopy || removeRowsUnder(rowStore, cachePrefix(userId)),
     keepUnsent || removeUnder(largeStore, restoresPrefix(userId)),
     keepUnsent || removeUnder(smallStore, queuePrefix(userId)),
   ]),

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { useStore } from 'zustand';
 import { newId } from '@/device/ids';
-import { HouseholdContext, useCollection, useHousehold, useSignedIn, useSubmit } from './hooks';
+import { HouseholdContext, useCollection, useSignedIn, useSubmit } from './hooks';
 import { planPutBack } from './put-back';
 import type { LostRows } from './restore-records';
 import type { RefusedWrite } from './write-queue';
@@ -33,27 +33,31 @@ export function useRefusedWrites() {
   };
 }
 
-/** Defined from the time that a restore of the active household is noticed until the user has dealt with it. */
-export function useLostRows() {
-  const householdId = use(HouseholdContext)?.id ?? '';
-  return useStore(useSignedIn().sync.restores.state, (records) => records[householdId]);
+export interface RestoreLoss {
+  lost: LostRows;
+  dismiss(): void;
 }
 
-export function usePutBack(lost: LostRows) {
+/** What a restore took from the active household, or else a household that it took whole, until the user has dealt with it. */
+export function useRestoreLoss(): RestoreLoss | undefined {
   const { restores } = useSignedIn().sync;
-  const { id } = useHousehold();
+  const activeId = use(HouseholdContext)?.id ?? '';
+  const records = useStore(restores.state);
+  const id = records[activeId] ? activeId : Object.keys(records).find((key) => records[key]?.lostHousehold);
+  return id ? { lost: records[id]!, dismiss: () => restores.forget(id) } : undefined;
+}
+
+export function usePutBack({ lost, dismiss }: RestoreLoss) {
   const submit = useSubmit();
   const items = useCollection('items');
   const savedLists = useCollection('savedLists');
   const recipes = useCollection('recipes');
   const current = { items: items.rows, savedLists: savedLists.rows, recipes: recipes.rows };
   const { names, writes } = planPutBack(lost, current, newId);
-  const dismiss = () => restores.forget(id);
   return {
     /** Until then, rows that are there would count as missing. */
     isReady: items.loaded && savedLists.loaded && recipes.loaded,
     names,
-    dismiss,
     /** Returns a message when a limit keeps something out. That stays on offer. */
     putBack() {
       const problem = writes.map(submit).find(Boolean);

@@ -59,7 +59,10 @@ export class SyncClient {
       },
     });
     const { api } = this.connection;
-    this.directory = new HouseholdDirectory(api, environment, (leftIds) => this.forgetHouseholds(leftIds));
+    this.directory = new HouseholdDirectory(api, environment, {
+      onLost: (household) => this.collections.keepAsLost(household),
+      onChanged: (goneIds) => this.forgetHouseholds(goneIds),
+    });
     this.collections = new Collections({
       ...environment,
       api,
@@ -197,12 +200,9 @@ export class SyncClient {
     this.watcher?.reconnect();
   }
 
-  private forgetHouseholds(leftIds: string[]) {
+  private forgetHouseholds(goneIds: string[]) {
     this.showState();
-    if (leftIds.includes(this.state.getState().activeHouseholdId ?? '')) this.watch(undefined);
-    for (const id of leftIds) {
-      void this.collections.forget(id);
-      this.restores.forget(id);
-    }
+    if (goneIds.includes(this.state.getState().activeHouseholdId ?? '')) this.watch(undefined);
+    for (const id of goneIds) void this.collections.forget(id);
   }
 }

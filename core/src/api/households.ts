@@ -23,7 +23,12 @@ export const householdSchema = z.object({
 });
 export type Household = z.infer<typeof householdSchema>;
 
-export const householdListSchema = z.object({ epoch: z.string(), households: z.array(householdSchema) });
+export const householdListSchema = z.object({
+  epoch: z.string(),
+  households: z.array(householdSchema),
+  /** The ids of those that the user left or lost in the last year. One that is in neither list went with a restore. */
+  left: z.array(z.string()),
+});
 export type HouseholdList = z.infer<typeof householdListSchema>;
 
 export const householdNameSchema = z.object({ name: requiredText('The name', LIMITS.householdNameLength) });

@@ -9,6 +9,7 @@ import { newId } from '@/device/ids';
 import { useNameQuestion } from '@/features/account/use-display-name';
 import { forgetLink, useLinkedCode } from '@/session/opened-link';
 import { RefusedWrites } from '@/features/sync-status/RefusedWrites';
+import { LostHouseholdNotice } from '@/features/sync-status/RestoreNotice';
 import { HouseholdContext, useCall, useHouseholdDirectory } from '@/sync/hooks';
 import { Button } from '@/ui/Button';
 import { backToTab } from '@/ui/navigation';
@@ -73,6 +74,7 @@ function CreateOrJoin({
 
   return (
     <ScrollScreen>
+      {!hasHousehold && <LostHouseholdNotice />}
       {!hasHousehold && <RefusedWrites />}
       {name.field && (
         <TextField label="Your name" containerStyle={{ marginBottom: space.s }} {...name.field} />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { RefusedWrites } from '@/features/sync-status/RefusedWrites';
+import { LostHouseholdNotice } from '@/features/sync-status/RestoreNotice';
 import { useHouseholds, useHouseholdDirectory } from '@/sync/hooks';
 import { Loading } from '@/ui/EmptyState';
 import { LoadFailed } from '@/ui/LoadFailed';
@@ -29,6 +30,7 @@ export function HouseholdPickerScreen() {
   if (hasNone) return null;
   return (
     <ScrollScreen>
+      <LostHouseholdNotice />
       <RefusedWrites />
       {households && <Text centred>Choose the household to open.</Text>}
       {households && <HouseholdChoices households={households} />}

@@ -1,7 +1,7 @@
 import type { CollectionName } from '@shared-recipe-shopping/core';
 import { StyleSheet, View } from 'react-native';
 import { useCollection } from '@/sync/hooks';
-import { useFullStore, useLostRows, useRefusedWrites, useTrouble } from '@/sync/status-hooks';
+import { useFullStore, useRefusedWrites, useRestoreLoss, useTrouble } from '@/sync/status-hooks';
 import { Notice } from '@/ui/Notice';
 import { layout, space } from '@/ui/theme';
 import { RefusedWrites } from './RefusedWrites';
@@ -17,14 +17,14 @@ const FULL = {
 export function SyncNotices() {
   const { trouble } = useTrouble();
   const fullStore = useFullStore();
-  const lost = useLostRows();
+  const loss = useRestoreLoss();
   const { refused } = useRefusedWrites();
-  if (!trouble && !fullStore && !lost && refused.length === 0) return null;
+  if (!trouble && !fullStore && !loss && refused.length === 0) return null;
   return (
     <View style={[layout.column, styles.notices]}>
       <TroubleNotice />
       {fullStore && <Notice danger message={FULL[fullStore]} />}
-      {lost && <RestoreNotice lost={lost} />}
+      {loss && <RestoreNotice {...loss} />}
       <RefusedWrites />
     </View>
   );

@@ -181,6 +181,34 @@ describe('a restore from backup', () => {
     expect([planOf(other, home).names, phone.refusals]).toEqual([[], []]);
   });
 
+  test('keeps a household that is newer than the backup to be put in another, but not one that the user lost', async () => {
+    const { devices, pass, callServer, home, cabin, backUp } = await startWorld();
+    const [, phone] = devices;
+    await callServer('DELETE', `${cabin.path}/members/${phone.user.id}`);
+    const restore = await backUp();
+    const boat = await callServer('POST', '/households', { name: 'Boat' }, phone.token);
+    await callServer('POST', `/households/${boat.id}/recipes`, newRecipe('Chowder'), phone.token);
+    phone.sync.directory.add(boat);
+    phone.sync.switchTo(boat.id);
+    phone.add(newItem('Rope'));
+    await pass(3);
+    // As if the device had not heard of its removal.
+    phone.sync.directory.add({ ...boat, id: cabin.id });
+    phone.sync.stop();
+
+    await restore();
+    await phone.restart();
+    await pass(3);
+    await phone.restart();
+    phone.sync.switchTo(home.id);
+    await pass(2);
+    expect(phone.sync.directory.households.map(({ id }) => id)).toEqual([home.id]);
+    expect([lostOn(phone, boat).lostHousehold, lostOn(phone, cabin)]).toEqual(['Boat', undefined]);
+    for (const write of planOf(phone, boat).writes) phone.submit(write);
+    await pass(3);
+    expect([titles(devices[0]), names(devices[0]), phone.refusals]).toEqual([['Chowder'], ['Rope'], []]);
+  });
+
   test('is noticed by a device that was away while the household went past its revision', async () => {
     const world = await withLongRecipes(4);
     const { devices, pass, callServer, home, backUp, server, network, deliver } = world;

@@ -16,6 +16,10 @@ export async function cleanUpAccounts(database: Database, now: number) {
     .deleteFrom('endedSessions')
     .where('endedAt', '<=', now - ENDINGS_KEPT_FOR)
     .execute();
+  await database.db
+    .deleteFrom('departures')
+    .where('leftAt', '<=', now - ENDINGS_KEPT_FOR)
+    .execute();
   for (const table of ['codeLedgers', 'addressApprovals'] as const)
     await database.db.deleteFrom(table).where('expiresAt', '<=', now).execute();
 }

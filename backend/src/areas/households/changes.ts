@@ -10,6 +10,7 @@ import { randomCode } from '../../platform/http/typed-codes';
 import { nextRevision, publishChange } from '../../sync/revisions';
 import { deleteReplies, eraseNameFromReplies } from '../../sync/stored-replies';
 import { requireAgreedExit } from './agreed-exit';
+import { noteDepartures } from './departures';
 import { lockHouseholdsOf, withMembers } from './queries';
 import type { HouseholdRow } from '../../platform/database/tables/households';
 
@@ -35,7 +36,8 @@ export async function changeHousehold(db: Db, locked: HouseholdRow, details: Det
   return withMembers(db, { ...locked, ...details, revision: nextRevision(locked) });
 }
 
-export async function deleteHousehold({ db, announce }: Transaction, householdId: string) {
+export async function deleteHousehold({ db, announce }: Transaction, householdId: string, now: number) {
+  await noteDepartures(db, householdId, now);
   await db.deleteFrom('households').where('id', '=', householdId).execute();
   await deleteReplies(db, householdId);
   announce({ type: 'membershipEnded', householdId });
@@ -46,12 +48,14 @@ export async function endMembership(
   transaction: Transaction,
   locked: HouseholdRow,
   userId: string,
+  now: number,
   details: Details = {},
 ) {
   const { db, announce } = transaction;
   const successor = successorOf((await withMembers(db, locked)).members, userId);
-  if (!successor) return void (await deleteHousehold(transaction, locked.id));
+  if (!successor) return void (await deleteHousehold(transaction, locked.id, now));
 
+  await noteDepartures(db, locked.id, now, userId);
   await db
     .deleteFrom('memberships')
     .where('householdId', '=', locked.id)
@@ -75,7 +79,7 @@ export async function leaveAllHouseholds(
   for (const locked of await lockHouseholdsOf(transaction.db, userId)) {
     const agreedHere = agreed?.find(({ householdId }) => householdId === locked.id);
     if (agreed) await requireAgreedExit(transaction.db, locked, userId, agreedHere);
-    const household = await endMembership(transaction, locked, userId);
+    const household = await endMembership(transaction, locked, userId, context.now());
     if (household) await publishChange(context, transaction, locked, { household });
   }
 }

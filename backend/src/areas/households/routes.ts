@@ -16,6 +16,7 @@ import { writeToHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
 import { requireAgreedExit } from './agreed-exit';
 import { changeHousehold, deleteHousehold, endMembership, saveDetails, unusedInviteCode } from './changes';
+import { householdsLeftBy } from './departures';
 import { createHousehold, joinHousehold } from './joining';
 import { findHouseholdOfMember } from '../../platform/access/membership';
 import { householdParams as params } from '../../platform/access/household-params';
@@ -37,7 +38,11 @@ export function householdRoutes(api: Api, context: Context) {
         const households: Household[] = [];
         for (const row of await listHouseholdRows(db, request.session.userId))
           households.push(await withMembers(db, row));
-        return { epoch: database.epoch(), households };
+        return {
+          epoch: database.epoch(),
+          households,
+          left: await householdsLeftBy(db, request.session.userId),
+        };
       }),
   );
 
@@ -73,7 +78,7 @@ export function householdRoutes(api: Api, context: Context) {
     (request, reply) =>
       writeToHousehold(context, request, reply, async (write) => {
         requireCreator(write.household, write.stamp.userId, 'delete it');
-        await deleteHousehold(write, write.household.id);
+        await deleteHousehold(write, write.household.id, context.now());
         return {};
       }),
   );
@@ -103,7 +108,7 @@ export function householdRoutes(api: Api, context: Context) {
         const { userId } = request.params;
         if (userId === write.stamp.userId) {
           if (request.query.outcome) await requireAgreedExit(db, household, userId, request.query);
-          return { household: await endMembership(write, household, userId) };
+          return { household: await endMembership(write, household, userId, context.now()) };
         }
 
         requireCreator(write.household, write.stamp.userId, 'remove members');
@@ -112,7 +117,7 @@ export function householdRoutes(api: Api, context: Context) {
         }
         // The removed member knows the old code.
         return {
-          household: await endMembership(write, household, userId, {
+          household: await endMembership(write, household, userId, context.now(), {
             inviteCode: await unusedInviteCode(db),
           }),
         };

@@ -187,6 +187,25 @@ test("a session learns its database, and another one's refusal removes nothing, 
 });
 
 test.each([
+  ['the same account', ANNA, ['queue/anna/run.1', 'cache/anna/households']],
+  ['the account made anew', { ...ANNA, id: 'new' }, ['queue/new/run.1', 'cache/new/households']],
+  ['another person', { ...ANNA, id: 'ben', email: 'ben@example.com' }, ['queue/anna/run.1']],
+])(
+  'after a restore that is older than the session, a sign-in of %s finds what is theirs',
+  async (_who, user, kept) => {
+    const app = await signedInWithData();
+    refuseToken();
+    await app.returnToApp();
+    const restarted = await launch();
+    expect(restarted.signedIn()).toBeUndefined();
+
+    acceptToken();
+    await restarted.beginSession({ token: 'second-token', user });
+    expect(keysOutsideSecureStore().filter((key) => key.includes('/'))).toEqual(kept);
+  },
+);
+
+test.each([
   ['addressChanged', ['queue/anna/run.1', 'signed-out']],
   ['accountDeleted', ['signed-out']],
 ])('the reason %s outlasts a restart, beside %j, until the next sign-in', async (reason, kept) => {

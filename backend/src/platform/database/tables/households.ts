@@ -14,4 +14,6 @@ export interface HouseholdTables {
   households: HouseholdRow;
   /** `joinedAtRevision` orders members whose times are equal. */
   memberships: { householdId: string; userId: string; joinedAt: string; joinedAtRevision: number };
+  /** Memberships that have ended, which lets a device tell them from those that a restore has taken. */
+  departures: { userId: string; householdId: string; leftAt: number };
 }

@@ -1,6 +1,18 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Db } from '../../database';
 import { primaryKey, required } from '../columns';
+
+/** It follows from the oldest account, so that a restored backup of format 1 is known as the same database. */
+async function firstDatabaseId(db: Db) {
+  const oldest = await db
+    .selectFrom('users')
+    .select('id')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+  return oldest ? createHash('sha256').update(oldest.id).digest('hex').slice(0, 32) : randomUUID();
+}
 
 export async function extendAccountTables(db: Db) {
   await db.schema
@@ -24,6 +36,10 @@ export async function extendAccountTables(db: Db) {
     .executeTakeFirstOrThrow();
   await db
     .insertInto('installation')
-    .values({ databaseId: randomUUID(), believedTime: lastUse ?? Date.now(), doubtedSince: null })
+    .values({
+      databaseId: await firstDatabaseId(db),
+      believedTime: lastUse ?? Date.now(),
+      doubtedSince: null,
+    })
     .execute();
 }

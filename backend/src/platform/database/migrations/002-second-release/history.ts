@@ -20,6 +20,14 @@ export async function createHistory({ schema }: Db) {
     .execute();
 
   await schema
+    .createTable('departures')
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('householdId', 'text', required)
+    .addColumn('leftAt', 'bigint', required)
+    .addPrimaryKeyConstraint('departuresKey', ['userId', 'householdId'])
+    .execute();
+
+  await schema
     .createTable('removals')
     .addColumn('householdId', 'text', ownedBy('households'))
     .addColumn('collection', 'text', required)
