@@ -60,9 +60,13 @@ export async function sizesOfRows(db: Db, { table, key, large }: RowSource, hous
 
 /** The JSON of a household's rows, or of those with these keys, joined by commas. */
 export async function joinedRows(db: Db, source: RowSource, householdId: string, keys?: string[]) {
-  const key = sql.ref(source.key);
-  const { rows } =
-    await sql<never>`select * from ${sql.table(source.table)} where "householdId" = ${householdId}
-    ${keys ? sql`and ${key} in (${sql.join(keys)})` : sql`order by revision, ${key}`}`.execute(db);
+  const [table, key] = [sql.table(source.table), sql.ref(source.key)];
+  const ofHousehold = sql`"householdId" = ${householdId}`;
+  // With `in`, SQLite would go through all of the household's rows for each page.
+  const query = keys
+    ? sql<never>`with page (wanted) as (values ${sql.join(keys.map((key) => sql`(${key})`))})
+        select ${table}.* from page cross join ${table} where ${key} = wanted and ${ofHousehold}`
+    : sql<never>`select * from ${table} where ${ofHousehold} order by revision, ${key}`;
+  const { rows } = await query.execute(db);
   return rows.map(source.toJson).join();
 }
