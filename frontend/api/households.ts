@@ -1,25 +1,23 @@
-import type { Household, HouseholdExit, HouseholdList } from '@shared-recipe-shopping/core';
-import { withKey, type Call } from './call';
+import { householdListSchema, householdSchema, type HouseholdExit } from '@shared-recipe-shopping/core';
+import { defineCall, withKey } from './call';
 
 export const householdCalls = {
-  list: (): Call<HouseholdList> => ({ url: '/households' }),
-  read: (householdId: string): Call<Household> => ({ url: `/households/${householdId}` }),
-  create: (name: string, key: string): Call<Household> => ({
-    method: 'POST',
-    url: '/households',
-    data: { name },
-    headers: withKey(key),
-  }),
-  join: (code: string): Call<Household> => ({ method: 'POST', url: '/households/join', data: { code } }),
-  replaceInviteCode: (householdId: string): Call<Household> => ({
-    method: 'POST',
-    url: `/households/${householdId}/invite-code`,
-  }),
+  list: () => defineCall({ url: '/households', reply: householdListSchema }),
+  read: (householdId: string) => defineCall({ url: `/households/${householdId}`, reply: householdSchema }),
+  create: (name: string, key: string) =>
+    defineCall({
+      method: 'POST',
+      url: '/households',
+      data: { name },
+      headers: withKey(key),
+      reply: householdSchema,
+    }),
+  join: (code: string) =>
+    defineCall({ method: 'POST', url: '/households/join', data: { code }, reply: householdSchema }),
+  replaceInviteCode: (householdId: string) =>
+    defineCall({ method: 'POST', url: `/households/${householdId}/invite-code`, reply: householdSchema }),
   /** One who leaves names what they were told that it does. */
-  removeMember: (householdId: string, userId: string, agreed?: HouseholdExit): Call => ({
-    method: 'DELETE',
-    url: `/households/${householdId}/members/${userId}`,
-    params: agreed,
-  }),
-  delete: (householdId: string): Call => ({ method: 'DELETE', url: `/households/${householdId}` }),
+  removeMember: (householdId: string, userId: string, agreed?: HouseholdExit) =>
+    defineCall({ method: 'DELETE', url: `/households/${householdId}/members/${userId}`, params: agreed }),
+  delete: (householdId: string) => defineCall({ method: 'DELETE', url: `/households/${householdId}` }),
 };
