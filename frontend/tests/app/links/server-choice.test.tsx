@@ -1,6 +1,9 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import * as mockPhone from '../accounts/device';
 
+// The first launch also compiles the app, which other test files do before their clock starts.
+jest.setTimeout(240_000);
+
 const { device, ANNA } = mockPhone;
 const mockReload = jest.fn();
 let mockFirstLink;
