@@ -49,6 +49,15 @@ export class PhotoUploads {
     this.state.setState({ [recipeId]: undefined });
   }
 
+  /** For a picture that has been dealt with. One that another browser tab has chosen since stays stored. */
+  async finish(upload: Upload) {
+    if (!this.isWanted(upload)) return;
+    const { id, recipeId } = upload;
+    this.state.setState({ [recipeId]: undefined });
+    const stored = await this.readStored(upload);
+    if (stored?.id === id && !this.state.getState()[recipeId]) this.discard(recipeId);
+  }
+
   retry(recipeId: string) {
     const upload = this.state.getState()[recipeId];
     if (upload?.failure) this.update(upload, { failure: undefined });
@@ -84,6 +93,10 @@ export class PhotoUploads {
     return uploadsPrefix(this.sync.environment.userId) + recipeId;
   }
 
+  private readStored(upload: Upload) {
+    return this.store.get(this.keyOf(upload.recipeId)).then(uploadFormat.decode, () => upload);
+  }
+
   private async load() {
     for (const upload of await uploadFormat.readAll(this.store, this.keyOf('')))
       this.state.setState((held) => ({ [upload.recipeId]: { ...upload, isStored: true }, ...held }));
@@ -110,7 +123,7 @@ export class PhotoUploads {
 
   /** Follows another browser tab that has sent, discarded or replaced the picture. */
   private async wasTakenElsewhere(upload: Upload) {
-    const stored = await this.store.get(this.keyOf(upload.recipeId)).then(uploadFormat.decode, () => upload);
+    const stored = await this.readStored(upload);
     if (stored?.id === upload.id) return false;
     if (this.isWanted(upload))
       this.state.setState({ [upload.recipeId]: stored && { ...stored, isStored: true } });
@@ -135,7 +148,7 @@ export class PhotoUploads {
       // The repeat of an old upload has no reply.
       if (saved) this.ownUrls.add(saved.photoUrl);
       await this.sync.readResult(householdId, 'recipes', ({ photoUrl }) => photoUrl === saved?.photoUrl);
-      if (this.isWanted(upload)) this.discard(recipeId);
+      await this.finish(upload);
     } catch (error) {
       const failure =
         error instanceof RequestFailure ? error : new RequestFailure('This device may be full', 'device');

@@ -33,9 +33,9 @@ function draftOfPhoto({ id, householdId, recipeId, content, jpeg, failure }: Upl
 
 /** Makes drafts of the saves that the server refuses, and of the pictures whose recipe is gone. */
 export function rescueIntoDrafts(store: DraftStore, queue: WriteQueue, uploads: PhotoUploads) {
-  async function move(draft: Omit<Draft, 'keptAt'>, removeOriginal: () => void) {
+  async function move(draft: Omit<Draft, 'keptAt'>, removeOriginal: () => unknown) {
     const kept = store.keep(draft);
-    removeOriginal();
+    await removeOriginal();
     // A full device has room once the original is gone.
     if (!(await kept) && store.drafts.some(({ id }) => id === draft.id)) await store.keep(draft);
   }
@@ -46,7 +46,7 @@ export function rescueIntoDrafts(store: DraftStore, queue: WriteQueue, uploads: 
     const refused = queue.state.getState().refused.find(isSave);
     const upload = uploads.waiting.find(({ failure }) => failure?.status === 404);
     if (refused) void move(draftOfSave(refused, store.drafts), () => queue.remove([refused]));
-    else if (upload) void move(draftOfPhoto(upload, store.drafts), () => uploads.discard(upload.recipeId));
+    else if (upload) void move(draftOfPhoto(upload, store.drafts), () => uploads.finish(upload));
   }
 
   queue.state.subscribe(rescueNext);

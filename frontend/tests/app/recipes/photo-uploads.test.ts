@@ -155,6 +155,22 @@ test('a picture that another tab has discarded is not sent again', async () => {
   expect([sent.length, waiting()]).toEqual([1, undefined]);
 });
 
+test('an upload that ends leaves the picture that another tab has chosen meanwhile', async () => {
+  const first = start();
+  const second = start({ store: first.store });
+  await wait();
+  let finishUpload;
+  first.answer.mockReturnValueOnce(new Promise((resolve) => (finishUpload = resolve)));
+  first.uploads.add(picture('AAAA'));
+  await wait();
+  second.answer.mockRejectedValueOnce(offlineFailure());
+  second.uploads.add(picture('BBBB'));
+  await wait();
+  finishUpload({ photoUrl: '/new' });
+  await wait(60);
+  expect(second.sent).toEqual(['base64 BBBB', 'base64 BBBB']);
+});
+
 test('a picture that the device has no room for says so, and is still sent', async () => {
   const { uploads, answer, waiting } = start({
     store: { ...memoryStore(), set: () => Promise.reject(new Error('full')) },
