@@ -56,9 +56,9 @@ export function restoreItems(
     const restored = whole
       ? withParts(row, missing, stamp, item.quantity)
       : namedAfterFirstPart(row, missing, stamp);
-    // What others had added to the row stayed behind under its id.
-    const leftBehind = rows.get(restored.id);
-    if (leftBehind) upserted.push(namedAfterFirstPart(leftBehind, partsOf(leftBehind), stamp));
+    // What others had summed with one of these adds stayed behind under its id, and must give that up.
+    for (const leftBehind of missing.flatMap((part) => rows.get(part.id) ?? []))
+      upserted.push(namedAfterFirstPart(leftBehind, partsOf(leftBehind), stamp));
     upserted.push(restored);
   }
   return { upserted };

@@ -96,6 +96,23 @@ test('undoing a delete does not write over what stayed behind under the same id'
   expect(shown(list)).toEqual(['toBuy Flour 200 g', 'bought Flour 50 g']);
 });
 
+test('an add that is put back inside another row leaves no row under its id', () => {
+  const [left] = listAfter(
+    [],
+    adding(flour('b'), flour('c', 50)),
+    deleting(...listAfter([], adding(flour('b')))),
+  );
+  const [summed] = listAfter(start, adding(flour('b')));
+  // The tick splits the restored row, and the rest of it takes the id "b".
+  const list = listAfter([left], restoring(summed), changing(seenFlour, TICK));
+  expect(
+    list
+      .flatMap(partsOf)
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(['a', 'b', 'c']);
+});
+
 test('a suggestion is forgotten only as far as it was seen', () => {
   const known = ['mlik', 'milk'].map((nameKey) => ({
     nameKey,
