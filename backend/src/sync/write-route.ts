@@ -43,6 +43,7 @@ export function writeRoute<Type extends WriteType>(
   api.route({
     method: route.method,
     url: route.path,
+    bodyLimit: route.bodyLimit,
     config,
     schema,
     handler: (request, reply) =>

@@ -1,4 +1,4 @@
-import { contentOf, editBetween } from '@shared-recipe-shopping/core';
+import { contentOf, editBetween, LIMITS } from '@shared-recipe-shopping/core';
 import { expect, test } from 'vitest';
 import { withKey } from '../support/client';
 import { freshHousehold } from '../support/each-test';
@@ -12,7 +12,7 @@ function save(client, before, fields) {
 
 const deleteSeen = (client, recipe) =>
   client.post(`/recipes/${recipe.id}/deletion`, {
-    seen: { ...contentOf(recipe), photoUrl: recipe.photoUrl },
+    seen: { ...contentOf(recipe), photoUrl: recipe.photoUrl, overwritten: recipe.overwritten },
   });
 
 async function sharedCake() {
@@ -55,6 +55,32 @@ test('a delete is refused once the recipe has text or a photo that its author ha
   expect((await deleteSeen(member, edited)).status).toBe(409);
   expect((await deleteSeen(member, await stored())).status).toBe(204);
   expect((await creator.get(cake.path)).status).toBe(404);
+});
+
+test('a delete is refused while the recipe holds text that was set aside unseen', async () => {
+  const { creator, member, cake, stored } = await sharedCake();
+  await save(creator, cake, { title: 'Torte' });
+  await save(member, cake, { title: 'Gateau' });
+  expect((await deleteSeen(member, { ...cake, title: 'Gateau' })).body.error.code).toBe('recipe_changed');
+  expect((await deleteSeen(member, await stored())).status).toBe(204);
+});
+
+test('every row of the largest recipe can be rewritten in one save', async () => {
+  const { creator, home } = await freshHousehold();
+  const filledWith = (character) => ({
+    ingredients: Array.from({ length: LIMITS.ingredientsPerRecipe }, () =>
+      ingredient(character.repeat(LIMITS.itemNameLength), 1, character.repeat(LIMITS.unitLength)),
+    ),
+    steps: stepsOf(...Array(LIMITS.stepsPerRecipe).fill(character.repeat(LIMITS.stepTextLength))),
+  });
+  const feast = await recipeIn(home, creator, 'Feast', filledWith('🍅'));
+  const { status, body } = await save(creator, feast, filledWith('🥕'));
+  expect(status).toBe(200);
+  expect(body.steps.at(-1).text).toBe('🥕'.repeat(LIMITS.stepTextLength));
+  expect((await deleteSeen(creator, body)).status).toBe(204);
+
+  const tooLarge = await creator.patch((await recipeIn(home, creator)).path, { title: 'a'.repeat(2 ** 21) });
+  expect(tooLarge.status).toBe(413);
 });
 
 test('a photo write replaces only the photo that it names, and a repeat replaces none', async () => {

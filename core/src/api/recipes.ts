@@ -130,7 +130,7 @@ export const photoWriteSchema = z.object({
   replaces: seenPhoto.optional().describe(`The photoUrl that the author saw, or "${NO_PHOTO}".`),
 });
 
-export const seenRecipeSchema = recipeContentSchema.extend({ photoUrl: seenPhoto.nullable() });
+export const seenRecipeSchema = recipeContentSchema.extend({ photoUrl: seenPhoto.nullable(), overwritten });
 export type SeenRecipe = z.infer<typeof seenRecipeSchema>;
 
 export const recipeSchema = recipeContentSchema.extend({

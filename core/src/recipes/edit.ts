@@ -1,6 +1,7 @@
 import {
   MAX_OVERWRITTEN,
   recipeContentSchema,
+  type Overwritten,
   type Recipe,
   type RecipeChanges,
   type RecipeContent,
@@ -35,21 +36,17 @@ export function editBetween(before: RecipeContent, after: RecipeContent) {
   return { changes: fieldsOf(after, changed), seen: fieldsOf(before, seen) };
 }
 
+const setAsideExcept = ({ overwritten = [] }: Recipe, known: Overwritten[] = []) =>
+  overwritten.filter((kept) => !known.some((other) => isSame(kept, other)));
+
 /** The recipe with an edit merged in. Throws a RuleViolation where the two together pass a limit. */
-export function editRecipe(
-  recipe: Recipe,
-  { seen, settled = [], ...changes }: RecipeChanges,
-  stamp: WriteStamp,
-) {
+export function editRecipe(recipe: Recipe, { seen, settled, ...changes }: RecipeChanges, stamp: WriteStamp) {
   const base = { ...contentOf(recipe), ...seen };
   const merged = mergeRecipes({ base, earlier: recipe, later: { ...base, ...changes } });
   const { data: content, error } = recipeContentSchema.safeParse(merged.content);
   if (error) throw new RuleViolation(`${RECIPE_CHANGED}. ${error.issues[0]?.message}`);
 
-  const overwritten = [
-    ...(recipe.overwritten ?? []).filter((kept) => !settled.some((other) => isSame(kept, other))),
-    ...merged.overwritten,
-  ];
+  const overwritten = [...setAsideExcept(recipe, settled), ...merged.overwritten];
   if (overwritten.length > MAX_OVERWRITTEN)
     throw new RuleViolation('Too many replaced parts of this recipe are waiting to be reviewed');
   return {
@@ -64,4 +61,6 @@ export const hasUnseenPhoto = ({ photoUrl }: Recipe, seen: string | null) =>
 
 /** Whether deleting the recipe would take something that was not there when the user agreed to it. */
 export const hasUnseenChanges = (recipe: Recipe, seen: SeenRecipe) =>
-  !isSameContent(recipe, seen) || hasUnseenPhoto(recipe, seen.photoUrl);
+  !isSameContent(recipe, seen) ||
+  hasUnseenPhoto(recipe, seen.photoUrl) ||
+  setAsideExcept(recipe, seen.overwritten).length > 0;

@@ -70,6 +70,8 @@ export interface WriteKind<
     path: Path;
     summary: string;
     body?: Body;
+    /** In bytes, for a body that can be larger than others. */
+    bodyLimit?: number;
     query?: Query;
     /** Without one the answer is 204. */
     reply?: Reply;

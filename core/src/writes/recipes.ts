@@ -23,6 +23,8 @@ export const PHOTO_CHANGED = 'photo_changed';
 const RECIPES = '/households/:householdId/recipes';
 const RECIPE = '/recipes/:recipeId';
 const reply = recipeSchema;
+// The largest recipe nearly fills an ordinary request, and these also say what was seen.
+const bodyLimit = 2 * LIMITS.jsonBodyBytes;
 const collections = ['recipes' as const];
 
 /** `content` is the whole recipe as it was saved, so that a refused write can be opened as a draft. */
@@ -74,7 +76,14 @@ export const recipeWrites = {
       seen: storedContentSchema.partial().optional(),
       settled: z.array(overwrittenSchema).optional(),
     }),
-    route: { method: 'PATCH', path: RECIPE, summary: 'Change a recipe', body: recipeChangesSchema, reply },
+    route: {
+      method: 'PATCH',
+      path: RECIPE,
+      summary: 'Change a recipe',
+      body: recipeChangesSchema,
+      bodyLimit,
+      reply,
+    },
     request: ({ changes, seen, settled }) => ({ body: { ...changes, seen, settled } }),
     describe: ({ content }) => `Your change to ${content.title}`,
     collections,
@@ -137,13 +146,17 @@ export const recipeWrites = {
   deleteSeenRecipe: defineWrite({
     queued: z.object({
       recipeId: idField,
-      seen: storedContentSchema.extend({ photoUrl: z.string().nullable() }),
+      seen: storedContentSchema.extend({
+        photoUrl: z.string().nullable(),
+        overwritten: z.array(overwrittenSchema).optional(),
+      }),
     }),
     route: {
       method: 'POST',
       path: `${RECIPE}/deletion`,
       summary: 'Delete a recipe, unless it has changed',
       body: z.object({ seen: seenRecipeSchema }),
+      bodyLimit,
     },
     request: ({ seen }) => ({ body: { seen } }),
     describe: ({ seen }) => `Deleting ${seen.title}`,

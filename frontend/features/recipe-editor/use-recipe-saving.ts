@@ -62,7 +62,7 @@ export function useRecipeSaving(opened: Opened, current: Recipe | undefined) {
 
     remove(recipe: Recipe) {
       discardWaitingPhoto();
-      const seen = { ...contentOf(recipe), photoUrl: recipe.photoUrl };
+      const seen = { ...contentOf(recipe), photoUrl: recipe.photoUrl, overwritten: recipe.overwritten };
       submit({ type: 'deleteSeenRecipe', recipeId: recipe.id, seen });
     },
   };
