@@ -16,21 +16,24 @@ export class Network {
     });
   }
 
+  async reachServer(config) {
+    const form = config.data instanceof FormData ? new Response(config.data) : undefined;
+    const { statusCode, headers, body } = await this.server.app.inject({
+      method: config.method,
+      url: `/api${config.url}`,
+      query: config.params,
+      headers: { ...config.headers.toJSON(), ...Object.fromEntries(form?.headers ?? []) },
+      payload: form ? Buffer.from(await form.arrayBuffer()) : config.data,
+    });
+    return { status: statusCode, headers, data: body, config };
+  }
+
   /** An axios adapter. `device.intercept` gets each request's label and body, and may answer in the server's place. */
   adapter = (device) => (config) =>
     new Promise((resolve, reject) => {
       const label = `${config.method.toUpperCase()} ${config.url}`;
       const lose = () => reject(new Error('timeout'));
-      const reachServer = async () => {
-        const { statusCode, headers, body } = await this.server.app.inject({
-          method: config.method,
-          url: `/api${config.url}`,
-          query: config.params,
-          headers: config.headers.toJSON(),
-          payload: config.data,
-        });
-        return { status: statusCode, headers, data: body, config };
-      };
+      const reachServer = () => this.reachServer(config);
       const deliver = async () => {
         const reply = device.intercept?.(label, config.data) ?? (await reachServer());
         device.replies.push({ label, ...reply });

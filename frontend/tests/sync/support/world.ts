@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { setImmediate } from 'node:timers/promises';
 import { onTestFinished, vi } from 'vitest';
 import { householdOf } from '../../../../backend/tests/support/client';
@@ -15,11 +16,12 @@ export async function startWorld(deviceCount = 2) {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
   const network = new Network(server);
   const devices = members.map(({ user, token }) => new Device(network, user, token));
-  onTestFinished(async () => {
+  const stop = once(async () => {
     for (const { sync } of devices) sync.stop();
     vi.useRealTimers();
     await server.stop();
   });
+  onTestFinished(stop);
 
   /** Delivers the matching packets, and those that they cause, in order. An offline device's are lost. */
   async function deliver(matches = () => true, afterEach = () => {}) {
@@ -84,5 +86,6 @@ export async function startWorld(deviceCount = 2) {
     serverItems,
     restartServer,
     backUp,
+    stop,
   };
 }

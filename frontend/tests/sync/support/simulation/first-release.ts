@@ -1,0 +1,28 @@
+const withoutSeen = ({ seen: _seen, ...rest }) => rest;
+
+const OLDER_WRITES = {
+  removeItems({ seen }) {
+    const partIds = seen.flatMap(({ parts }) => parts.map(({ id }) => id));
+    return seen.length > 1 && seen[0].status === 'bought'
+      ? { type: 'clearBought', ids: partIds }
+      : { type: 'deleteItem', itemId: partIds[0], name: seen[0].name, partIds };
+  },
+  removeSeenSavedItem: (write) => ({ ...withoutSeen(write), type: 'removeSavedItem' }),
+  deleteSeenSavedList: ({ listId, name }) => ({ type: 'deleteSavedList', listId, name }),
+  changeRecipe: (write) => ({
+    ...write,
+    changes: { ...write.changes, ...(write.changes.ingredients && { servings: write.content.servings }) },
+  }),
+  deleteSeenRecipe: ({ recipeId, seen }) => ({ type: 'deleteRecipe', recipeId, title: seen.title }),
+};
+
+/** Sends the app's writes as release 1.0.0 did, saying nothing of what their author saw. */
+export const FIRST_RELEASE = {
+  write: (write) => OLDER_WRITES[write.type]?.(write) ?? write,
+  request: ({ method, data, params: { replaces: _replaces, ...params } = {}, ...request }) => ({
+    ...request,
+    method,
+    params,
+    data: method === 'patch' ? JSON.stringify(withoutSeen(JSON.parse(data))) : data,
+  }),
+};

@@ -1,0 +1,142 @@
+import { itemsToBuy, scaledShoppingItems } from '@shared-recipe-shopping/core';
+import { newId } from '@/device/ids';
+import { addsIn, differences, factsOf, isSameValue } from './facts';
+import { screens } from './screens';
+
+const NAMES = ['Flour', 'Milk', 'Eggs', 'Salt'];
+
+const placesOf = (row, field) => addsIn(row).map(({ id }) => `item/${id}/${field}`);
+const setting = (row, field, value) => placesOf(row, field).map((place) => [place, value]);
+const removing = (items) => ({ seen: { items }, wanted: differences(factsOf({ items }), new Map()) });
+
+/** The values at these places, less those of adds that someone has deleted. */
+const valuesLeft = ({ facts }, places) => places.flatMap((place) => facts.get(place) ?? []);
+
+function allAre(view, places, value) {
+  const values = valuesLeft(view, places);
+  return values.length > 0 && values.every((other) => other === value);
+}
+
+function sumTo(view, places, amount) {
+  const amounts = valuesLeft(view, places);
+  const quantity = amounts.reduce((sum, part) => sum + part.quantity, 0);
+  return amounts.length > 0 && amounts.every(({ unit }) => isSameValue({ quantity, unit }, amount));
+}
+
+/** Nobody has bought more than they knew of, or something else. */
+function boughtUnseen(row, before, after) {
+  const isOther = ({ id, quantity }) => {
+    const [name, amount, status] = ['name', 'amount', 'status'].map((field) => `item/${id}/${field}`);
+    if (before.facts.get(status) !== 'toBuy' || after.facts.get(status) !== 'bought') return false;
+    const needed = before.facts.get(amount);
+    return before.facts.get(name) !== row.name || needed.unit !== row.unit || needed.quantity > quantity;
+  };
+  return addsIn(row).some(isOther) ? 'marked as bought what its author had not seen' : undefined;
+}
+
+const ticking = (row, status) => ({
+  seen: { items: [row] },
+  wanted: new Map(setting(row, 'status', status)),
+  isDone: (_before, after) => allAre(after, placesOf(row, 'status'), status),
+  harm: (before, after) => boughtUnseen(row, before, after),
+});
+
+/** What is there already stays as it is. */
+export function restoring(rows) {
+  const wanted = [...factsOf(rows)];
+  const isDone = (before, after) =>
+    wanted.every(([place, value]) => before.facts.has(place) || isSameValue(after.facts.get(place), value));
+  return { seen: {}, wanted: new Map(wanted), isDone };
+}
+
+export function listActions({ chance, act, later, tally }) {
+  const withItem = (use) => (tab) => {
+    const item = chance.pick(tab.rows('items'));
+    if (item) use(tab, item);
+  };
+
+  function offerUndo(tab, action, meaning) {
+    const undo = tab.toastUndo;
+    later(tab, () => act(tab, action, meaning, undo));
+  }
+
+  function add(tab, action, items) {
+    if (items.length === 0) return;
+    let undo;
+    act(tab, action, { seen: {}, wanted: factsOf({ items }) }, () => ({ undo } = screens.addItems()(items)));
+    tally.added += items.length;
+    later(tab, () => {
+      act(tab, 'undo add', removing(items), undo);
+      tally.takenBack += items.length;
+    });
+  }
+
+  function remove(tab, action, items, press) {
+    act(tab, action, removing(items), press);
+    offerUndo(tab, 'undo delete', restoring({ items }));
+  }
+
+  function addRecipe(tab) {
+    const recipe = chance.pick(tab.rows('recipes').slice(0, 2));
+    if (!recipe) return;
+    const needed = { ...recipe, ingredients: recipe.ingredients.slice(0, 2) };
+    add(tab, 'add recipe', scaledShoppingItems(needed, 1 + chance.below(8), newId));
+  }
+
+  const tick = withItem((tab, item) => {
+    const status = item.status === 'bought' ? 'toBuy' : 'bought';
+    act(tab, 'tick', ticking(item, status), () => screens.items().toggle(item));
+    offerUndo(tab, 'undo tick', ticking({ ...item, status }, item.status));
+  });
+
+  const edit = withItem((tab, item) => {
+    const name = { name: chance.word() };
+    const amount = { quantity: chance.number(), unit: chance.pick([item.unit, 'kg']) };
+    const changes = chance.pick([name, amount, amount, { ...name, ...amount }]);
+    const meaning = {
+      seen: { items: [item] },
+      wanted: new Map([
+        ...(changes.name ? setting(item, 'name', changes.name) : []),
+        ...(changes.quantity ? setting(item, 'amount', amount) : []),
+      ]),
+      isDone: (_before, after) =>
+        (!changes.name || allAre(after, placesOf(item, 'name'), changes.name)) &&
+        (!changes.quantity || sumTo(after, placesOf(item, 'amount'), amount)),
+    };
+    later(tab, () => act(tab, 'edit item', meaning, () => screens.items().edit(item, changes)), 'soon');
+  });
+
+  function move(tab) {
+    const { moved, reordered } = chance.moveOne(itemsToBuy(tab.rows('items')));
+    if (!moved) return;
+    const above = reordered[reordered.indexOf(moved) - 1];
+    const isDone = (_before, { rows }) => {
+      const items = rows.items.toSorted((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));
+      const [index, anchor] = [moved, above].map((row) => items.findIndex(({ id }) => id === row?.id));
+      // A row that has merged or gone is no mark to go by.
+      return index < 0 || (above && anchor < 0) || index === anchor + 1;
+    };
+    act(tab, 'move item', { seen: {}, wanted: new Map(), isDone }, () =>
+      screens.items().move(moved, reordered),
+    );
+  }
+
+  return [
+    (tab) => add(tab, 'add item', [{ id: newId(), name: chance.pick(NAMES), quantity: chance.number() }]),
+    addRecipe,
+    addRecipe,
+    addRecipe,
+    tick,
+    tick,
+    tick,
+    edit,
+    edit,
+    move,
+    withItem((tab, item) => remove(tab, 'delete item', [item], () => screens.items().remove(item))),
+    (tab) => {
+      const bought = tab.rows('items').filter(({ status }) => status === 'bought');
+      if (bought.length === 0) return;
+      later(tab, () => remove(tab, 'clear bought', bought, () => screens.items().clear(bought)), 'soon');
+    },
+  ];
+}

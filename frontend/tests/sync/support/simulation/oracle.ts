@@ -1,0 +1,122 @@
+import { differences, factsOf, holds, isSameValue, setAsideIn } from './facts';
+
+/** What a member meant by one action. */
+export interface Intent {
+  /** Such as "tick". */
+  action: string;
+  memberId: string;
+  /** What finds its requests: their idempotency keys, or a picture's digest. */
+  keys: string[];
+  /** The rows that the member had in front of them. */
+  seen: object;
+  /** The places that it may change, and the value that each should get. Undefined removes. */
+  wanted: Map<string, unknown>;
+  /** Takes the place of comparing with `wanted`. Gets the households and facts around the request. */
+  isDone?(before, after): boolean;
+  /** Names harm that no single place shows. */
+  harm?(before, after): string | undefined;
+  /** What else the member knew of and chose to be rid of: parts set aside, or their own earlier pictures. */
+  dismissed?: [string, unknown][];
+  /** The recipe that it saves, for which a draft will do. */
+  recipe?: { id: string; otherIds?: string[] };
+  /** Its own author has replaced it since. */
+  isWithdrawn?: boolean;
+}
+
+const viewOf = (rows) => ({ rows, facts: factsOf(rows), setAside: setAsideIn(rows) });
+const show = (value) => JSON.stringify(value) ?? 'nothing';
+/** Whoever deletes an ingredient has seen it if it still reads the same, even under other servings. */
+const wasSeen = (old, seen, replacement) =>
+  isSameValue(old, seen) ||
+  (replacement === undefined && old?.figure !== undefined && old.figure === seen?.figure);
+const kindOf = (place) => place.split('/')[0];
+
+/**
+ * Holds each change on the server against what its author saw and meant. Whatever is written, and is
+ * never taken away unseen, is there at the end; so judging every step judges the end.
+ */
+export class Oracle {
+  readonly intents: Intent[] = [];
+  private readonly done = new Set<Intent>();
+  private readonly acceptedRequests = new Set();
+  private readonly suspicions = [];
+  private held;
+
+  constructor(rows) {
+    this.held = viewOf(rows);
+  }
+
+  expect(intent: Intent) {
+    if (intent.keys.length > 0) this.intents.push(intent);
+  }
+
+  /** The server holds `rows` after a request for the intent with this key. `acceptedKey` is the request's own, if it was accepted. */
+  observe(key, acceptedKey, rows) {
+    const [before, after] = [this.held, (this.held = viewOf(rows))];
+    const intent = this.intents.findLast(({ keys }) => keys.includes(key));
+    const suspect = (kind, what, lostName?) => this.suspicions.push({ intent, kind, what, lostName });
+    const changed = differences(before.facts, after.facts);
+    if (intent.isDone?.(before, after) ?? this.missing(intent, [...after.facts]).length === 0)
+      this.done.add(intent);
+
+    if (!acceptedKey || this.acceptedRequests.has(acceptedKey)) {
+      if (changed.size > 0) suspect('repeat', `changed ${[...changed.keys()]} in a refusal or a repeat`);
+      return;
+    }
+    this.acceptedRequests.add(acceptedKey);
+
+    const seen = factsOf(intent.seen);
+    const { dismissed = [] } = intent;
+    for (const [place, value] of changed) {
+      const old = before.facts.get(place);
+      const wasMeant = intent.wanted.has(place) && wasSeen(old, seen.get(place), value);
+      if (old === undefined || wasMeant || holds([...after.setAside, ...dismissed], place, old)) continue;
+      const name = intent.wanted.has(place) ? before.facts.get(place.replace(/amount$/, 'name')) : undefined;
+      suspect(kindOf(place), `made ${show(value)} of ${show(old)} at ${place}, unseen`, name);
+    }
+    for (const [place, value] of before.setAside) {
+      const isKept = holds([...after.setAside, ...after.facts, ...dismissed], place, value);
+      if (!isKept) suspect('set-aside', `dropped ${show(value)}, set aside at ${place}, unseen`);
+    }
+
+    const harm = intent.harm?.(before, after);
+    if (harm) suspect('harm', harm);
+  }
+
+  /** `toldOf` gives what a member's device holds at the end: notices by key, drafts, and pictures. */
+  violations(toldOf) {
+    const unexcused = this.suspicions.filter(({ intent, lostName }) => {
+      const { notices } = toldOf(intent.memberId);
+      return !notices.some(({ key, text }) => intent.keys.includes(key) && text.includes(`“${lostName}`));
+    });
+    const undone = this.intents
+      .filter((intent) => !this.done.has(intent) && !intent.isWithdrawn)
+      .filter((intent) => !this.wasTold(intent, toldOf(intent.memberId)))
+      .map((intent) => ({ intent, kind: 'undone', what: `never brought about ${show([...intent.wanted])}` }));
+    return [...unexcused, ...undone].map(({ intent, kind, what }) => ({
+      kind,
+      action: intent.action,
+      what: `${intent.keys} ${what}`,
+    }));
+  }
+
+  private missing({ wanted }: Intent, pairs) {
+    return [...wanted].filter(([place, value]) =>
+      value === undefined ? pairs.some(([other]) => other === place) : !holds(pairs, place, value),
+    );
+  }
+
+  private wasTold(intent: Intent, { notices, drafts, pictures }) {
+    if (intent.keys.some((key) => pictures.includes(key))) return true;
+    // A notice of what an edit replaced does not say that the edit failed.
+    if (notices.some(({ key, text }) => intent.keys.includes(key) && !text.includes('replaced'))) return true;
+    const later = this.intents.slice(this.intents.indexOf(intent) + 1);
+    const isRewritten = ([place]) =>
+      later.some(({ memberId, wanted }) => memberId === intent.memberId && wanted.has(place));
+    const { recipe } = intent;
+    return drafts.some(({ recipeId, text: { content } }) => {
+      if (!recipe || ![recipe.id, ...(recipe.otherIds ?? [])].includes(recipeId)) return false;
+      return this.missing(intent, [...factsOf({ recipes: [{ ...recipe, ...content }] })]).every(isRewritten);
+    });
+  }
+}
