@@ -54,9 +54,10 @@ test('of two edits of an amount the later stands whole, and says what it replace
     (await client.patch(`${path}/items/${seen.id}`, { ...changes, seen })).body;
   expect((await edit(creator, { quantity: 750, unit: 'g' })).lost).toBeUndefined();
   expect((await edit(member, { name: 'Rye' })).lost).toBeUndefined();
-  const { items, lost } = await edit(member, { quantity: 1, unit: 'kg' });
+  const { items, lost, replaced } = await edit(member, { quantity: 1, unit: 'kg' });
   expect(items).toEqual([{ id: seen.id, name: 'Rye', quantity: 1, unit: 'kg' }]);
   expect(lost).toEqual([{ message: expect.stringContaining('replaced “Rye, 750 g”') }]);
+  expect(replaced).toEqual(['“Rye, 750 g”']);
 });
 
 test('a rename says which unseen name it replaced', async () => {
@@ -66,6 +67,16 @@ test('a rename says which unseen name it replaced', async () => {
     name: 'Fridays',
     lost: [{ message: expect.stringContaining('“Mondays”') }],
   });
+});
+
+test('what an edit replaced stays with the list until it is settled, which undoes no rename', async () => {
+  const { creator, member, path } = await weeklyList();
+  await creator.patch(path, { name: 'Mondays', seen: 'Weekly' });
+  await member.patch(path, { name: 'Fridays', seen: 'Weekly' });
+  const { replaced } = (await member.patch(path, { name: 'Sundays', seen: 'Fridays' })).body;
+  expect(replaced).toEqual(['the name “Mondays”']);
+  const { body } = await creator.patch(path, { name: 'Fridays', seen: 'Fridays', settled: replaced });
+  expect([body.name, body.replaced, body.lost]).toEqual(['Sundays', undefined, undefined]);
 });
 
 test.each([

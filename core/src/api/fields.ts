@@ -63,3 +63,7 @@ export const API_HEADER = 'recipe-shopping-api';
 
 export const errorReplySchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
+
+export const MAX_REPLACED = 20;
+/** Quotes of what edits wrote over unseen. Every member is shown them, until a write names them in `settled`. */
+export const replacedField = z.array(optionalText('A replaced text', 400)).max(MAX_REPLACED).optional();

@@ -6,6 +6,7 @@ import {
   itemNameField,
   quantityField,
   optionalText,
+  replacedField,
   requiredText,
   storedNameField,
   timeField,
@@ -43,11 +44,15 @@ export const savedListNameSchema = z.object({ name: requiredText('The name', LIM
 
 const seenListNameField = optionalText('The name', LIMITS.savedListNameLength);
 
-export const renameSavedListSchema = savedListNameSchema.extend({ seen: seenListNameField.optional() });
+export const renameSavedListSchema = savedListNameSchema.extend({
+  seen: seenListNameField.optional(),
+  settled: replacedField,
+});
 
 export const seenSavedListSchema = z.object({
   name: seenListNameField,
   items: z.array(seenSavedItemSchema).max(LIMITS.itemsPerSavedList),
+  replaced: replacedField,
 });
 
 export const newSavedListSchema = savedListNameSchema.extend({
@@ -65,5 +70,6 @@ export const savedListSchema = z.object({
   name: z.string(),
   items: z.array(seenSavedItemSchema),
   updatedAt: timeField,
+  replaced: replacedField,
 });
 export type SavedList = z.infer<typeof savedListSchema>;

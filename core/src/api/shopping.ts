@@ -6,6 +6,7 @@ import {
   itemNameField,
   optionalText,
   quantityField,
+  replacedField,
   storedNameField,
   timeField,
   unitField,
@@ -50,6 +51,7 @@ export const shoppingItemSchema = z.object({
   updatedAt: timeField,
   /** The adds that were summed into this row; empty until a merge. */
   parts: z.array(itemPartSchema),
+  replaced: replacedField,
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
 
@@ -92,6 +94,7 @@ const seenItemSchema = z.object({
   unit: unitField,
   status: statusField,
   parts: partsField.min(1),
+  replaced: replacedField,
 });
 export type SeenItem = z.infer<typeof seenItemSchema>;
 
@@ -110,6 +113,7 @@ export const itemChangesSchema = z
     boughtAt: boughtAtField.optional(),
     /** Only these adds are ticked or edited. */
     seen: seenItemSchema.optional(),
+    settled: replacedField,
   })
   .refine(
     ({ seen, afterId }) => !seen || afterId === undefined,

@@ -1,6 +1,7 @@
 import { SAVED_LIST_FULL, type SavedItem, type SavedList } from '../api/saved-lists';
 import { LIMITS } from '../limits';
 import { RuleViolation } from '../rule-violation';
+import { holdsUnseenQuote } from '../shopping/seen';
 
 const isSameAmount = (a: SavedItem, b: SavedItem) => a.quantity === b.quantity && a.unit === b.unit;
 
@@ -25,11 +26,11 @@ export function overwritesUnseen(item: SavedItem, seen: SavedItem, edit: Partial
 }
 
 /** Whether another member has renamed the list, or added or edited an item, since it was seen. */
-export function holdsUnseen(list: SavedList, seen: Pick<SavedList, 'name' | 'items'>) {
+export function holdsUnseen(list: SavedList, seen: Pick<SavedList, 'name' | 'items' | 'replaced'>) {
   const seenItems = new Map(seen.items.map((item) => [item.id, item]));
   const wasSeen = (item: SavedItem) => {
     const before = seenItems.get(item.id);
     return before !== undefined && isSameItem(item, before);
   };
-  return list.name !== seen.name || !list.items.every(wasSeen);
+  return list.name !== seen.name || !list.items.every(wasSeen) || holdsUnseenQuote(list, seen);
 }

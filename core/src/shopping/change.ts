@@ -4,7 +4,7 @@ import { unitKey } from '../quantities/units';
 import { toNameKey } from '../text';
 import { placeAfter } from './order';
 import { findItem, namedAfterFirstPart, partsOf, shareOut, withParts } from './parts';
-import { compareToSeen, describeChange, goodsKey, refuseAsChanged, rowsHolding } from './seen';
+import { compareToSeen, describeChange, goodsKey, quoteItem, refuseAsChanged, rowsHolding } from './seen';
 
 const changesAmount = ({ quantity, unit }: ItemChanges) => quantity !== undefined || unit !== undefined;
 const isEdit = (changes: ItemChanges) => changes.name !== undefined || changesAmount(changes);
@@ -79,12 +79,16 @@ export function changeItem(
   return anchorId === undefined || anchorId === item.id ? [changed] : placeAfter(list, changed, anchorId);
 }
 
-/** The row as another member had edited it, if this edit writes over that unseen. */
+/** Quotes of the rows as another member had edited them, where this edit writes over that unseen. */
 export function replacedByEdit(list: ShoppingItem[], { seen, ...changes }: ItemChanges) {
-  if (!seen) return;
-  return rowsHolding(list, seen).find((row) => {
+  if (!seen) return [];
+  const isReplaced = (row: ShoppingItem) => {
+    const { name = row.name, quantity = row.quantity, unit = row.unit } = changes;
+    if (name === row.name && quantity === row.quantity && unit === row.unit && row.parts.length === 0)
+      return false;
     const underOldName = { ...row, name: seen.name };
     if (changesAmount(changes) && compareToSeen(underOldName, seen) !== 'same') return true;
     return changes.name !== undefined && goodsKey(underOldName) !== goodsKey(row);
-  });
+  };
+  return rowsHolding(list, seen).filter(isReplaced).map(quoteItem);
 }

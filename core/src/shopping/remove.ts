@@ -2,7 +2,7 @@ import type { RestoredItem, SeenItem, ShoppingItem } from '../api/shopping';
 import type { WriteStamp } from '../api/sync';
 import { checkListSize, toRow, type ListTotals } from './add';
 import { namedAfterFirstPart, partsOf, removeParts, withParts } from './parts';
-import { compareToSeen, describeChange } from './seen';
+import { compareToSeen, describeChange, holdsUnseenQuote } from './seen';
 
 /**
  * Takes away the adds that were seen, except where someone has ticked, unticked or edited them since.
@@ -15,7 +15,9 @@ export function removeSeen(list: ShoppingItem[], seenItems: SeenItem[], stamp: W
   for (const row of list) {
     const ids = partsOf(row).map((part) => part.id);
     for (const seen of new Set(ids.flatMap((id) => seenByPart.get(id) ?? []))) {
-      if (row.status !== seen.status || compareToSeen(row, seen) !== 'same') stayed.set(seen, row);
+      const takesQuote = holdsUnseenQuote(row, seen) && ids.every((id) => seenByPart.has(id));
+      if (row.status !== seen.status || compareToSeen(row, seen) !== 'same' || takesQuote)
+        stayed.set(seen, row);
       else doomed.push(...ids.filter((id) => seenByPart.get(id) === seen));
     }
   }

@@ -1,3 +1,4 @@
+import { MAX_REPLACED } from '../api/fields';
 import type { SeenItem, ShoppingItem } from '../api/shopping';
 import { mergeNameKey, showItem } from '../quantities/list-items';
 import type { Row } from '../quantities/scale';
@@ -11,6 +12,7 @@ export const seenOf = (item: Pick<ShoppingItem, 'id' | 'quantity' | keyof SeenIt
   unit: item.unit,
   status: item.status,
   parts: partsOf(item),
+  replaced: item.replaced,
 });
 
 /** The rows that hold adds which were seen as one row. Adds that merged on a device may stand apart on the server. */
@@ -47,12 +49,25 @@ export const replacedUnseen = (quoted: string): Loss => ({
   message: `Your change replaced ${quoted}, which someone had saved in the meantime`,
 });
 
+type Quoting = Pick<ShoppingItem, 'replaced'>;
+
+export const holdsUnseenQuote = ({ replaced = [] }: Quoting, seen: Quoting) =>
+  replaced.some((quote) => !seen.replaced?.includes(quote));
+
+/** The row with these quotes kept, for whoever wrote them, and the `settled` ones taken out. */
+export function keepingReplaced<Kept extends Quoting>(row: Kept, quotes: string[], settled: string[] = []) {
+  if (!row.replaced && quotes.length === 0) return row;
+  const kept = [...new Set([...(row.replaced ?? []), ...quotes])].filter((quote) => !settled.includes(quote));
+  return { ...row, replaced: kept.length > 0 ? kept.slice(-MAX_REPLACED) : undefined };
+}
+
 export function refuseAsChanged(message: string): never {
   throw new Refusal(409, 'changed', message);
 }
 
 /** Says what another member did to the row since it was seen. */
 export function describeChange(row: ShoppingItem, seen: SeenItem) {
-  if (row.status === seen.status) return changedTo(row);
+  if (row.status === seen.status)
+    return compareToSeen(row, seen) === 'same' ? 'Someone edited it in the meantime' : changedTo(row);
   return `Someone ${row.status === 'bought' ? 'bought it' : 'put it back on To buy'} in the meantime`;
 }

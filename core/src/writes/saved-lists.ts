@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField } from '../api/fields';
+import { idField, replacedField } from '../api/fields';
 import {
   newSavedItemSchema,
   newSavedListSchema,
@@ -15,7 +15,14 @@ import type { WriteStamp } from '../api/sync';
 import { LIMITS } from '../limits';
 import { RuleViolation } from '../rule-violation';
 import { holdsUnseen, isSameItem, overwritesUnseen, withItemAdded } from '../saved-lists/items';
-import { changedTo, describeEdit, quoteItem, refuseAsChanged, replacedUnseen } from '../shopping/seen';
+import {
+  changedTo,
+  describeEdit,
+  keepingReplaced,
+  quoteItem,
+  refuseAsChanged,
+  replacedUnseen,
+} from '../shopping/seen';
 import { defineWrite, Refusal, refuseAsGone, type HeldRows } from './kind';
 
 const LISTS = '/households/:householdId/saved-lists';
@@ -53,6 +60,12 @@ function saved(fields: Omit<SavedList, 'householdId' | 'updatedAt'>, { household
   return { changes: { savedLists: { upserted: [list] } }, reply: list };
 }
 
+/** For an edit that may write over what its author has not seen. */
+const savedOver = (list: SavedList, replaced: string[], stamp: WriteStamp, settled?: string[]) => ({
+  ...saved(keepingReplaced(list, replaced, settled), stamp),
+  lost: replaced.map(replacedUnseen),
+});
+
 export const savedListWrites = {
   createSavedList: defineWrite({
     queued: onList.extend({ items: z.array(savedItemSchema).optional() }),
@@ -71,7 +84,7 @@ export const savedListWrites = {
   }),
 
   renameSavedList: defineWrite({
-    queued: onList.extend({ newName: z.string() }),
+    queued: onList.extend({ newName: z.string(), settled: replacedField }),
     route: {
       method: 'PATCH',
       path: LIST,
@@ -79,14 +92,15 @@ export const savedListWrites = {
       body: renameSavedListSchema,
       reply,
     },
-    request: ({ name, newName }) => ({ body: { name: newName, seen: name } }),
-    describe: ({ name, newName }) => `Renaming the list ${name} to ${newName}`,
+    request: ({ name, newName, settled }) => ({ body: { name: newName, seen: name, settled } }),
+    describe: ({ name, newName, settled }) =>
+      settled ? `Dismissing the notice about ${name}` : `Renaming the list ${name} to ${newName}`,
     ...ofOneList,
-    effect(found, { body: { name, seen } }, stamp) {
+    effect(found, { body: { seen, settled, ...wanted } }, stamp) {
       const list = requireList(found);
+      const name = wanted.name === seen ? list.name : wanted.name;
       const isUnseen = seen !== undefined && list.name !== seen && list.name !== name;
-      const lost = isUnseen ? [replacedUnseen(`the name “${list.name}”`)] : [];
-      return { ...saved({ ...list, name }, stamp), lost };
+      return savedOver({ ...list, name }, isUnseen ? [`the name “${list.name}”`] : [], stamp, settled);
     },
   }),
 
@@ -101,14 +115,14 @@ export const savedListWrites = {
   }),
 
   deleteSeenSavedList: defineWrite({
-    queued: onList.extend({ items: seenSavedListSchema.shape.items }),
+    queued: onList.extend({ items: seenSavedListSchema.shape.items, replaced: replacedField }),
     route: {
       method: 'POST',
       path: `${LIST}/deletion`,
       summary: 'Delete a saved list that holds only what the user saw',
       body: z.object({ seen: seenSavedListSchema }),
     },
-    request: ({ name, items }) => ({ body: { seen: { name, items } } }),
+    request: ({ name, items, replaced }) => ({ body: { seen: { name, items, replaced } } }),
     describe: describeDeletion,
     isDelete: true,
     ...ofOneList,
@@ -151,8 +165,11 @@ export const savedListWrites = {
     effect(found, { params, body: { seen, ...edit } }, stamp) {
       const { list, item } = requireItemIn(found, params.itemId);
       const items = list.items.map((other) => (other === item ? { ...item, ...edit } : other));
-      const lost = seen && overwritesUnseen(item, seen, edit) ? [replacedUnseen(quoteItem(item))] : [];
-      return { ...saved({ ...list, items }, stamp), lost };
+      return savedOver(
+        { ...list, items },
+        seen && overwritesUnseen(item, seen, edit) ? [quoteItem(item)] : [],
+        stamp,
+      );
     },
   }),
 

@@ -17,7 +17,7 @@ import { addItems, type ListTotals } from '../shopping/add';
 import { changeItem, replacedByEdit } from '../shopping/change';
 import { findItem, removeParts, stillBought } from '../shopping/parts';
 import { removeSeen, restoreItems } from '../shopping/remove';
-import { describeEdit, quoteItem, replacedUnseen, rowsHolding } from '../shopping/seen';
+import { describeEdit, keepingReplaced, replacedUnseen, rowsHolding } from '../shopping/seen';
 import { countAdds, uncountAdds } from '../shopping/suggestions';
 import { countOf } from '../text';
 import { defineWrite, refuseAsGone } from './kind';
@@ -43,7 +43,8 @@ const totalsOf = (items: ShoppingItem[]): ListTotals => ({
 const nameOrCount = (items: { name: string }[]) =>
   items.length === 1 ? items[0]?.name : countOf(items.length, 'item');
 
-function describeItemChange(name: string, { status, afterId, position, ...edit }: ItemChanges) {
+function describeItemChange(name: string, { status, afterId, position, settled, ...edit }: ItemChanges) {
+  if (settled) return `Dismissing the notice about ${name}`;
   if (status) return `${status === 'bought' ? 'Ticking' : 'Unticking'} ${name}`;
   return afterId !== undefined || position !== undefined ? `Moving ${name}` : describeEdit(name, edit);
 }
@@ -87,12 +88,14 @@ export const shoppingWrites = {
     effect(items, { params, body }, stamp) {
       const rows = body.seen && rowsHolding(items, body.seen);
       const item = (rows ? rows[0] : findItem(items, params.itemId)) ?? refuseAsGone(ITEM_GONE);
-      const upserted = changeItem(rows ?? items, item, body, stamp);
-      const replaced = rows && replacedByEdit(rows, body);
+      const replaced = replacedByEdit(rows ?? [], body);
+      const upserted = changeItem(rows ?? items, item, body, stamp).map((row, index) =>
+        index === 0 ? keepingReplaced(row, replaced, body.settled) : row,
+      );
       return {
         changes: { items: { upserted } },
         reply: (rows ? upserted[0] : findItem(upserted, item.id))!,
-        lost: replaced && [replacedUnseen(quoteItem(replaced))],
+        lost: replaced.map(replacedUnseen),
       };
     },
   }),

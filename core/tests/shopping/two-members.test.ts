@@ -73,6 +73,18 @@ describe('an edit', () => {
     });
   });
 
+  test('keeps what it replaced with the row, for its author, until that is settled', () => {
+    const [three, four] = [300, 400].map((quantity) => changing(seenFlour, { quantity, unit: 'g' }));
+    expect(listAfter(start, three, three)[0].replaced).toBeUndefined();
+    const [row] = listAfter(start, three, four, adding(flour('b')));
+    expect(row.replaced).toEqual(['“Flour, 300 g”']);
+    expect(applyWrite([row], deleting({ ...row, replaced: undefined })).told).toEqual([
+      'Flour was not deleted. Someone edited it in the meantime',
+    ]);
+    expect(listAfter([row], deleting(row))).toEqual([]);
+    expect(listAfter([row], changing(row, { settled: row.replaced }))[0].replaced).toBeUndefined();
+  });
+
   test('does not rewrite what has been bought since', () => {
     const bought = listAfter(start, changing(seenFlour, TICK));
     expect(applyWrite(bought, changing(seenFlour, { name: 'Rye' }))).toEqual({

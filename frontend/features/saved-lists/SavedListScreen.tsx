@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { newId } from '@/device/ids';
 import { EditItemDialog } from '@/features/shopping/EditItemDialog';
 import { ItemField } from '@/features/shopping/ItemField';
+import { ReplacedNotice } from '@/features/shopping/ReplacedNotice';
 import { useAddToShopping } from '@/features/shopping/use-add-to-shopping';
 import { NotLoaded } from '@/features/sync-status/NotLoaded';
 import { SyncNotices } from '@/features/sync-status/SyncNotices';
@@ -22,7 +23,7 @@ const goBack = () => goBackOr('Tabs', { screen: 'SavedLists' });
 
 function SavedListDetail({ list }: { list: SavedList }) {
   const { items } = list;
-  const { add, edit, remove } = useSavedListActions(list);
+  const { add, edit, remove, settle } = useSavedListActions(list);
   const [edited, setEdited] = useState<SavedItem>();
   const addAll = useAddToShopping(() => items.map((item) => ({ ...item, id: newId() })));
   const { reveal, listProps } = useRevealRow<SavedItem>();
@@ -40,6 +41,7 @@ function SavedListDetail({ list }: { list: SavedList }) {
       }
     >
       <SyncNotices />
+      {list.replaced && <ReplacedNotice replaced={list.replaced} onDismiss={settle} />}
       <SavedListTitle list={list} onLeave={goBack} />
       <ItemField listed={items} listedAs="Already on this list" onAdd={addAndShow} />
       <FlatList

@@ -12,7 +12,7 @@ import { useSubmit } from '@/sync/hooks';
 import { showToast } from '@/ui/Toast';
 
 /** Those that return a message could not be made. */
-export function useSavedListActions({ id: listId, name, items }: SavedList) {
+export function useSavedListActions({ id: listId, name, items, replaced }: SavedList) {
   const submit = useSubmit();
   return {
     add(typed: TypedItem[]) {
@@ -34,7 +34,14 @@ export function useSavedListActions({ id: listId, name, items }: SavedList) {
     },
     rename: (seen: SavedList, newName: string) =>
       submit({ type: 'renameSavedList', listId, name: seen.name, newName }),
+    settle: () => submit({ type: 'renameSavedList', listId, name, newName: name, settled: replaced }),
     deleteList: (seen: SavedList) =>
-      submit({ type: 'deleteSeenSavedList', listId, name: seen.name, items: seen.items }),
+      submit({
+        type: 'deleteSeenSavedList',
+        listId,
+        name: seen.name,
+        items: seen.items,
+        replaced: seen.replaced,
+      }),
   };
 }

@@ -14,15 +14,17 @@ import { AddItemField } from './AddItemField';
 import { BoughtSection } from './BoughtSection';
 import { ItemMenu } from './ItemMenu';
 import { ItemRow } from './ItemRow';
+import { ReplacedNotice } from './ReplacedNotice';
 import { useItemActions } from './use-item-actions';
 
 const handleLabel = ({ name }: ShoppingItem) => `Edit, move or delete ${name}`;
 
 function ShoppingList() {
   const { rows, loaded } = useCollection('items');
-  const { toggle, remove, move } = useItemActions();
+  const { toggle, remove, move, settle } = useItemActions();
   const [chosenId, setChosenId] = useState<string>();
   const toBuy = itemsToBuy(rows);
+  const contested = rows.find(({ replaced }) => replaced);
 
   // While these keep their identity, a tick draws no other row again.
   const choose = useCallback(({ id }: ShoppingItem) => setChosenId(id), []);
@@ -35,6 +37,9 @@ function ShoppingList() {
 
   return (
     <Screen>
+      {contested?.replaced && (
+        <ReplacedNotice replaced={contested.replaced} onDismiss={() => settle(contested)} />
+      )}
       <AddItemField toBuy={toBuy} />
       {rows.length === 0 ? (
         // In a scroll view, so that a tap on it closes the keyboard.

@@ -46,6 +46,7 @@ export function useItemActions() {
       selectionAsync().catch(() => {});
     },
     edit: (item: ShoppingItem, changes: ItemChanges) => change(item, { ...changes, seen: seenOf(item) }),
+    settle: (item: ShoppingItem) => change(item, { settled: item.replaced }),
     remove: (item: ShoppingItem) => removeAll([item], `Deleted ${foodOf(item.name)}`),
     clear: (items: ShoppingItem[]) => removeAll(items, `Cleared ${countOf(items.length, 'item')}`),
     move(item: ShoppingItem, reordered: ShoppingItem[]) {

@@ -8,6 +8,7 @@ import type { LockedHousehold } from '../../sync/write';
 const toSavedList = ({ revision: _revision, ...row }: SavedListTables['savedLists']): SavedList => ({
   ...row,
   items: JSON.parse(row.items),
+  replaced: row.replaced ? JSON.parse(row.replaced) : undefined,
 });
 
 export const SAVED_LIST_ROWS = rowSource({
@@ -39,7 +40,12 @@ export async function saveSavedLists(
   { upserted = [], removed = [] }: RowChanges<SavedList>,
 ) {
   for (const list of upserted) {
-    const row = { ...list, items: JSON.stringify(list.items), revision: nextRevision(household) };
+    const row = {
+      ...list,
+      items: JSON.stringify(list.items),
+      replaced: list.replaced ? JSON.stringify(list.replaced) : null,
+      revision: nextRevision(household),
+    };
     await db
       .insertInto('savedLists')
       .values(row)

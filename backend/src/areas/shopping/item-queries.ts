@@ -19,12 +19,14 @@ type ItemKey = Pick<ItemRow, 'householdId' | 'id'>;
 const toItem = ({ revision: _revision, ...row }: ItemRow): ShoppingItem => ({
   ...row,
   parts: row.parts ? JSON.parse(row.parts) : [],
+  replaced: row.replaced ? JSON.parse(row.replaced) : undefined,
 });
 
 const toRow = (item: ShoppingItem, revision: number): ItemRow => ({
   ...item,
   revision,
   parts: item.parts.length > 0 ? JSON.stringify(item.parts) : null,
+  replaced: item.replaced ? JSON.stringify(item.replaced) : null,
 });
 
 export const ITEM_ROWS = rowSource({
@@ -153,6 +155,7 @@ const CHANGEABLE = [
   'boughtAt',
   'updatedAt',
   'parts',
+  'replaced',
   'revision',
 ] as const;
 const COLUMNS = ['householdId', 'id', ...CHANGEABLE] as const;

@@ -2,6 +2,6 @@ import type { SavedList } from '@shared-recipe-shopping/core';
 import type { Revised } from './sync';
 
 export interface SavedListTables {
-  /** `items` is JSON. */
-  savedLists: Omit<SavedList, 'items'> & { items: string } & Revised;
+  /** `items` and `replaced` are JSON. */
+  savedLists: Omit<SavedList, 'items' | 'replaced'> & { items: string; replaced: string | null } & Revised;
 }

@@ -15,6 +15,10 @@ export const setAsideIn = ({ recipes = [] }) =>
     ),
   );
 
+/** What the lists show every member as replaced. */
+export const quotesIn = ({ items = [], savedLists = [] }) =>
+  [...items, ...savedLists].flatMap(({ replaced = [] }) => replaced);
+
 export function isSameValue(a, b) {
   if (typeof a !== 'object' || typeof b !== 'object') return a === b;
   return a.unit === b.unit && Math.abs(a.quantity - b.quantity) <= 1e-6 * a.quantity;

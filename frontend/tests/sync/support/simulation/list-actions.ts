@@ -121,6 +121,12 @@ export function listActions({ chance, act, later, tally }) {
     );
   }
 
+  function settle(tab) {
+    const item = tab.rows('items').find(({ replaced }) => replaced);
+    if (item)
+      act(tab, 'dismiss', { seen: { items: [item] }, wanted: new Map() }, () => screens.items().settle(item));
+  }
+
   return [
     (tab) => add(tab, 'add item', [{ id: newId(), name: chance.pick(NAMES), quantity: chance.number() }]),
     addRecipe,
@@ -132,6 +138,7 @@ export function listActions({ chance, act, later, tally }) {
     edit,
     edit,
     move,
+    settle,
     withItem((tab, item) => remove(tab, 'delete item', [item], () => screens.items().remove(item))),
     (tab) => {
       const bought = tab.rows('items').filter(({ status }) => status === 'bought');

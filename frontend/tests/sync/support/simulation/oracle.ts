@@ -1,4 +1,4 @@
-import { differences, factsOf, holds, isSameValue, setAsideIn } from './facts';
+import { differences, factsOf, holds, isSameValue, quotesIn, setAsideIn } from './facts';
 
 /** What a member meant by one action. */
 export interface Intent {
@@ -23,7 +23,7 @@ export interface Intent {
   isWithdrawn?: boolean;
 }
 
-const viewOf = (rows) => ({ rows, facts: factsOf(rows), setAside: setAsideIn(rows) });
+const viewOf = (rows) => ({ rows, facts: factsOf(rows), setAside: setAsideIn(rows), quotes: quotesIn(rows) });
 const show = (value) => JSON.stringify(value) ?? 'nothing';
 /** Whoever deletes an ingredient has seen it if it still reads the same, even under other servings. */
 const wasSeen = (old, seen, replacement) =>
@@ -39,7 +39,7 @@ export class Oracle {
   readonly intents: Intent[] = [];
   private readonly done = new Set<Intent>();
   private readonly acceptedRequests = new Set();
-  private readonly suspicions = [];
+  private readonly harms = [];
   private held;
 
   constructor(rows) {
@@ -50,17 +50,20 @@ export class Oracle {
     if (intent.keys.length > 0) this.intents.push(intent);
   }
 
-  /** The server holds `rows` after a request for the intent with this key. `acceptedKey` is the request's own, if it was accepted. */
+  /**
+   * The server holds `rows` after a request for the intent with this key.
+   * `acceptedKey` is the request's idempotency key, if it was accepted.
+   */
   observe(key, acceptedKey, rows) {
     const [before, after] = [this.held, (this.held = viewOf(rows))];
     const intent = this.intents.findLast(({ keys }) => keys.includes(key));
-    const suspect = (kind, what, lostName?) => this.suspicions.push({ intent, kind, what, lostName });
+    const blame = (kind, what) => this.harms.push({ intent, kind, what });
     const changed = differences(before.facts, after.facts);
     if (intent.isDone?.(before, after) ?? this.missing(intent, [...after.facts]).length === 0)
       this.done.add(intent);
 
     if (!acceptedKey || this.acceptedRequests.has(acceptedKey)) {
-      if (changed.size > 0) suspect('repeat', `changed ${[...changed.keys()]} in a refusal or a repeat`);
+      if (changed.size > 0) blame('repeat', `changed ${[...changed.keys()]} in a refusal or a repeat`);
       return;
     }
     this.acceptedRequests.add(acceptedKey);
@@ -71,29 +74,31 @@ export class Oracle {
       const old = before.facts.get(place);
       const wasMeant = intent.wanted.has(place) && wasSeen(old, seen.get(place), value);
       if (old === undefined || wasMeant || holds([...after.setAside, ...dismissed], place, old)) continue;
-      const name = intent.wanted.has(place) ? before.facts.get(place.replace(/amount$/, 'name')) : undefined;
-      suspect(kindOf(place), `made ${show(value)} of ${show(old)} at ${place}, unseen`, name);
+      const name = before.facts.get(place.replace(/amount$/, 'name'));
+      const isQuoted = after.quotes.some((quote) => quote.includes(`“${name}`));
+      if (value === undefined || !intent.wanted.has(place) || !isQuoted)
+        blame(kindOf(place), `made ${show(value)} of ${show(old)} at ${place}, unseen`);
     }
     for (const [place, value] of before.setAside) {
       const isKept = holds([...after.setAside, ...after.facts, ...dismissed], place, value);
-      if (!isKept) suspect('set-aside', `dropped ${show(value)}, set aside at ${place}, unseen`);
+      if (!isKept) blame('set-aside', `dropped ${show(value)}, set aside at ${place}, unseen`);
+    }
+    for (const quote of before.quotes) {
+      if (![...after.quotes, ...quotesIn(intent.seen)].includes(quote))
+        blame('set-aside', `dropped ${quote} unseen`);
     }
 
     const harm = intent.harm?.(before, after);
-    if (harm) suspect('harm', harm);
+    if (harm) blame('harm', harm);
   }
 
   /** `toldOf` gives what a member's device holds at the end: notices by key, drafts, and pictures. */
   violations(toldOf) {
-    const unexcused = this.suspicions.filter(({ intent, lostName }) => {
-      const { notices } = toldOf(intent.memberId);
-      return !notices.some(({ key, text }) => intent.keys.includes(key) && text.includes(`“${lostName}`));
-    });
     const undone = this.intents
       .filter((intent) => !this.done.has(intent) && !intent.isWithdrawn)
       .filter((intent) => !this.wasTold(intent, toldOf(intent.memberId)))
       .map((intent) => ({ intent, kind: 'undone', what: `never brought about ${show([...intent.wanted])}` }));
-    return [...unexcused, ...undone].map(({ intent, kind, what }) => ({
+    return [...this.harms, ...undone].map(({ intent, kind, what }) => ({
       kind,
       action: intent.action,
       what: `${intent.keys} ${what}`,

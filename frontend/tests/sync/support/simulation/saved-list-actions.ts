@@ -68,6 +68,10 @@ export function savedListActions({ chance, act, later }) {
     act(tab, 'delete saved list', changing(list, undefined), () => screens.savedList(list).deleteList(list)),
   );
 
+  const settle = withList((tab, list) => {
+    if (list.replaced) act(tab, 'dismiss', changing(list, list), screens.savedList(list).settle);
+  });
+
   const rarely = (tab) => chance.pick([create, deleteList])(tab);
-  return [withList(add), withList(add), edit, edit, edit, remove, rename, rarely];
+  return [withList(add), withList(add), edit, edit, edit, remove, rename, settle, rarely];
 }

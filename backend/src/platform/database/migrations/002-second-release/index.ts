@@ -2,6 +2,7 @@ import type { Database, Db } from '../../database';
 import { extendAccountTables } from './accounts';
 import { createHistory } from './history';
 import { addListSize } from './list-size';
+import { addReplacedTexts } from './replaced';
 import { storeEqualThingsOnce } from './stored-once';
 import { indexStoredWrites } from './stored-writes';
 
@@ -11,4 +12,5 @@ export async function secondRelease(db: Db, engine: Database['engine']) {
   await indexStoredWrites(db);
   await createHistory(db);
   await addListSize(db);
+  await addReplacedTexts(db);
 }
