@@ -138,6 +138,7 @@ const restoredItemSchema = z.object({
   boughtBy: idField.nullable(),
   boughtAt: boughtAtField.nullable(),
   parts: partsField,
+  replaced: replacedField,
 });
 export type RestoredItem = z.infer<typeof restoredItemSchema>;
 

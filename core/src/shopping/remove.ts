@@ -2,7 +2,7 @@ import type { RestoredItem, SeenItem, ShoppingItem } from '../api/shopping';
 import type { WriteStamp } from '../api/sync';
 import { checkListSize, toRow, type ListTotals } from './add';
 import { namedAfterFirstPart, partsOf, removeParts, withParts } from './parts';
-import { compareToSeen, describeChange, holdsUnseenQuote } from './seen';
+import { compareToSeen, describeChange, holdsUnseenQuote, keepingReplaced } from './seen';
 
 /**
  * Takes away the adds that were seen, except where someone has ticked, unticked or edited them since.
@@ -53,7 +53,7 @@ export function restoreItems(
     checkListSize(++count);
     for (const part of missing) listed.add(part.id);
 
-    const row = { ...toRow(item, item.position, stamp), ...pastOf(item, stamp) };
+    const row = keepingReplaced({ ...toRow(item, item.position, stamp), ...pastOf(item, stamp) }, item.replaced ?? []);
     const whole = missing.length === partsOf(item).length && missing.some((part) => part.id === item.id);
     const restored = whole
       ? withParts(row, missing, stamp, item.quantity)
