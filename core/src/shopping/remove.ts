@@ -53,7 +53,10 @@ export function restoreItems(
     checkListSize(++count);
     for (const part of missing) listed.add(part.id);
 
-    const row = keepingReplaced({ ...toRow(item, item.position, stamp), ...pastOf(item, stamp) }, item.replaced ?? []);
+    const row = keepingReplaced(
+      { ...toRow(item, item.position, stamp), ...pastOf(item, stamp) },
+      item.replaced ?? [],
+    );
     const whole = missing.length === partsOf(item).length && missing.some((part) => part.id === item.id);
     const restored = whole
       ? withParts(row, missing, stamp, item.quantity)

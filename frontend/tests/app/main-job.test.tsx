@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { seenOf } from '@shared-recipe-shopping/core';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { fork } from 'node:child_process';
@@ -88,6 +89,18 @@ test('the whole app signs in, makes a household, scales a recipe and shares a li
   await control('checkbox', /^milk, 2 lit/);
   await press('Undo');
   await waitFor(() => expect(screen.queryByText('7 Up')).toBeNull(), PATIENCE);
+
+  const itemsUrl = `/households/${id}/items`;
+  const [flour] = (await other({ url: itemsUrl })).data.items;
+  for (const name of ['Rye', 'Spelt'])
+    await other({ method: 'PATCH', url: `${itemsUrl}/${flour.id}`, data: { name, seen: seenOf(flour) } });
+  await screen.findByText('An edit made at the same time replaced “Rye, 300 g”.', {}, PATIENCE);
+  await press('Dismiss for everyone');
+  await waitFor(
+    async () => expect((await other({ url: itemsUrl })).data.items[0].replaced).toBeUndefined(),
+    PATIENCE,
+  );
+  expect(screen.queryByText(/replaced/)).toBeNull();
 
   await act(() => endSession({ keepUnsent: false }));
   await control('button', 'Send code');
