@@ -13,7 +13,7 @@ import { refuseAddress, refuseUnreadable } from './platform/http/unrouted';
 import { serveWebApp } from './platform/http/web-app';
 import { ROUTE_GROUPS } from './routes';
 
-export interface AppOptions {
+interface AppOptions {
   trustedProxies?: string[];
   /** The folder of the exported web app. */
   webRoot?: string;

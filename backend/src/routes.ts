@@ -1,10 +1,6 @@
 import { accountRoutes } from './areas/accounts/routes';
-import type { Context } from './platform/context';
 import { exportRoutes } from './areas/exporting/routes';
 import { householdRoutes } from './areas/households/routes';
-import type { Api } from './platform/http/api';
-import { healthRoutes } from './platform/http/health';
-import { liveRoutes } from './sync/live-route';
 import { importRoutes } from './areas/importing/routes';
 import { photoRoutes } from './areas/photos/routes';
 import { recipeRoutes } from './areas/recipes/routes';
@@ -12,6 +8,10 @@ import { retailerRoutes } from './areas/retailer/routes';
 import { savedListRoutes } from './areas/saved-lists/routes';
 import { sharingRoutes } from './areas/sharing/routes';
 import { shoppingRoutes } from './areas/shopping/routes';
+import type { Context } from './platform/context';
+import type { Api } from './platform/http/api';
+import { healthRoutes } from './platform/http/health';
+import { liveRoutes } from './sync/live-route';
 
 export const ROUTE_GROUPS: ((api: Api, context: Context) => void | Promise<void>)[] = [
   accountRoutes,

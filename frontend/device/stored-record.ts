@@ -37,7 +37,7 @@ export function recordFormat<Value>(
   };
 }
 
-export type RecordFormat<Value> = ReturnType<typeof recordFormat<Value>>;
+type RecordFormat<Value> = ReturnType<typeof recordFormat<Value>>;
 
 /**
  * A small record under a fixed key. If the key holds something that this release cannot read, that stays, and

@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import type { ApiClient } from '@/api/client';
+import { queryClient } from '@/api/query-client';
 import { newId } from '@/device/ids';
 import { removeUnder } from '@/device/key-value-store';
 import { largeStore } from '@/device/large-store';
@@ -9,8 +11,6 @@ import { smallStore } from '@/device/small-store';
 import { onAnyStoredElsewhere } from '@/device/storage-changes';
 import { onSignIn, onSignOut } from '@/session/lifecycle';
 import { refreshUser, useSession, type SignedIn } from '@/session/session';
-import type { ApiClient } from '@/api/client';
-import { queryClient } from '@/api/query-client';
 import { cachePrefix } from './cache-home';
 import { restoresPrefix } from './restore-records';
 import { SyncClient } from './sync-client';

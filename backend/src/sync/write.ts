@@ -18,7 +18,7 @@ export interface LockedHousehold extends Transaction {
 }
 
 /** The reply must fit the route's schema. Without one the answer is 204. */
-export type WriteOutcome<Body> = Omit<HouseholdChange, 'write'> &
+type WriteOutcome<Body> = Omit<HouseholdChange, 'write'> &
   (null extends Body ? { reply?: Body } : { reply: Body });
 
 export const targetOf = (request: FastifyRequest) => `${request.method} ${request.routeOptions.url}`;

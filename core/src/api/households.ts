@@ -3,7 +3,7 @@ import { normalizeCode } from '../codes';
 import { LIMITS } from '../limits';
 import { idField, optionalText, requiredText, timeField } from './fields';
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
   role: z.enum(['creator', 'member']),

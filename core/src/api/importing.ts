@@ -14,7 +14,7 @@ export const recipeSourceSchema = z.object({
   text: importedTextField.optional(),
 });
 
-export const importedRecipeSchema = recipeContentSchema.extend({
+const importedRecipeSchema = recipeContentSchema.extend({
   title: z.string().describe('Empty where the source has none.'),
   photo: z.string().optional().describe('A JPEG, in base64.'),
   notes: z.array(z.string()).describe('What was left out or changed, in sentences to show.'),

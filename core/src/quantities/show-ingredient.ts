@@ -48,7 +48,7 @@ export function kitchenFor(row: Row, units: UnitSystem, recipeRows?: readonly Ro
 }
 
 /** One end of an amount. */
-export interface End {
+interface End {
   figure: Figure;
   hint?: Hint;
 }

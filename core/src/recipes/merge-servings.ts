@@ -4,7 +4,7 @@ import { scaledRow } from '../quantities/scale-row';
 import { isSame, mapVersions, type Versions } from './merge-rows';
 
 /** Ingredients with the servings that their amounts are for. */
-export type Amounts = Pick<RecipeContent, 'servings' | 'ingredients'>;
+type Amounts = Pick<RecipeContent, 'servings' | 'ingredients'>;
 
 const amountOf = ({ quantity, quantityMax, unit }: Ingredient) => ({ quantity, quantityMax, unit });
 

@@ -1,6 +1,6 @@
 import { DAY, SESSION_IDLE_LIMIT } from '@shared-recipe-shopping/core';
-import type { Database } from '../../platform/database/database';
 import { endSessions } from '../../platform/access/sessions';
+import type { Database } from '../../platform/database/database';
 
 // Long enough for a tablet that spends a year in a drawer to be told why.
 const ENDINGS_KEPT_FOR = 365 * DAY;

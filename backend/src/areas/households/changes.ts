@@ -6,13 +6,13 @@ import {
 } from '@shared-recipe-shopping/core';
 import type { Context } from '../../platform/context';
 import type { Db, Transaction } from '../../platform/database/database';
+import type { HouseholdRow } from '../../platform/database/tables/households';
 import { randomCode } from '../../platform/http/typed-codes';
 import { nextRevision, publishChange } from '../../sync/revisions';
 import { deleteReplies, eraseNameFromReplies } from '../../sync/stored-replies';
 import { requireAgreedExit } from './agreed-exit';
 import { noteDepartures } from './departures';
 import { lockHouseholdsOf, withMembers } from './queries';
-import type { HouseholdRow } from '../../platform/database/tables/households';
 
 type Details = Partial<Pick<Household, 'name' | 'creatorId' | 'inviteCode'>>;
 

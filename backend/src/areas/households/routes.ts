@@ -8,18 +8,18 @@ import {
   requireCreator,
   type Household,
 } from '@shared-recipe-shopping/core';
+import { requireMember } from '../../platform/access/guard';
+import { householdParams as params } from '../../platform/access/household-params';
+import { findHouseholdOfMember } from '../../platform/access/membership';
 import type { Context } from '../../platform/context';
 import { noContent, type Api } from '../../platform/http/api';
 import { ApiError } from '../../platform/http/errors';
-import { requireMember } from '../../platform/access/guard';
 import { writeToHousehold } from '../../sync/write';
 import { writeRoute } from '../../sync/write-route';
 import { requireAgreedExit } from './agreed-exit';
 import { changeHousehold, deleteHousehold, endMembership, saveDetails, unusedInviteCode } from './changes';
 import { householdsLeftBy } from './departures';
 import { createHousehold, joinHousehold } from './joining';
-import { findHouseholdOfMember } from '../../platform/access/membership';
-import { householdParams as params } from '../../platform/access/household-params';
 import { listHouseholdRows, withMembers } from './queries';
 
 const response = { 200: householdSchema };

@@ -17,7 +17,7 @@ export interface FoundWithPhoto extends FoundRecipe {
 }
 
 const DEEPEST = 12;
-const MOST_VALUES = 1000;
+const MOST_VALUES = 20_000;
 
 const isThing = (value: unknown): value is Thing =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -45,7 +45,7 @@ export function findRecipes(data: unknown) {
 /** Reads one schema.org Recipe, each of whose properties may be a text, a thing, a reference or a list of those. */
 class RecipeReader {
   private lengthLeft: number = LIMITS.importedTextLength;
-  private valuesLeft = 20 * MOST_VALUES;
+  private valuesLeft = MOST_VALUES;
 
   constructor(
     private readonly recipe: Thing,

@@ -1,8 +1,8 @@
 import { LIMITS } from '@shared-recipe-shopping/core';
 import type { Metadata, Sharp } from 'sharp';
+import type { Photo } from '../../platform/database/tables/photos';
 import { digestOf } from '../../platform/digest';
 import { ApiError } from '../../platform/http/errors';
-import type { Photo } from '../../platform/database/tables/photos';
 import { takingTurns } from '../../platform/turns';
 
 // Lists draw it at 100 points, on screens with up to three pixels to the point.

@@ -4,7 +4,7 @@ import { isFromClockAhead } from '../clock';
 import type { Db } from '../database/database';
 import { ApiError } from './errors';
 
-export interface Rate {
+interface Rate {
   bucket: string;
   limit: number;
   windowMs: number;

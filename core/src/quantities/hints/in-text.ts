@@ -6,7 +6,7 @@ import { inOunces } from './scales';
 import { isSpoonable } from './spoons';
 
 /** How an amount was written. */
-export interface Style {
+interface Style {
   unit?: Unit;
   isDecimal: boolean;
   isPoundsAndOunces: boolean;

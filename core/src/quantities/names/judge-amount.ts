@@ -6,7 +6,7 @@ import { inMetric, isMeasuring, isOnLabels, isWeight, type Unit } from '../units
 import { DICTIONARY } from '../words/dictionary';
 
 /** A name with the amount of its row. */
-export interface Named {
+interface Named {
   tokens: Tokens;
   quantity: number;
   unit?: Unit;

@@ -4,7 +4,7 @@ import { DICTIONARY, type Entry } from '../words/dictionary';
 import type { Role } from '../words/language';
 
 /** A number, a sign, a word, or a phrase that the dictionary knows. */
-export interface Token extends Entry {
+interface Token extends Entry {
   kind: 'number' | 'word' | 'sign' | 'end';
   text: string;
   /** In lower case, as the dictionary has it. */
