@@ -61,17 +61,15 @@ describe('offline', () => {
     await pass(2);
 
     const expected = [
-      { name: 'Eggs', status: 'bought' },
       { name: 'Milk', status: 'toBuy' },
+      { name: 'Eggs', status: 'bought' },
     ];
-    // Rows that were read in a page come in no order.
-    const byName = (items) => items.toSorted((a, b) => a.name.localeCompare(b.name));
-    const unchanged = () => expect(byName(phone.rows('items'))).toMatchObject(expected);
+    const unchanged = () => expect(phone.rows('items')).toMatchObject(expected);
     unchanged();
     expect(phone.showsBanner).toBe(true);
     phone.offline = false;
     await pass(15, undefined, unchanged);
-    expect(byName(await serverItems())).toMatchObject(expected);
+    expect(await serverItems()).toMatchObject(expected);
     expect(
       (await callServer('GET', `${home.path}/frequencies`)).frequencies.map(({ count }) => count),
     ).toEqual([1, 1, 1]);

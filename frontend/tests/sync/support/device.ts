@@ -84,7 +84,9 @@ export class Device {
   }
 
   rows(name) {
-    return this.sync.collection(this.sync.state.getState().activeHouseholdId, name).rows;
+    const { rows } = this.sync.collection(this.sync.state.getState().activeHouseholdId, name);
+    // A collection has no order of its own, and the list's screen sorts it too.
+    return name === 'items' ? rows.toSorted((a, b) => a.position - b.position) : rows;
   }
 
   submit(write) {
