@@ -1,9 +1,11 @@
+import { recipeContentSchema } from '@shared-recipe-shopping/core';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSession } from '../../src/platform/access/sessions';
+import { readDatabaseId } from '../../src/platform/database/identity';
 import { openDatabase } from '../../src/platform/database/open';
 import { buildApp } from '../../src/app';
 import { readSettings } from '../../src/platform/settings';
@@ -17,9 +19,9 @@ const WRITTEN_AT = Date.parse('2027-01-01T12:00:00Z');
 
 const rowsOf = async (db, query) => (await sql.raw(query).execute(db)).rows;
 
-async function openFixture() {
+async function openFixture(fixture = FIXTURE) {
   const { env } = await freshDeployment(null);
-  new Sqlite(join(env.DATA_DIR, 'database.sqlite')).exec(`begin; ${FIXTURE} commit;`).close();
+  new Sqlite(join(env.DATA_DIR, 'database.sqlite')).exec(`begin; ${fixture} commit;`).close();
   const database = await openDatabase(readSettings(env));
   onTestFinished(database.close);
   return database;
@@ -31,6 +33,18 @@ test('a database of format 1 ends up with the tables of a new one', async () => 
   const database = await openFixture();
   expect(await tablesOf(database), 'A released migration never changes; add another').toEqual(fresh);
   expect(await rowsOf(database.db, 'pragma foreign_key_check')).toEqual([]);
+});
+
+test('two copies of a database of format 1 are known as the same one', async () => {
+  const [upgraded, restored] = [await openFixture(), await openFixture()];
+  expect(await readDatabaseId(restored.db)).toBe(await readDatabaseId(upgraded.db));
+});
+
+test('a recipe of format 1 with invisible texts keeps to the rules, so it can be edited and deleted', async () => {
+  const { db } = await openFixture(FIXTURE.replace(/"(Mix|Sweet)"/g, '"\u200b"'));
+  const rows = await rowsOf(db, 'select json from recipes union all select json from sharedRecipes');
+  const mended = { title: 'Chocolate Cake', labels: [], steps: [{ text: '?' }, { minutes: 30 }, {}] };
+  expect(rows.map(({ json }) => recipeContentSchema.parse(JSON.parse(json)))).toMatchObject([mended, mended]);
 });
 
 test('a database of format 1 opens whole', async () => {
