@@ -68,7 +68,6 @@ export type CodeSent = z.infer<typeof codeSentSchema>;
 
 /** `databaseId` lasts as long as the server's data, through restarts and backups. */
 export const sessionCheckSchema = z.object({ user: userSchema, databaseId: z.string() });
-export type SessionCheck = z.infer<typeof sessionCheckSchema>;
 
 export const signInReplySchema = sessionCheckSchema.extend({ token: z.string() });
 export type SignInReply = z.infer<typeof signInReplySchema>;
@@ -97,4 +96,3 @@ const deviceSchema = z.object({
 export type Device = z.infer<typeof deviceSchema>;
 
 export const deviceListSchema = z.object({ sessions: z.array(deviceSchema) });
-export type DeviceList = z.infer<typeof deviceListSchema>;

@@ -12,6 +12,5 @@ export const addedFromFileSchema = z.object({
   id: z.string(),
   added: z.boolean().describe('False if the household had the recipe already.'),
 });
-export type AddedFromFile = z.infer<typeof addedFromFileSchema>;
 
 export const photoLeftOut = (why: string) => `The photo was left out. ${why}.`;

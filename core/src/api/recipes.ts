@@ -22,7 +22,7 @@ const MOST_LABELS_WITH_REPEATS = 1_000;
 export const TOO_MANY_INGREDIENTS = `A recipe can have at most ${LIMITS.ingredientsPerRecipe} ingredients`;
 export const TOO_MANY_STEPS = `A recipe can have at most ${LIMITS.stepsPerRecipe} steps`;
 
-export const ingredientSchema = z
+const ingredientSchema = z
   .object({
     id: idField,
     name: itemNameField,
@@ -153,7 +153,6 @@ export const photoSizeField = z.enum(['full', 'thumbnail'], 'The size must be "f
 export type PhotoSize = z.infer<typeof photoSizeField>;
 
 export const shareCodeSchema = z.object({ code: z.string(), expiresAt: timeField });
-export type ShareCode = z.infer<typeof shareCodeSchema>;
 
 export const sharePreviewSchema = recipeContentSchema.extend({
   photoUrl: z.string().nullable(),

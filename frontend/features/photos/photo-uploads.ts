@@ -1,12 +1,12 @@
 import { isRecipeId, MINUTE } from '@shared-recipe-shopping/core';
 import { createStore } from 'zustand/vanilla';
+import { RequestFailure } from '@/api/client';
 import { recipeCalls } from '@/api/recipes';
 import { newId } from '@/device/ids';
 import type { KeyValueStore } from '@/device/key-value-store';
 import { withPhotoForm } from '@/device/photo-form';
-import { RequestFailure } from '@/api/client';
-import type { SyncClient } from '@/sync/sync-client';
 import { hasWriteFor } from '@/sync/recipe-sync';
+import type { SyncClient } from '@/sync/sync-client';
 import { uploadFormat, type Upload } from './upload';
 
 const RETRY_INTERVAL = MINUTE;
