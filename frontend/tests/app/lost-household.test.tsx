@@ -1,0 +1,46 @@
+import { expect, test } from '@jest/globals';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { LostHouseholdNotice } from '@/features/sync-status/RestoreNotice';
+import { SyncNotices } from '@/features/sync-status/SyncNotices';
+import { HouseholdContext, SignedInContext } from '@/sync/hooks';
+import { SyncClient } from '@/sync/sync-client';
+import { UiProviders } from '@/ui/Providers';
+import { memoryRowStore, memoryStore } from '../sync/support/stores';
+
+test('a household that a restore took is named, and its rows can be put in the active one', async () => {
+  const queryClient = new QueryClient();
+  const sync = new SyncClient({
+    userId: 'anna',
+    writer: 'run',
+    api: async () => ({ data: { epoch: 'e', revision: 1, upserted: [], removed: [], included: [] } }),
+    queryClient,
+    queueStore: memoryStore(),
+    cacheStore: memoryStore(),
+    rowStore: memoryRowStore(),
+  });
+  for (const name of ['items', 'savedLists', 'recipes']) await sync.collection('home', name).refresh();
+  const savedLists = [{ id: 'weekly', name: 'Weekly', items: [] }];
+  sync.restores.state.setState({ boat: { lostHousehold: 'Boat', savedLists } });
+  sync.submit = jest.fn();
+  const within = (household, notice) => (
+    <QueryClientProvider client={queryClient}>
+      <UiProviders>
+        <SignedInContext value={{ sync }}>
+          <HouseholdContext value={household}>{notice}</HouseholdContext>
+        </SignedInContext>
+      </UiProviders>
+    </QueryClientProvider>
+  );
+
+  render(within(undefined, <LostHouseholdNotice />));
+  await screen.findByText(/before you were in Boat\. This device has kept/);
+  screen.rerender(within({ id: 'home', name: 'Home' }, <SyncNotices />));
+  fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
+  await screen.findByText('Put these in Home?');
+  fireEvent.press(screen.getByRole('button', { name: 'Put back' }));
+  expect(sync.submit.mock.calls).toMatchObject([['home', { type: 'createSavedList', name: 'Weekly' }]]);
+  expect(screen.queryByText(/Boat/)).toBeNull();
+  screen.unmount();
+  sync.stop();
+});
