@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import { idField } from './fields';
+import { LIMITS } from '../limits';
+import { boundedText, idField } from './fields';
 import { recipeContentSchema } from './recipes';
 
 export const recipeFromFileSchema = recipeContentSchema.extend({
   exportedId: idField.optional().describe('The id that the recipe has in the export that it comes from.'),
-  photo: z.string('The photo must be text').optional().describe('A JPEG, PNG or WebP image, in base64.'),
+  photo: boundedText(LIMITS.recipeFromFileBytes, 'The photo is too large', 'The photo must be text')
+    .regex(/^[A-Za-z0-9+/=]*$/, 'The photo must be in base64')
+    .optional()
+    .describe('A JPEG, PNG or WebP image, in base64.'),
 });
 export type RecipeFromFile = z.infer<typeof recipeFromFileSchema>;
 

@@ -47,7 +47,10 @@ function HouseholdRecipes(search: SearchProps) {
         ) : (
           <>
             <NotLoaded what="recipes" />
-            <Button {...NEW} />
+            <View style={layout.stack}>
+              <Button {...NEW} />
+              <Button variant="soft" {...IMPORT} />
+            </View>
           </>
         )
       }
