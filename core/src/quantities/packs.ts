@@ -8,7 +8,7 @@ export function countPacks(row: Row): Row {
   if (row.quantity === null || !isOnLabels(findUnit(row.unit))) return row;
   const { tokens, mentions } = readName(row);
   const { text: word, unit } = tokens.at(0);
-  const foodAt = tokens.skip(1, 'of');
+  const foodAt = tokens.past(1, 'of');
   const isOnePack = unit?.kind === 'container' && inflectUnit(word, false) === word;
   if (!isOnePack || !tokens.isWord(foodAt) || tokens.is(foodAt, 'link')) return row;
 

@@ -22,7 +22,7 @@ function amountsOf(row: Row, quantity: number): Quantity[] {
   const unit = findUnit(row.unit);
   const others = mentions.flatMap(({ from, after, verdict, measures }) => {
     const opensNote =
-      tokens.is(tokens.skipBack(from - 1, 'about', 'fullness'), 'open', 'comma') || from === 0;
+      tokens.is(tokens.backPast(from - 1, 'about', 'fullness'), 'open', 'comma') || from === 0;
     if (!opensNote || verdict === 'doubt') return [];
     if (verdict === 'scales') return measures;
     const isOfEach = !unit?.size && (unit?.kind === 'container' || tokens.is(after, 'each', 'close'));
@@ -45,7 +45,7 @@ export function servingsFromAmount(
   const row = countPacks(ingredient);
   if (row.quantity === null) return refuse('This ingredient has no amount to scale from');
   const tokens = new Tokens(typed.length > LIMITS.itemNameLength ? '' : typed);
-  const have = readMeasure(tokens, tokens.skip(0, 'about'), locale);
+  const have = readMeasure(tokens, tokens.past(0, 'about'), locale);
   const hasMoreNumbers =
     have && tokens.find(have.next, tokens.length, (index) => tokens.isNumber(index)) < tokens.length;
   if (!have || Number.isNaN(have.quantity) || have.quantityMax || hasMoreNumbers) {

@@ -122,9 +122,9 @@ export function foodOf(name: string) {
   const read = readName({ name: unmarked(name), quantity: 1, unit: null });
   const { tokens } = read;
   const [[from, to] = [0, 0], ...rest] = read.food;
-  const word = tokens.skip(from, 'article', 'size', 'fullness');
+  const word = tokens.past(from, 'article', 'size', 'fullness');
   const isVagueAmount = tokens.at(word).unit?.kind === 'dash' || tokens.at(word).unit?.key === 'handful';
-  const named = isVagueAmount ? tokens.skip(word + 1, 'of') : from;
+  const named = isVagueAmount ? tokens.past(word + 1, 'of') : from;
   const plain = tokens.is(named, 'manner') && tokens.is(named + 1, 'preparation') ? named + 2 : named;
   const start = plain < to && !tokens.is(plain, 'link') ? plain : from;
   return (

@@ -21,7 +21,7 @@ function readBracket(tokens: Tokens, from: number): Aside | undefined {
 /** The size of each thing counted: the "400g" of "2 x 400g tins", or anything in brackets. */
 export function readSize(tokens: Tokens, from: number, locale: string): Size | undefined {
   const bracket = readBracket(tokens, from);
-  const measure = readMeasure(tokens, bracket ? tokens.skip(from + 1, 'about') : from, locale);
+  const measure = readMeasure(tokens, bracket ? tokens.past(from + 1, 'about') : from, locale);
   if (bracket) return { ...bracket, measure };
   if (!measure?.unit || isCounting(measure.unit)) return undefined;
   let { next } = readEquivalents(tokens, measure, locale);

@@ -41,7 +41,7 @@ function saysItIsHeading({ tokens, end, isEmphasised }: Placed) {
   // "To serve lemon wedges" names a food.
   const opens =
     tokens.is(0, 'opensHeading') && (end === 1 || !/^to (?!make|assemble|cook)/.test(tokens.at(0).key));
-  const isAllSections = tokens.skip(0, 'section', 'definite', 'and', 'slash') >= end;
+  const isAllSections = tokens.past(0, 'section', 'definite', 'and', 'slash') >= end;
   return isEmphasised || opens || isAllSections || /^ingredients?$/.test(tokens.at(end - 1).key);
 }
 
@@ -68,7 +68,7 @@ function place(lines: PastedLine[]): Placed[] {
     const { tokens } = line;
     const open = tokens.find(0, tokens.length, (at) => tokens.is(at, 'open'));
     const end =
-      tokens.skipBack(
+      tokens.backPast(
         (hasAmount(line) || tokens.closing(open) < tokens.length - 1 ? tokens.length : open) - 1,
         'colon',
         'dash',

@@ -29,10 +29,10 @@ function readAfterLabel(tokens: Tokens, start: number, locale: string): LinePart
 
 /** "Flour: 200 g, sifted", "Olive oil (about ½ cup)", "Eggs x2", "Potatoes, 3-5". */
 function readAfterFood(tokens: Tokens, start: number, locale: string): LineParts | undefined {
-  const from = tokens.skip(start, 'about');
+  const from = tokens.past(start, 'about');
   const measure = readMeasure(tokens, from, locale);
   if (!measure || Number.isNaN(measure.quantity) || measure.unit?.kind === 'length') return undefined;
-  const foodEnd = tokens.skipBack(start - 1, 'comma', 'colon', 'dash', 'open', 'times') + 1;
+  const foodEnd = tokens.backPast(start - 1, 'comma', 'colon', 'dash', 'open', 'times') + 1;
   // "Soaked in 2 tbsp" measures something else.
   if (tokens.is(foodEnd - 1, 'link', 'of', 'each', 'label', 'leadsToAmount') || isInBracket(tokens, foodEnd))
     return undefined;
@@ -43,13 +43,13 @@ function readAfterFood(tokens: Tokens, start: number, locale: string): LineParts
 
   if (tokens.is(measure.next, 'dash', 'range') && !tokens.is(measure.next, 'or')) return undefined;
   const { next } = measure.unit ? readEquivalents(tokens, measure, locale) : measure;
-  const end = tokens.skip(next, 'close', 'stop');
+  const end = tokens.past(next, 'close', 'stop');
   if (
     end < tokens.length &&
     !(tokens.is(end, 'comma', 'open') && foodEnd < start && !tokens.is(foodEnd, 'open'))
   )
     return undefined;
-  const others = tokens.slice(tokens.skip(measure.next, 'slash'), next).replace(/^\((.*)\)$/, '$1');
+  const others = tokens.slice(tokens.past(measure.next, 'slash'), next).replace(/^\((.*)\)$/, '$1');
   return {
     quantity: measure.quantity,
     quantityMax: measure.quantityMax,
@@ -57,7 +57,7 @@ function readAfterFood(tokens: Tokens, start: number, locale: string): LineParts
     food: `${tokens.slice(0, foodEnd)}${tokens.is(end, 'open') ? ' ' : ''}${tokens.slice(end)}`,
     asides: [
       tokens.slice(start, from),
-      measure.unit ? tokens.slice(tokens.skip(measure.afterCount, 'dash'), measure.unitAt) : '',
+      measure.unit ? tokens.slice(tokens.past(measure.afterCount, 'dash'), measure.unitAt) : '',
       others,
     ],
   };
@@ -73,7 +73,7 @@ export function readLaterAmount(tokens: Tokens, locale: string): LineParts | und
       (tokens.is(index, 'article') && tokens.is(index - 2, 'part')) ||
       (index > 0 && !!readMeasure(tokens, index, locale)),
   );
-  const start = tokens.skipBack(first - 1, 'about') + 1;
+  const start = tokens.backPast(first - 1, 'about') + 1;
   if (start === 0 || first === tokens.length || (tokens.is(0, 'notFood') && start <= 2)) return undefined;
   return (
     readPartOf(tokens, start, locale) ??

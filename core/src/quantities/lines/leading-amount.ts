@@ -46,7 +46,7 @@ function readArticle(tokens: Tokens, from: number): Measure | undefined {
 /** The position after "about", "a generous" or "Optional:". */
 function skipQualifiers(tokens: Tokens, from: number) {
   const start = tokens.is(from, 'article') && tokens.is(from + 1, 'fullness') ? from + 1 : from;
-  const next = tokens.skip(start, 'about', 'fullness', 'optional', 'colon');
+  const next = tokens.past(start, 'about', 'fullness', 'optional', 'colon');
   return start > from && !tokens.isNumber(next) ? from : next;
 }
 
@@ -74,11 +74,11 @@ export function readLeadingAmount(tokens: Tokens, from: number, locale: string):
   const count =
     readMeasure(tokens, start, locale) ?? readArticle(tokens, start) ?? readImpliedOne(tokens, start);
   if (!count || Number.isNaN(count.quantity) || (!count.unit && isNoCount(tokens, count))) return undefined;
-  const qualifier = tokens.slice(from, tokens.skipBack(start - 1, 'colon') + 1);
+  const qualifier = tokens.slice(from, tokens.backPast(start - 1, 'colon') + 1);
   if (count.smallUnitAt) return readAfterUnit(tokens, count, [qualifier], locale);
 
   const hasTimes = tokens.is(count.afterCount, 'times');
-  const afterCount = tokens.skip(count.afterCount, 'times', 'comma', 'dash');
+  const afterCount = tokens.past(count.afterCount, 'times', 'comma', 'dash');
   const size = readSize(tokens, afterCount, locale);
   const next = size?.next ?? afterCount;
   const isTin =

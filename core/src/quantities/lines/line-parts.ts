@@ -14,7 +14,7 @@ export interface LineParts {
 
 /** Adds what "plus 2 tbsp" or "- 150 g" says to a measure. Undefined if the two do not make one amount. */
 function joinSecondMeasure(tokens: Tokens, first: Measure, locale: string): Measure | undefined {
-  const joint = tokens.skip(first.next, 'comma');
+  const joint = tokens.past(first.next, 'comma');
   const isRange = tokens.is(joint, 'dash', 'range') && !tokens.is(joint, 'or');
   const second =
     isRange || tokens.is(joint, 'plus', 'and', 'minus') ? readMeasure(tokens, joint + 1, locale) : undefined;
@@ -51,7 +51,7 @@ export function readAfterUnit(
     return undefined;
   const { text: unit, key } = tokens.at(first.unitAt);
   // Some sites print the unit twice: "500 g g Tomaten".
-  const start = tokens.skip(
+  const start = tokens.past(
     tokens.at(next).key === key ? next + 1 : next,
     'comma',
     'colon',
@@ -90,7 +90,7 @@ export function readCounted(
   from: number,
   asides: string[],
 ): LineParts {
-  const start = tokens.skip(from, 'comma', 'colon', 'dash');
+  const start = tokens.past(from, 'comma', 'colon', 'dash');
   const foodAt = tokens.at(start).key === 'of' ? start + 1 : start;
   const index = findUnitAfterFood(tokens, foodAt);
   if (index === undefined) return { quantity, quantityMax, unit: null, food: tokens.slice(foodAt), asides };

@@ -11,7 +11,7 @@ const ADJECTIVES = ['describing', 'preparation', 'manner', 'size', 'fullness', '
 function opensPreparation(tokens: Tokens, index: number) {
   if (!tokens.is(index, 'preparation', 'manner') || tokens.is(index - 1, 'link', 'of', 'dash', 'slash'))
     return false;
-  const next = tokens.skip(index, 'preparation', 'manner', 'and', 'size');
+  const next = tokens.past(index, 'preparation', 'manner', 'and', 'size');
   return (
     tokens.is(next - 1, 'preparation', 'size') &&
     (!tokens.isWord(next) || tokens.is(next, 'link')) &&
@@ -35,7 +35,7 @@ function findListEnd(tokens: Tokens, comma: number) {
   const isList = tokens.is(end, 'or') || (tokens.is(end, 'and') && tokens.is(end - 1, 'comma'));
   // In "rice, brown or white" the choice is a note.
   const namesFoods =
-    tokens.skip(comma + 1, 'describing', 'size') < end &&
+    tokens.past(comma + 1, 'describing', 'size') < end &&
     !tokens.is(end + 1, 'opensNote') &&
     !tokens.isNumber(end + 1);
   return isList && namesFoods && tokens.at(comma).key === ',' ? end : undefined;
@@ -44,7 +44,7 @@ function findListEnd(tokens: Tokens, comma: number) {
 /** Whether a comma stands between two adjectives of the food: "crisp, sweet apples". */
 function joinsAdjectives(tokens: Tokens, comma: number) {
   if (!tokens.is(comma - 1, 'describing', 'size') && !tokens.isHyphen(comma - 2)) return false;
-  const noun = tokens.skip(comma + 1, 'describing', 'preparation', 'comma', 'and');
+  const noun = tokens.past(comma + 1, 'describing', 'preparation', 'comma', 'and');
   return (
     (noun > comma + 1 || tokens.isHyphen(noun + 1)) &&
     tokens.isWord(noun) &&
@@ -56,7 +56,7 @@ function opensNote(tokens: Tokens, index: number, amountStarts: Set<number>) {
   if (tokens.is(index, 'comma')) return !joinsAdjectives(tokens, index);
   if (tokens.is(index, 'dash')) return !tokens.isGlued(index) || !tokens.isGlued(index + 1);
   if (tokens.isHyphen(index - 1) || tokens.isHyphen(index + 1)) return false;
-  const amount = tokens.skip(index, 'or', 'and', 'about', 'leadsToAmount', 'into');
+  const amount = tokens.past(index, 'or', 'and', 'about', 'leadsToAmount', 'into');
   return (
     tokens.is(index, 'colon', 'optional', 'opensNote', 'plus') ||
     (amountStarts.has(amount) && (amount > index || !tokens.is(index - 1, 'of', 'part'))) ||
@@ -66,8 +66,8 @@ function opensNote(tokens: Tokens, index: number, amountStarts: Set<number>) {
 
 /** A span without the commas at its edges, or the brackets around it. */
 function trim(tokens: Tokens, [from, to]: Span): Span {
-  const start = tokens.skip(from, 'comma', 'colon', 'stop');
-  const end = Math.max(start, tokens.skipBack(to - 1, 'comma') + 1);
+  const start = tokens.past(from, 'comma', 'colon', 'stop');
+  const end = Math.max(start, tokens.backPast(to - 1, 'comma') + 1);
   const isWrapped = end > start && tokens.is(start, 'open') && tokens.closing(start) === end - 1;
   return isWrapped ? trim(tokens, [start + 1, end - 1]) : [start, end];
 }
@@ -91,7 +91,7 @@ function splitTail(tokens: Tokens, start: number, mentions: Mention[]): Span[] {
     const followsAmount = mentions.some(
       (mention) => mention.verdict !== 'fixed' && mention.from >= from && mention.from < index,
     );
-    if (tokens.skip(from, 'comma') === index || (next === tokens.length && !followsAmount)) {
+    if (tokens.past(from, 'comma') === index || (next === tokens.length && !followsAmount)) {
       spans.push([from, index], [index, next]);
       from = next;
     }
@@ -108,7 +108,7 @@ export function splitFoodAndNote(tokens: Tokens, mentions: Mention[], hasQuantit
   const lead = findLead(tokens, mentions, hasQuantity);
   const food: Span[] = [];
   const notes: Span[] = [lead];
-  let from = lead[1] > 0 ? tokens.skip(lead[1], 'colon', 'of') : 0;
+  let from = lead[1] > 0 ? tokens.past(lead[1], 'colon', 'of') : 0;
   let index = from;
   // Until a word names something, a comma only separates adjectives: "boneless, skinless thighs".
   let isNamed = false;
@@ -148,6 +148,6 @@ export function splitFoodAndNote(tokens: Tokens, mentions: Mention[], hasQuantit
   if (named.length === 0) return { food: [trim(tokens, [0, tokens.length])], notes: [] };
   // A cook who weighs looks for the second measure first.
   const isMeasure = ([start]: Span) =>
-    mentions.some(({ from, unit }) => isMeasuring(unit) && from === tokens.skip(start, 'about'));
+    mentions.some(({ from, unit }) => isMeasuring(unit) && from === tokens.past(start, 'about'));
   return { food: named, notes: filled(notes).sort((a, b) => Number(isMeasure(b)) - Number(isMeasure(a))) };
 }

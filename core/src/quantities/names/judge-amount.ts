@@ -20,7 +20,7 @@ const CLAUSE_LENGTH = 8;
 
 /** "cut into 8 wedges", "1 tsp salt per pound". */
 export function isOfOnePiece(tokens: Tokens, { from, after, unitAt }: Mention) {
-  const lead = tokens.skipBack(from - 1, 'about', 'size');
+  const lead = tokens.backPast(from - 1, 'about', 'size');
   const isCut =
     tokens.is(lead, 'cutInto') ||
     (tokens.is(lead, 'into') && (tokens.is(unitAt, 'portion') || !tokens.isWord(unitAt)));
@@ -35,7 +35,7 @@ export function isOfOnePiece(tokens: Tokens, { from, after, unitAt }: Mention) {
 
 function judgeCount({ tokens, unit, firstNote }: Named, mention: Mention): Verdict {
   const { from, after, quantity } = mention;
-  const lead = tokens.skipBack(from - 1, 'about');
+  const lead = tokens.backPast(from - 1, 'about');
   const saysAbout = lead < from - 1;
   const countsThings =
     !!mention.unit ||
@@ -67,7 +67,7 @@ function judgeBesideCount(
     if (tokens.is(lead, 'sizeLink')) return 'doubt';
     // "1 boneless 3 pound roast".
     if (after < firstNote && tokens.isWord(after) && !tokens.is(after, 'link', 'opensNote')) {
-      return tokens.skip(0, 'describing', 'size') === from ? 'fixed' : 'doubt';
+      return tokens.past(0, 'describing', 'size') === from ? 'fixed' : 'doubt';
     }
   }
   if (!unit && tokens.has(0, firstNote, 'vessel')) return 'doubt';
@@ -75,17 +75,17 @@ function judgeBesideCount(
     quantity === 1 && !tokens.isWord(after) && (isWeight(mention.unit) || unit?.kind === 'container');
   const pieceWeight = DICTIONARY.get(unit?.key ?? '')?.pieceWeight;
   // In "large (100 g) eggs" the food comes after the bracket.
-  const to = tokens.skip(0, 'size', 'describing') < firstNote ? firstNote : tokens.length;
+  const to = tokens.past(0, 'size', 'describing') < firstNote ? firstNote : tokens.length;
   return weighsAll(tokens, mention, { count: quantity, from: 0, to, pieceWeight }) ? 'scales' : 'doubt';
 }
 
 function judgeMeasure(name: Named, mention: Mention, before?: Mention): Verdict {
   const { tokens, unit } = name;
   const { from, after } = mention;
-  const lead = tokens.skipBack(from - 1, 'about', 'fullness', 'more', 'article');
+  const lead = tokens.backPast(from - 1, 'about', 'fullness', 'more', 'article');
   if (
-    tokens.is(tokens.skip(after, 'close'), 'total') ||
-    tokens.is(tokens.skipBack(lead, 'of', 'colon'), 'total')
+    tokens.is(tokens.past(after, 'close'), 'total') ||
+    tokens.is(tokens.backPast(lead, 'of', 'colon'), 'total')
   )
     return 'scales';
   // "or 1 can of beans (14 oz)".
@@ -99,7 +99,7 @@ function judgeMeasure(name: Named, mention: Mention, before?: Mention): Verdict 
 function hidesAmount({ tokens, quantity, unit }: Named, size: Mention, before?: Mention) {
   // "3 cups sauce (700 ml jar)": one jar is enough only for these servings.
   if (isMeasuring(unit)) {
-    const isCounted = before?.after === tokens.skip(size.after, 'close');
+    const isCounted = before?.after === tokens.past(size.after, 'close');
     return isPackSize(tokens, size) && !isCounted && !tokens.is(size.from - 1, 'leadsToAmount');
   }
   // "Three 8-ounce (680 g) packs": the second measure is of all three.

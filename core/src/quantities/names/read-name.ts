@@ -14,7 +14,7 @@ export interface ReadName extends ReadText {
 
 /** Whether a line with no quantity opens with an amount all the same: "Small bunch of dill", "14-oz can beans". */
 function impliesOne(tokens: Tokens, [first]: Mention[]) {
-  const unit = readImpliedOne(tokens, tokens.skip(0, 'article'))?.unit;
+  const unit = readImpliedOne(tokens, tokens.past(0, 'article'))?.unit;
   const opensWithSize =
     first?.from === 0 &&
     (!!first.unit || /^["”″x×]$/.test(tokens.at(first.next).key)) &&

@@ -7,7 +7,7 @@ import { judgeShare, mayBePortion, type Step, type StepAmount } from './step-amo
 /** "a 2 litre dish", "a pot (6 quarts)", "¼ cup measure", "a 4 lb chicken", "into 60 g". */
 function isSizeOfThing({ tokens, language }: Step, amount: StepAmount) {
   const { after, end, quantity, isAllOfIt, named } = amount;
-  const lead = tokens.skipBack(amount.lead, 'size');
+  const lead = tokens.backPast(amount.lead, 'size');
   if (tokens.is(after, 'of')) return false;
   if (language === 'english' && tokens.is(lead, 'article') && quantity >= 1) return true;
   if (isAllOfIt) return tokens.is(after, 'vessel');

@@ -23,12 +23,12 @@ export function surroundingsOf(tokens: Tokens, { from, after }: Mention) {
   // A comma or "and" before another amount only goes on with a list.
   const endsClause = (index: number) =>
     opensAction(index) ||
-    (tokens.is(index, 'comma', 'and') && !tokens.isNumber(tokens.skip(index, 'comma', 'and')));
+    (tokens.is(index, 'comma', 'and') && !tokens.isNumber(tokens.past(index, 'comma', 'and')));
 
   // "2 minutes per side" says nothing about amounts.
   const isEach = (index: number) =>
     tokens.is(index, 'each') &&
-    !tokens.is(tokens.skipBack(index - 1, 'link'), 'notAnAmount') &&
+    !tokens.is(tokens.backPast(index - 1, 'link'), 'notAnAmount') &&
     !isMeasuring(tokens.at(index - 1).unit);
   const saysEach = (start: number, end: number) => tokens.find(start, end, isEach) < end;
   const [sentenceStart, sentenceEnd] = [startOf(endsSentence), endOf(endsSentence)];

@@ -31,16 +31,16 @@ const BRACKET_LENGTH = 12;
 
 /** The position past "each," or a bracket, where the food of an amount is named. */
 function startOfFood(tokens: Tokens, after: number) {
-  if (tokens.at(after).key === 'each') return tokens.skip(after + 1, 'comma', 'colon');
+  if (tokens.at(after).key === 'each') return tokens.past(after + 1, 'comma', 'colon');
   if (!tokens.is(after, 'open')) return after;
   const close = tokens.find(after, after + BRACKET_LENGTH, (index) => tokens.is(index, 'close'));
-  return tokens.skip(close, 'close');
+  return tokens.past(close, 'close');
 }
 
 export function placeInStep({ tokens, pantry }: Step, mention: Mention): StepAmount {
   const start = startOfFood(tokens, mention.after);
   const end = phraseEnd(tokens, start);
-  const lead = tokens.skipBack(mention.from - 1, 'about');
+  const lead = tokens.backPast(mention.from - 1, 'about');
   let named = pantry.namedIn(tokens, start, end);
   // In "the rice (1 cup)" the food comes first.
   if (named.length === 0 && tokens.is(lead, 'open')) named = pantry.namedIn(tokens, lead - 2, lead);

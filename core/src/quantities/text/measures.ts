@@ -41,7 +41,7 @@ function readSimpleMeasure(tokens: Tokens, from: number, locale?: string): Measu
   if (!count) return undefined;
   let afterCount = count.next;
   // "half a cup", "½ of an onion".
-  const article = tokens.skip(afterCount, 'of');
+  const article = tokens.past(afterCount, 'of');
   if (count.quantity < 1 && tokens.is(article, 'article') && !tokens.isNumber(article + 1))
     afterCount = article + 1;
   const index = tokens.is(afterCount, 'dash') ? afterCount + 1 : skipAdjectives(tokens, afterCount);
@@ -85,13 +85,13 @@ export const isHyphenated = (tokens: Tokens, { afterCount, unit }: Measure) =>
 export function readEquivalents(tokens: Tokens, first: Measure, locale?: string) {
   const isLength = first.unit?.kind === 'length';
   const readOne = (from: number) => {
-    const measure = readMeasure(tokens, tokens.skip(from, 'about', 'fullness'), locale);
+    const measure = readMeasure(tokens, tokens.past(from, 'about', 'fullness'), locale);
     return measure?.unit && (measure.unit.kind === 'length') === isLength ? measure : undefined;
   };
   const readBracket = (open: number) => {
     const inside: Measure[] = [];
     let index = open + 1;
-    for (let one; (one = readOne(tokens.skip(index, 'slash', 'range', 'dash', 'comma'))); index = one.next)
+    for (let one; (one = readOne(tokens.past(index, 'slash', 'range', 'dash', 'comma'))); index = one.next)
       inside.push(one);
     return inside.length > 0 && tokens.is(index, 'close') ? { inside, next: index + 1 } : undefined;
   };

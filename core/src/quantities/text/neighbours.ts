@@ -33,21 +33,21 @@ function isNoAmount(tokens: Tokens, { from, next, unit }: Mention, before?: Ment
     before.after === from - 1 &&
     tokens.is(from - 1, 'colon', 'times', 'dash', 'slash');
   const isNamed =
-    tokens.is(tokens.skipBack(from - 1, 'colon', 'open'), 'label') ||
-    tokens.is(skipAdjectives(tokens, tokens.skip(next, 'dash')), 'notAnAmount') ||
+    tokens.is(tokens.backPast(from - 1, 'colon', 'open'), 'label') ||
+    tokens.is(skipAdjectives(tokens, tokens.past(next, 'dash')), 'notAnAmount') ||
     /^0\d/.test(tokens.at(from).text);
   return isPartOfWord || isRatio || isListNumber || goesOn || isNamed;
 }
 
 /** "⅓ of the dough". */
 const isProportion = (tokens: Tokens, { unit, quantity, quantityMax, next }: Mention) =>
-  !unit && (quantityMax ?? quantity) < 1 && tokens.is(tokens.skip(next, 'of'), 'definite');
+  !unit && (quantityMax ?? quantity) < 1 && tokens.is(tokens.past(next, 'of'), 'definite');
 
 /** "150 g each" and "¼ cup at a time", but not "¼ tsp each of salt and pepper". */
 function isOfEach(tokens: Tokens, { after, unit }: Mention) {
-  const index = tokens.skip(after, 'close', 'open', 'size');
+  const index = tokens.past(after, 'close', 'open', 'size');
   if (tokens.at(index).key !== 'each') return tokens.is(index, 'each', 'atATime');
-  const word = tokens.skip(index + 1, 'colon', unit?.key === 'tsp' ? 'comma' : 'colon');
+  const word = tokens.past(index + 1, 'colon', unit?.key === 'tsp' ? 'comma' : 'colon');
   return (
     index > after || !tokens.isWord(word) || tokens.is(word, 'link', 'manner', 'preparation', 'opensNote')
   );
@@ -55,7 +55,7 @@ function isOfEach(tokens: Tokens, { after, unit }: Mention) {
 
 /** "400 g tin". */
 export const isPackSize = (tokens: Tokens, { after, measures }: Mention) =>
-  tokens.at(skipAdjectives(tokens, tokens.skip(after, 'close'))).unit?.kind === 'container' &&
+  tokens.at(skipAdjectives(tokens, tokens.past(after, 'close'))).unit?.kind === 'container' &&
   measures.some(({ unit }) => isOnLabels(unit));
 
 /** "14-ounce", "400 g tin", "1 tbsp pieces". Some sites write "½-cup sugar" for an amount. */
@@ -80,7 +80,7 @@ export function settle(tokens: Tokens, mention: Mention, before?: Mention): Verd
 
 /** A count with the size of each thing after it: "2 x 400 g", "4 (6 oz)". */
 function settleCountAndSize(tokens: Tokens, count: Mention, size: Mention) {
-  const word = tokens.skip(size.after, 'close');
+  const word = tokens.past(size.after, 'close');
   const isLength = size.unit?.kind === 'length';
   const isBracketed = tokens.is(count.next, 'open');
   const isClear =
@@ -109,7 +109,7 @@ export function settlePair(tokens: Tokens, first: Mention, second: Mention) {
     const isJoined = second.from === first.after + 1 && tokens.is(first.after, 'plus', 'minus');
     if (isJoined && isMeasuring(second.unit))
       Object.assign(first, { after: second.after, verdict: second.verdict });
-  } else if (hasUnit && tokens.skip(first.next, 'times', 'open', 'dash', 'about') === second.from) {
+  } else if (hasUnit && tokens.past(first.next, 'times', 'open', 'dash', 'about') === second.from) {
     settleCountAndSize(tokens, first, second);
   } else if (isLinked(tokens, first, second)) {
     const isDimension = tokens.is(first.next, 'times') && (!second.unit || second.unit.key === 'sheet');

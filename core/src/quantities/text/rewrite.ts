@@ -28,7 +28,7 @@ function scaleMeasure(tokens: Tokens, measure: Measure, ratio: number, locale: s
   const { from, unit, unitAt, afterCount, smallUnitAt } = measure;
   const isDecimal = isWeight(unit) && /[.,]/.test(tokens.at(from).text);
   const style = { unit, isDecimal, isPoundsAndOunces: smallUnitAt !== undefined && unit?.key === 'lb' };
-  const adjectives = unit ? tokens.slice(tokens.skip(afterCount, 'dash'), unitAt) : '';
+  const adjectives = unit ? tokens.slice(tokens.past(afterCount, 'dash'), unitAt) : '';
 
   const numberOf = (part: Part) =>
     (isDecimal ? decimalFigure(part.count, locale) : measuredFigure(part.count, part.unit, locale)).text;

@@ -125,14 +125,14 @@ export class Tokens {
   }
 
   /** The first position from here on that has none of the roles. */
-  skip(from: number, ...roles: Role[]) {
+  past(from: number, ...roles: Role[]) {
     let index = from;
     while (this.is(index, ...roles)) index++;
     return index;
   }
 
-  /** Like `skip`, towards the start. */
-  skipBack(from: number, ...roles: Role[]) {
+  /** Like `past`, towards the start. */
+  backPast(from: number, ...roles: Role[]) {
     let index = from;
     while (this.is(index, ...roles)) index--;
     return index;
