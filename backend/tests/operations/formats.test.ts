@@ -14,7 +14,9 @@ import { SECRET_KEY } from '../support/databases';
 import { freshDeployment, namesOn } from '../support/deployment';
 import { readPhoto } from '../support/recipes';
 
-const FIXTURE = readFileSync(new URL('format-1.sql', import.meta.url), 'utf8');
+const FORMATS = [1, 2];
+const fixtureOf = (format) => readFileSync(new URL(`format-${format}.sql`, import.meta.url), 'utf8');
+const FIXTURE = fixtureOf(1);
 const WRITTEN_AT = Date.parse('2027-01-01T12:00:00Z');
 
 const rowsOf = async (db, query) => (await sql.raw(query).execute(db)).rows;
@@ -27,10 +29,10 @@ async function openFixture(fixture = FIXTURE) {
   return database;
 }
 
-test('a database of format 1 ends up with the tables of a new one', async () => {
+test.each(FORMATS)('a database of format %i ends up with the tables of a new one', async (format) => {
   const tablesOf = ({ db }) => rowsOf(db, 'select name, sql from sqlite_master order by name');
   const fresh = await (await freshDeployment(null)).withDatabase(tablesOf);
-  const database = await openFixture();
+  const database = await openFixture(fixtureOf(format));
   expect(await tablesOf(database), 'A released migration never changes; add another').toEqual(fresh);
   expect(await rowsOf(database.db, 'pragma foreign_key_check')).toEqual([]);
 });
@@ -47,8 +49,8 @@ test('a recipe of format 1 with invisible texts keeps to the rules, so it can be
   expect(rows.map(({ json }) => recipeContentSchema.parse(JSON.parse(json)))).toMatchObject([mended, mended]);
 });
 
-test('a database of format 1 opens whole', async () => {
-  const database = await openFixture();
+test.each(FORMATS)('a database of format %i opens whole', async (format) => {
+  const database = await openFixture(fixtureOf(format));
   const app = await buildApp({ database, secretKey: SECRET_KEY, now: () => WRITTEN_AT });
   onTestFinished(() => app.close());
   const [{ id: userId }] = await rowsOf(database.db, `select id from users where email = 'cook@example.com'`);
