@@ -44,7 +44,7 @@ function quoted(text: string) {
   return `“${start}${start === text ? '' : '…'}”`;
 }
 
-export const leftOut = (texts: string[], noun: string) =>
+export const describeLeftOut = (texts: string[], noun: string) =>
   `Left out: ${countOf(texts.length, noun)}, from ${quoted(texts[0] ?? '')} on.`;
 
 /** Without what a database cannot store. */
@@ -73,7 +73,7 @@ function fitServings(written: string | undefined, notes: string[]) {
 
 function fitRows(rows: Row[], notes: string[]) {
   const over = rows.slice(LIMITS.ingredientsPerRecipe).map(({ name }) => name);
-  if (over.length > 0) notes.push(`${TOO_MANY_INGREDIENTS}. ${leftOut(over, 'line')}`);
+  if (over.length > 0) notes.push(`${TOO_MANY_INGREDIENTS}. ${describeLeftOut(over, 'line')}`);
   return rows.slice(0, LIMITS.ingredientsPerRecipe).map((row, index) => ({
     ...row,
     name: fitText(row.name, LIMITS.itemNameLength, `Ingredient ${index + 1}`, notes),
@@ -98,7 +98,7 @@ function fitSteps(found: FoundRecipe['steps'], notes: string[]) {
     }
   }
   if (joined > 0) notes.push(`${TOO_MANY_STEPS}, so the last one holds ${formatLimit(joined)} more.`);
-  if (over.length > 0) notes.push(`${TOO_MANY_STEPS}. ${leftOut(over, 'step')}`);
+  if (over.length > 0) notes.push(`${TOO_MANY_STEPS}. ${describeLeftOut(over, 'step')}`);
   return steps;
 }
 
@@ -108,7 +108,7 @@ function fitLabels(found: string[], notes: string[]) {
   const labels = uniqueLabels(written.filter(isLabel));
   const over = [...written.filter((label) => !isLabel(label)), ...labels.slice(LIMITS.labelsPerRecipe)];
   const rule = `A recipe can have ${LIMITS.labelsPerRecipe} labels of up to ${LIMITS.labelLength} characters`;
-  if (over.length > 0) notes.push(`${rule}. ${leftOut(over, 'label')}`);
+  if (over.length > 0) notes.push(`${rule}. ${describeLeftOut(over, 'label')}`);
   return labels.slice(0, LIMITS.labelsPerRecipe);
 }
 

@@ -1,5 +1,5 @@
 export * from '../api/importing';
-export { fitRecipe, type FittedRecipe, type FoundRecipe } from './found-recipe';
+export { describeLeftOut, fitRecipe, type FittedRecipe, type FoundRecipe } from './found-recipe';
 export { readRecipeText } from './read-text';
 export { splitSteps } from './split-steps';
 export { recipeAsText } from './write-text';

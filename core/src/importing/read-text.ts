@@ -1,5 +1,5 @@
 import { parseIngredientLine, parseIngredientLines } from '../quantities';
-import { leftOut, type FoundRecipe } from './found-recipe';
+import { describeLeftOut, type FoundRecipe } from './found-recipe';
 import { endsSentence, isRule, toLines, withoutMarkup } from './lines';
 import { numberOf, splitSteps } from './split-steps';
 import { anyOf, COOKING_VERBS, FACT_WORDS, LABEL_WORDS, SECTION_WORDS } from './words';
@@ -121,6 +121,6 @@ export function readRecipeText(text: string, locale: string): FoundRecipe | unde
     steps: [...splitSteps(steps.join('\n')), ...(notes ? [`Notes: ${notes}`] : [])].map((step) => ({
       text: step,
     })),
-    notes: unused.length > 0 ? [`Neither an ingredient nor a step. ${leftOut(unused, 'line')}`] : [],
+    notes: unused.length > 0 ? [`Neither an ingredient nor a step. ${describeLeftOut(unused, 'line')}`] : [],
   };
 }

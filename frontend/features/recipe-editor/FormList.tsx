@@ -1,11 +1,10 @@
 import {
-  countOf,
+  describeLeftOut,
   isOnlyAnAddress,
   LIMITS,
   TOO_MANY_INGREDIENTS,
   TOO_MANY_STEPS,
 } from '@shared-recipe-shopping/core';
-import truncate from 'lodash/truncate';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
@@ -154,10 +153,9 @@ function ImportOffer({ address, onLeave }: { address: string; onLeave(): void })
   );
 }
 
-function LeftOutNotice({ count, first, onDismiss }: LeftOut & { onDismiss(): void }) {
-  const lines = `${countOf(count, 'pasted line')}, from “${truncate(first, { length: 40 })}” on`;
+function LeftOutNotice({ names, onDismiss }: LeftOut & { onDismiss(): void }) {
   return (
-    <Notice danger message={`${TOO_MANY_INGREDIENTS}. Left out: ${lines}.`}>
+    <Notice danger message={`${TOO_MANY_INGREDIENTS}. ${describeLeftOut(names, 'pasted line')}`}>
       <IconButton icon="close" label="Dismiss" color={colors.danger} onPress={onDismiss} />
     </Notice>
   );

@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import { Button } from '@/ui/Button';
 import { MoveDialog } from '@/ui/MoveDialog';
 import type { FormRow, MovableRow } from './form-rows';
@@ -17,7 +16,7 @@ interface Props {
 export function RowMenu({ row, rows, actions, onMove, onDismiss }: Props) {
   return (
     <MoveDialog<FormRow>
-      title={`${upperFirst(row.kind)} ${row.number}`}
+      title={`${row.kind === 'step' ? 'Step' : 'Ingredient'} ${row.number}`}
       rows={rows.filter(({ kind }) => kind === row.kind)}
       row={row}
       onMove={onMove}

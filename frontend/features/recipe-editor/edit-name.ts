@@ -16,8 +16,8 @@ export interface NameEdit {
   drafts: IngredientDraft[];
   /** The row that should take the focus. */
   focusId?: string;
-  /** Pasted lines that the recipe had no room for. */
-  leftOut?: { count: number; first: string };
+  /** The names of pasted lines that the recipe had no room for. */
+  leftOut?: string[];
 }
 
 /** Reads the row's name, and goes on to an empty row under it. */
@@ -46,10 +46,9 @@ function pasteRows(
     .slice(0, room)
     // The field that was pasted into stays, and keeps the focus.
     .map((line, place) => toIngredientDraft(line, place === 0 && !before.includes(row) ? row.id : newId()));
-  const firstLeftOut = lines[room];
   return {
     drafts: [...before, ...pasted, ...after],
-    leftOut: firstLeftOut && { count: lines.length - room, first: firstLeftOut.name },
+    leftOut: lines.length > room ? lines.slice(room).map(({ name }) => name) : undefined,
   };
 }
 

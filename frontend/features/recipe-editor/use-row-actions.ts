@@ -8,7 +8,10 @@ import { replacing, without } from './row-edits';
 
 export type FormRows = Pick<RecipeForm, 'ingredients' | 'steps'>;
 
-export type LeftOut = NonNullable<NameEdit['leftOut']> & { rowId: string };
+export interface LeftOut {
+  names: string[];
+  rowId: string;
+}
 
 interface Editor extends FormRows {
   onChange(changes: Partial<FormRows>): void;
@@ -30,7 +33,7 @@ function rowActions(editor: Editor) {
     const { drafts, focusId, leftOut } = edit(ingredients, row);
     change({ ingredients: drafts });
     if (focusId) onFocus({ rowId: focusId, field: 'name' });
-    if (leftOut) onLeftOut({ ...leftOut, rowId });
+    if (leftOut) onLeftOut({ names: leftOut, rowId });
   }
 
   return {

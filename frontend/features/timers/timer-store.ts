@@ -1,4 +1,3 @@
-import unionBy from 'lodash/unionBy';
 import { create } from 'zustand';
 import { reportError } from '@/device/crash-reports';
 import { newId } from '@/device/ids';
@@ -88,12 +87,17 @@ export function republishTimers() {
   void endOrphans((id) => allTimers().some((timer) => timer.id === id));
 }
 
+const withStored = (stored: Timer[]) => [
+  ...allTimers(),
+  ...stored.filter(({ id }) => !allTimers().some((timer) => timer.id === id)),
+];
+
 /** At launch. */
 export async function restoreTimers() {
   try {
     const stored = await loadTimers();
-    const startedMeanwhile = allTimers();
-    if (startedMeanwhile.length) await commit(unionBy(startedMeanwhile, stored, 'id'));
+    const wereStartedMeanwhile = allTimers().length > 0;
+    if (wereStartedMeanwhile) await commit(withStored(stored));
     else useTimerStore.setState({ timers: stored });
   } catch (error) {
     reportError(error);
@@ -108,7 +112,7 @@ export async function forgetTimers() {
   // Its Undo would bring a timer back.
   hideToast();
   const stored = await loadTimers().catch(() => []);
-  const timers = unionBy(allTimers(), stored, 'id').map(cancelled);
+  const timers = withStored(stored).map(cancelled);
   await Promise.all([commit(timers), ...timers.map(publish)]);
 }
 

@@ -1,5 +1,4 @@
 import { DAY, MINUTE, SECOND } from '@shared-recipe-shopping/core';
-import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
 // iOS keeps 64 pending alerts for an app, and some Android phones show 24 notifications.
@@ -29,10 +28,7 @@ export const isTicking = (timer: Timer): timer is Timer & { endsAt: number } =>
 export const isUnfinished = ({ state }: Timer) => state === 'running' || state === 'paused';
 
 export const lastToFinish = (timers: Timer[]) =>
-  maxBy(
-    timers.filter(({ state }) => state === 'done'),
-    'endsAt',
-  );
+  timers.filter(({ state }) => state === 'done').sort((a, b) => (b.endsAt ?? 0) - (a.endsAt ?? 0))[0];
 
 export const secondsLeft = (timer: Timer, now: number) =>
   isTicking(timer) ? Math.max(0, Math.ceil((timer.endsAt - now) / SECOND)) : timer.remainingSec;
