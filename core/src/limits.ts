@@ -29,6 +29,7 @@ export const LIMITS = {
   socketsPerUser: 50,
 
   importedTextLength: 100_000,
+  importedLines: 1_000,
   pageBytes: 5 * 1024 * 1024,
   pageRedirects: 5,
   pageSeconds: 10,

@@ -98,6 +98,12 @@ describe('a file', () => {
     ['no recipe', '<html><p>Hello</p>', 'no_recipe'],
     ['broken JSON', '{"name": ', 'invalid'],
     ['too many bytes', Buffer.alloc(LIMITS.pageBytes + 1, ' '), 'too_large'],
+    ['too many lines', '1 egg\n'.repeat(1001), 'invalid'],
+    [
+      'too many ingredients',
+      JSON.stringify({ ...RECIPE, recipeIngredient: Array(1001).fill('1 egg') }),
+      'too_large',
+    ],
     ['endless nesting', '<div>'.repeat(500_000), 'too_large'],
     ['endless references', JSON.stringify({ ...RECIPE, recipeInstructions: selfReferring }), 'too_large'],
   ])('with %s is refused', async (_, content, code) => {

@@ -1,9 +1,16 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits';
+import { formatLimit, LIMITS } from '../limits';
+import { LINE_BREAK } from '../quantities';
 import { optionalText } from './fields';
 import { LONGEST_ADDRESS, recipeContentSchema } from './recipes';
 
-export const importedTextField = optionalText('The text', LIMITS.importedTextLength);
+/** Each line is read as an ingredient might be, so their number bounds the work. */
+export const hasTooManyLines = (text: string) => text.split(LINE_BREAK).length > LIMITS.importedLines;
+
+export const importedTextField = optionalText('The text', LIMITS.importedTextLength).refine(
+  (text) => !hasTooManyLines(text),
+  `The text can have at most ${formatLimit(LIMITS.importedLines)} lines`,
+);
 
 /** Whether a paste is a page's address, with or without its scheme, and nothing else. */
 export const isOnlyAnAddress = (text: string) =>

@@ -1,6 +1,7 @@
 import {
   EXACT,
   exactRecipeSchema,
+  hasTooManyLines,
   LIMITS,
   parseIngredientLines,
   splitSteps,
@@ -18,6 +19,8 @@ export interface FoundWithPhoto extends FoundRecipe {
 
 const DEEPEST = 12;
 const MOST_VALUES = 20_000;
+
+const tooLong = () => new ApiError(413, 'too_large', 'That recipe is too long to import');
 
 const isThing = (value: unknown): value is Thing =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -62,13 +65,15 @@ class RecipeReader {
       this.recipe;
     const [title = ''] = await this.texts(name ?? headline);
     const lines = await this.texts(recipeIngredient ?? ingredients);
+    // One text is the whole list; in a list of texts, a line break is only the page's layout.
+    const list = lines.length === 1 ? lines.join('') : lines.map(oneLine).join('\n');
+    if (hasTooManyLines(list)) throw tooLong();
     const yields = await this.texts(recipeYield ?? this.recipe.yield);
     const steps = await this.steps(recipeInstructions);
     return {
       title: oneLine(title),
       yield: yields.find((text) => /\d/.test(text)) ?? yields[0],
-      // One text is the whole list; in a list of texts, a line break is only the page's layout.
-      rows: parseIngredientLines(lines.length === 1 ? lines.join('') : lines.map(oneLine).join('\n'), 'en'),
+      rows: parseIngredientLines(list, 'en'),
       steps: steps.map((text) => ({ text })),
       labels: (await this.texts(recipeCategory)).flatMap((text) => text.split(',')),
       sourceUrl: this.address(this.recipe.url ?? this.recipe.mainEntityOfPage),
@@ -87,8 +92,7 @@ class RecipeReader {
             ? (this.byId.get(value['@id']) ?? value)
             : value;
       this.lengthLeft -= typeof read === 'string' ? read.length : 0;
-      if (this.lengthLeft < 0 || --this.valuesLeft < 0)
-        throw new ApiError(413, 'too_large', 'That recipe is too long to import');
+      if (this.lengthLeft < 0 || --this.valuesLeft < 0) throw tooLong();
       return read as unknown;
     });
   }

@@ -16,11 +16,9 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock('@/modules/jpeg-on-white', () => ({
-  JpegOnWhiteModule: jest
-    .requireActual('react-native')
-    .Platform.select({
-      android: { encode: async ({ width }, quality) => `on white ${width} at ${quality}` },
-    }),
+  JpegOnWhiteModule: jest.requireActual('react-native').Platform.select({
+    android: { encode: async ({ width }, quality) => `on white ${width} at ${quality}` },
+  }),
 }));
 jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
 jest.mock('@/device/server-address', () => ({ serverOrigin: () => 'https://home.example' }));
