@@ -27,6 +27,7 @@ async function readRecipesIn(data: unknown, most: number) {
 }
 
 const hasContent = ({ rows, steps }: FoundWithPhoto) => rows.length + steps.length > 0;
+const isWhole = ({ rows, steps }: FoundWithPhoto) => rows.length > 0 && steps.length > 0;
 
 /** Pages often write their JSON by hand, with raw line breaks in texts or a comma too many. */
 async function readScripts(page: Document) {
@@ -53,10 +54,9 @@ async function readScripts(page: Document) {
 function withoutRepeats(found: FoundWithPhoto[]) {
   const recipes: FoundWithPhoto[] = [];
   for (const recipe of found) {
-    const isWhole = recipe.rows.length > 0 && recipe.steps.length > 0 && recipe.title !== '';
     const twin =
       recipes.find(({ title }) => toNameKey(title) === toNameKey(recipe.title)) ??
-      (isWhole ? undefined : recipes[0]);
+      (isWhole(recipe) && recipe.title ? undefined : recipes[0]);
     if (!twin) recipes.push(recipe);
     if (twin?.rows.length === 0) twin.rows = recipe.rows;
     if (twin?.steps.length === 0) twin.steps = recipe.steps;
@@ -69,18 +69,17 @@ export async function readPage(html: string) {
   const page = await parseHtml(html);
   const meta = (property: string) =>
     findAll(({ attribs }) => attribs.property === property, page.children)[0]?.attribs.content;
-  const described = (await readRecipesIn(await readScripts(page), Infinity)).filter(hasContent);
-  const marked = (await readRecipesIn(readMicrodata(page), MOST_RECIPES_ON_A_PAGE)).filter(hasContent);
+  const read = async (data: unknown) =>
+    (await readRecipesIn(data, MOST_RECIPES_ON_A_PAGE)).filter(hasContent);
+  const found = await read(await readScripts(page));
+  if (!found.some(isWhole)) found.push(...(await read(readMicrodata(page))));
   const [title, sourceUrl, photoAddress] = ['og:title', 'og:url', 'og:image'].map(meta);
-  const isWhole = described.some(({ rows, steps }) => rows.length > 0 && steps.length > 0);
-  return withoutRepeats([...described, ...(isWhole ? [] : marked)].slice(0, MOST_RECIPES_ON_A_PAGE)).map(
-    (recipe) => ({
-      ...recipe,
-      title: recipe.title || (title ?? ''),
-      sourceUrl: sourceUrl ?? recipe.sourceUrl,
-      photoAddress: recipe.photoAddress ?? photoAddress,
-    }),
-  );
+  return withoutRepeats(found).map((recipe) => ({
+    ...recipe,
+    title: recipe.title || (title ?? ''),
+    sourceUrl: sourceUrl ?? recipe.sourceUrl,
+    photoAddress: recipe.photoAddress ?? photoAddress,
+  }));
 }
 
 export async function readJson(json: string) {
