@@ -75,7 +75,7 @@ function sortLines(text: string) {
   const facts: Pick<FoundRecipe, 'yield' | 'sourceUrl' | 'labels'> = { labels: [] };
   let section: Section = 'top';
   for (const line of toLines(text)) {
-    const plain = line.length > LONGEST_FACT ? '' : withoutMarkup(line);
+    const plain = line.length > LONGEST_FACT ? '' : withoutMarkup(line).replace(/^[^\p{L}\d]+/u, '');
     const start = sectionStart(line);
     const [address, labels] = [ADDRESS.exec(line)?.[1], LABELS.exec(line)?.[1]];
     const made = section === 'top' || !facts.yield ? findYield(start?.remark ?? plain) : undefined;

@@ -28,6 +28,10 @@ describe('a whole recipe', () => {
     ['with no blank line', `Rye scones (serves 6)\n${ROWS}\n${METHOD}`],
     ['with only its steps named', `Rye scones\nMakes 6 scones\n${ROWS}\nDirections:\n${METHOD}`],
     ['in Markdown', `# Rye scones\n\n**Yield:** 6-8\n\n## Ingredients\n\n${ROWS}\n\n## Steps\n\n${METHOD}`],
+    [
+      'with pictures before its facts',
+      `Rye scones\n- 🍽️ Servings: 6\n\n🛒 Ingredients\n${ROWS}\n\n${METHOD}`,
+    ],
     ['in German sections', `Rye scones\nZutaten für 6 Personen:\n${ROWS}\nZubereitung\n${METHOD}`],
     [
       'with a number above each step',

@@ -86,6 +86,9 @@ describe('a doubled step', () => {
     'Add between 2 and 3 cups of water.',
     'Unire 1 e ½ cucchiaio di olio.',
     'Добавить 200 г муки.',
+    'Season with salt and mace, ½ tsp each.',
+    'Season with mace and pepper, ½ tsp each.',
+    'Season to taste; a teaspoon (6 g) will do.',
   ])('marks "%s"', (text) => {
     expect(step(text)).toEqual({ text, segments: [{ text }], hasUnscaled: true });
   });

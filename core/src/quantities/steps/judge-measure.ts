@@ -50,8 +50,9 @@ export function judgeMeasure(step: Step, amount: StepAmount, before?: Mention): 
   const { tokens } = step;
   const { from, lead, after, end, unit, named, isAllOfIt } = amount;
   if (isSizeOfThing(step, amount) || tokens.is(lead, 'inBatches')) return 'fixed';
-  // "Make yourself a cup of tea".
-  if (tokens.is(from, 'article') && named.length === 0 && !tokens.is(end - 1, 'staple')) return 'fixed';
+  // "Make yourself a cup of tea" is no amount, but "a teaspoon (6 g)" may be one.
+  if (tokens.is(from, 'article') && named.length === 0 && !tokens.is(end - 1, 'staple'))
+    return tokens.is(amount.unitAt + 1, 'open') ? 'doubt' : 'fixed';
   // "balls of about 30 g".
   const isLinkedSize = tokens.is(lead, 'sizeLink', 'of') && isOnLabels(unit) && !tokens.is(lead - 1, 'total');
   if (isLinkedSize && !isAllOfIt) return 'doubt';

@@ -1,5 +1,5 @@
 import type { Row } from '../scale';
-import { findMentions, type ReadText } from '../text/mentions';
+import { findMentions, type Mention, type ReadText } from '../text/mentions';
 import { Tokens } from '../text/tokens';
 import { isMeasuring } from '../units';
 import { judgeCount } from './judge-count';
@@ -19,6 +19,14 @@ function languageOf(tokens: Tokens): Step['language'] {
   return other > english ? 'other' : english > 0 ? 'english' : 'unknown';
 }
 
+/** In "salt and mace, ½ tsp each" the amount is of each food, and not for each piece. */
+function mayBeOfEachFood({ tokens, pantry }: Step, { from, after, unit }: Mention) {
+  const lead = tokens.backPast(from - 1, 'about', 'comma', 'open');
+  const isFood = tokens.is(lead, 'staple') || pantry.namedIn(tokens, lead, lead + 1).length > 0;
+  const endsList = isFood && tokens.has(lead - 3, lead, 'and');
+  return endsList && isMeasuring(unit) && tokens.at(after).key === 'each';
+}
+
 function read(text: string, pantry: Pantry): ReadText {
   const tokens = new Tokens(text);
   let repeatAt = tokens.length;
@@ -28,6 +36,7 @@ function read(text: string, pantry: Pantry): ReadText {
   for (const [index, mention] of mentions.entries()) {
     const judge = isMeasuring(mention.unit) ? judgeMeasure : judgeCount;
     mention.verdict ??= judge(step, placeInStep(step, mention), mentions[index - 1]);
+    if (mention.verdict === 'fixed' && mayBeOfEachFood(step, mention)) mention.verdict = 'doubt';
   }
   return { tokens, mentions, hasDoubt: mentions.some(({ verdict }) => verdict === 'doubt') };
 }
