@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -27,6 +28,8 @@ const PROJECTS_BY_MODE = {
 export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': fileURLToPath(new URL('frontend', import.meta.url)) } },
   test: {
+    // These tests mostly wait for servers, and the default leaves a machine with two cores a single worker.
+    maxWorkers: Math.max(3, availableParallelism() - 1),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // The default second is too short for a busy machine. A pass takes only as long as it needs.

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const platform = (name) => ({
   displayName: name,
   preset: `jest-expo/${name}`,
@@ -16,4 +18,8 @@ const platform = (name) => ({
   ],
 });
 
-module.exports = { projects: [platform('ios'), platform('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [platform('ios'), platform('android')],
+  testTimeout: 60_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+};
