@@ -11,6 +11,8 @@ const UNUSED = [
   { from: /react-native-paper/, name: /vector-icons/ },
   { from: /zod.v4.\w+.(index|external)\.js$/, name: /locales|compile|serialize|from-json-schema/ },
   { from: /react-native-gesture-handler/, name: /web_hammer/ },
+  // The zip reader's workers for Node, which Metro cannot resolve.
+  { from: /unzipit/, name: /^node:/ },
 ];
 
 // The web app is downloaded, so it leaves out more. To use one of these parts, take its line away.
