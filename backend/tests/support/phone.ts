@@ -33,7 +33,8 @@ export async function startPhone(url, { user, token }, home) {
   await sync.directory.refresh();
   sync.switchTo(home.id);
 
-  const rows = () => sync.collection(home.id, 'items').rows;
+  // A device holds its rows in no order; the screen sorts them.
+  const rows = () => sync.collection(home.id, 'items').rows.toSorted((a, b) => a.position - b.position);
   const whenLive = () =>
     eventually(() => {
       const { socketDown, readFailed } = sync.state.getState();
