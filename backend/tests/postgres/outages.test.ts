@@ -71,7 +71,8 @@ test('phones catch up after the LISTEN connection goes silent', async () => {
   link.silenceThoseThatSent('listen ');
   await add('Missed');
   await expectPhoneToCatchUp(['Missed']);
-  expect(server.output()).toContain('Live updates are paused');
+  // A socket may notice the missing change before the probe notices the silence.
+  await eventually(() => expect(server.output()).toContain('Live updates are paused'));
 });
 
 test("another program's notice on the channel harms nothing", async () => {
